@@ -1,0 +1,31 @@
+CREATE TABLE rotations (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    program_id uuid NOT NULL REFERENCES programs,
+    name text NOT NULL
+);
+
+CREATE UNIQUE INDEX rotations_by_name ON rotations (program_id, lower(name));
+
+CREATE TYPE schedule_kind AS ENUM ('rotation', 'clinic', 'call', 'conference');
+
+-- Conferences are not stored here: they are on the schedule of everyone in their program.
+CREATE TABLE schedule_entries (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    program_id uuid NOT NULL REFERENCES programs,
+    user_id uuid NOT NULL REFERENCES users,
+    kind schedule_kind NOT NULL CHECK (kind <> 'conference'),
+    title text NOT NULL,
+    -- For a rotation, the program-zone midnights around start_date and end_date.
+    start_at timestamptz NOT NULL,
+    end_at timestamptz NOT NULL CHECK (end_at > start_at),
+    -- The next three are set for rotations only. end_date is inclusive.
+    rotation_id uuid REFERENCES rotations,
+    start_date date,
+    end_date date,
+    location text,
+    is_imported boolean NOT NULL DEFAULT false,
+    CHECK (num_nonnulls(rotation_id, start_date, end_date) = CASE kind WHEN 'rotation' THEN 3 ELSE 0 END),
+    UNIQUE (user_id, end_at, start_at, kind, title, program_id)
+);
+
+CREATE INDEX schedule_entries_by_program ON schedule_entries (program_id, end_at);

@@ -1,0 +1,41 @@
+CREATE TYPE evaluation_status AS ENUM (
+    'assigned', 'draft', 'returned', 'submitted', 'signed', 'acknowledged', 'declined', 'voided'
+);
+
+CREATE TABLE evaluations (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    program_id uuid NOT NULL REFERENCES programs,
+    -- NULL for a self-assessment that a trainee started unassigned.
+    template_id uuid REFERENCES templates,
+    -- The next five are fixed at assignment.
+    title text NOT NULL,
+    kind template_kind NOT NULL CHECK (kind <> 'quiz'),
+    question_set_id uuid NOT NULL REFERENCES question_sets,
+    requires_subject_signature boolean NOT NULL,
+    is_anonymous boolean NOT NULL,
+    evaluator_id uuid NOT NULL REFERENCES users,
+    subject_id uuid REFERENCES users,
+    -- The conference whose attendance assigned this CME evaluation.
+    conference_id uuid REFERENCES conferences,
+    status evaluation_status NOT NULL DEFAULT 'assigned',
+    revision integer NOT NULL DEFAULT 0,
+    -- Answers by question id. An unanswered question has no key.
+    answers jsonb NOT NULL DEFAULT '{}',
+    due_at timestamptz NOT NULL,
+    observed_on date NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    submitted_at timestamptz,
+    signed_at timestamptz,
+    signature_comment text,
+    acknowledged_at timestamptz,
+    acknowledged_by uuid REFERENCES users,
+    review_comment text,
+    flag_comment text,
+    decline_reason text,
+    void_reason text,
+    CHECK (NOT (is_anonymous AND requires_subject_signature))
+);
+
+CREATE INDEX evaluations_by_evaluator ON evaluations (evaluator_id, status);
+CREATE INDEX evaluations_by_subject ON evaluations (subject_id, status);
+CREATE INDEX evaluations_by_program ON evaluations (program_id, status);

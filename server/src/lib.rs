@@ -1,0 +1,36 @@
+//! The Precepta API. Each feature module holds its handlers, models, queries and rules.
+
+pub mod audit;
+pub mod auth;
+pub mod changes;
+pub mod conferences;
+pub mod config;
+pub mod database;
+pub mod documents;
+pub mod duty_hours;
+pub mod error;
+pub mod evaluations;
+pub mod exports;
+pub mod health;
+pub mod http;
+pub mod imports;
+pub mod jobs;
+pub mod learning;
+pub mod live;
+pub mod logs;
+pub mod mail;
+pub mod messages;
+pub mod milestones;
+pub mod notifications;
+pub mod pagination;
+pub mod programs;
+pub mod quizzes;
+pub mod schedules;
+pub mod summaries;
+pub mod sync;
+pub mod tasks;
+pub mod templates;
+pub mod time_zones;
+pub mod users;
+pub mod validation;
+pub mod verification;

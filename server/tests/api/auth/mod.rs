@@ -1,0 +1,5 @@
+pub mod access;
+pub mod fixtures;
+mod passwords;
+mod sessions;
+mod sign_in;

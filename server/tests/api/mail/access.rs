@@ -1,0 +1,5 @@
+use crate::support::access::AccessRow;
+
+pub fn list_access_rows() -> Vec<AccessRow> {
+    vec![]
+}

@@ -1,0 +1,13 @@
+use crate::support::access::{AccessRow, ExpectedStatuses, assert_access_rows};
+
+pub fn list_access_rows() -> Vec<AccessRow> {
+    vec![
+        AccessRow::without_input("GET /health", ExpectedStatuses::for_everyone(200)),
+        AccessRow::without_input("HEAD /health", ExpectedStatuses::for_everyone(200)),
+    ]
+}
+
+#[actix_web::test]
+async fn answers_each_caller_with_the_expected_status() {
+    assert_access_rows(list_access_rows()).await;
+}
