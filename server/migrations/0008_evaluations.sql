@@ -2,6 +2,9 @@ CREATE TYPE evaluation_status AS ENUM (
     'assigned', 'draft', 'returned', 'submitted', 'signed', 'acknowledged', 'declined', 'voided'
 );
 
+-- Who caused the evaluation: an administrator, its subject, its evaluator, or a check-in.
+CREATE TYPE evaluation_origin AS ENUM ('assignment', 'request', 'evaluator', 'attendance');
+
 CREATE TABLE evaluations (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     program_id uuid NOT NULL REFERENCES programs,
@@ -13,6 +16,7 @@ CREATE TABLE evaluations (
     question_set_id uuid NOT NULL REFERENCES question_sets,
     requires_subject_signature boolean NOT NULL,
     is_anonymous boolean NOT NULL,
+    origin evaluation_origin NOT NULL,
     evaluator_id uuid NOT NULL REFERENCES users,
     subject_id uuid REFERENCES users,
     -- The conference whose attendance assigned this CME evaluation.
@@ -39,3 +43,11 @@ CREATE TABLE evaluations (
 CREATE INDEX evaluations_by_evaluator ON evaluations (evaluator_id, status);
 CREATE INDEX evaluations_by_subject ON evaluations (subject_id, status);
 CREATE INDEX evaluations_by_program ON evaluations (program_id, status);
+CREATE INDEX flagged_evaluations ON evaluations (program_id) WHERE flag_comment IS NOT NULL;
+
+CREATE UNIQUE INDEX evaluations_by_assignment
+    ON evaluations (evaluator_id, template_id, subject_id, due_at, observed_on) NULLS NOT DISTINCT
+    WHERE origin = 'assignment' AND status <> 'voided';
+CREATE UNIQUE INDEX evaluations_by_attendance
+    ON evaluations (conference_id, evaluator_id)
+    WHERE conference_id IS NOT NULL AND status <> 'voided';

@@ -69,8 +69,10 @@ pub async fn apply_save<Record>(
         return Ok(SavedRecord(Some(record)));
     }
 
-    let mut connection = database.pool.acquire().await?;
-    Ok(SavedRecord(find_record(&mut connection).await?))
+    let mut transaction = database.begin().await?;
+    let current_record = find_record(&mut transaction).await?;
+    transaction.commit().await?;
+    Ok(SavedRecord(current_record))
 }
 
 /// Runs `delete_record` once per `write.write_id`. It must succeed for an unknown id.

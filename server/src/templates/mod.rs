@@ -1,7 +1,11 @@
 //! Form templates, their questions, and the rules for answers to them.
 
+pub mod answers;
+mod handlers;
+mod models;
+pub mod queries;
 pub mod questions;
+mod rules;
 
-use utoipa_actix_web::service_config::ServiceConfig;
-
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub use handlers::configure_routes;
+pub use models::FormTemplate;

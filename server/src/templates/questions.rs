@@ -70,3 +70,6 @@ pub enum Answer {
 
 /// Answers by question id.
 pub type Answers = BTreeMap<Uuid, Answer>;
+
+/// Answers as a client sends them: null stands for no answer.
+pub type RequestAnswers = BTreeMap<Uuid, Option<Answer>>;

@@ -1,1 +1,6 @@
 pub mod access;
+mod assignment;
+pub mod fixtures;
+mod review;
+mod state_flow;
+mod visibility;

@@ -112,3 +112,9 @@ impl TestResponse {
 pub fn parse_id(record: &Value) -> Uuid {
     record["id"].as_str().unwrap().parse().unwrap()
 }
+
+/// Returns the object `defaults` with the properties of `overrides` set on it.
+pub fn merge_json(mut defaults: Value, overrides: Value) -> Value {
+    defaults.as_object_mut().unwrap().extend(overrides.as_object().unwrap().clone());
+    defaults
+}

@@ -1,1 +1,3 @@
 pub mod access;
+mod counts;
+mod lists;

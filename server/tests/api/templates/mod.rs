@@ -1,1 +1,3 @@
 pub mod access;
+mod creation;
+pub mod fixtures;

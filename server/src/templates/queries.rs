@@ -1,0 +1,137 @@
+use std::collections::HashMap;
+
+use sqlx::types::Json;
+use sqlx::{PgConnection, PgExecutor};
+use uuid::Uuid;
+
+use super::FormTemplate;
+use super::models::TemplateRequest;
+use super::questions::{Question, SubcompetencySnapshot, TemplateKind};
+use super::rules::TemplateContent;
+use crate::error::{ApiError, ApiResult};
+use crate::pagination::PageRequest;
+
+/// Returns the templates in the order of their names.
+pub async fn find_templates(
+    executor: impl PgExecutor<'_>,
+    template_ids: &[Uuid],
+) -> sqlx::Result<Vec<FormTemplate>> {
+    sqlx::query_as!(
+        FormTemplate,
+        r#"SELECT templates.id, program_id, name, kind AS "kind: _", competency, question_set_id,
+                  questions AS "questions: _", requires_subject_signature, is_anonymous,
+                  is_on_demand, is_archived
+           FROM templates
+           JOIN question_sets ON question_sets.id = question_set_id
+           WHERE templates.id = ANY($1)
+           ORDER BY name, templates.id"#,
+        template_ids
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Resolves the id in the request's `field` to an unarchived template of the program, or fails
+/// with 422.
+pub async fn resolve_template(
+    executor: impl PgExecutor<'_>,
+    program_id: Uuid,
+    field: &str,
+    template_id: Uuid,
+) -> ApiResult<FormTemplate> {
+    find_templates(executor, &[template_id])
+        .await?
+        .pop()
+        .filter(|template| template.program_id == program_id && !template.is_archived)
+        .ok_or_else(|| {
+            let detail =
+                format!("{field} {template_id} is not an active template of program {program_id}");
+            ApiError::validation_failed(field, "This form is no longer available", detail)
+        })
+}
+
+pub async fn list_template_ids(
+    executor: impl PgExecutor<'_>,
+    program_id: Uuid,
+    page: &PageRequest<(String, Uuid)>,
+) -> sqlx::Result<Vec<Uuid>> {
+    let (after_name, after_id) = page.cursor.clone().unwrap_or_default();
+    sqlx::query_scalar!(
+        "SELECT id
+         FROM templates
+         WHERE program_id = $1 AND NOT is_archived AND (name, id) > ($2, $3)
+         ORDER BY name, id
+         LIMIT $4",
+        program_id,
+        after_name,
+        after_id,
+        page.row_limit
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub async fn load_subcompetency_snapshots(
+    executor: impl PgExecutor<'_>,
+    program_id: Uuid,
+) -> sqlx::Result<HashMap<Uuid, SubcompetencySnapshot>> {
+    let snapshots = sqlx::query!(
+        "SELECT id, code, title, competency, level_descriptions
+         FROM subcompetencies
+         WHERE program_id = $1",
+        program_id
+    )
+    .map(|row| {
+        let snapshot = SubcompetencySnapshot {
+            code: row.code,
+            title: row.title,
+            competency: row.competency,
+            level_descriptions: row.level_descriptions,
+        };
+        (row.id, snapshot)
+    })
+    .fetch_all(executor)
+    .await?;
+    Ok(HashMap::from_iter(snapshots))
+}
+
+pub async fn insert_question_set(
+    connection: &mut PgConnection,
+    questions: &[Question],
+) -> sqlx::Result<Uuid> {
+    sqlx::query_scalar!(
+        "INSERT INTO question_sets (questions)
+         VALUES ($1)
+         RETURNING id",
+        Json(questions) as _
+    )
+    .fetch_one(connection)
+    .await
+}
+
+pub async fn insert_template(
+    connection: &mut PgConnection,
+    program_id: Uuid,
+    request: &TemplateRequest,
+    content: &TemplateContent,
+) -> sqlx::Result<FormTemplate> {
+    let question_set_id = insert_question_set(connection, &content.questions).await?;
+    let template_id = sqlx::query_scalar!(
+        "INSERT INTO templates (program_id, name, kind, competency, question_set_id,
+                                requires_subject_signature, is_anonymous, is_on_demand)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+         RETURNING id",
+        program_id,
+        request.name.trim(),
+        request.kind as TemplateKind,
+        content.competency,
+        question_set_id,
+        request.requires_subject_signature,
+        request.is_anonymous,
+        request.is_on_demand
+    )
+    .fetch_one(&mut *connection)
+    .await?;
+
+    Ok(find_templates(connection, &[template_id]).await?.remove(0))
+}
