@@ -1,0 +1,3 @@
+export function createCrashReporter() {
+  return { setUserId() {}, recordError() {} };
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { RADIUS } from '../constants/designTokens';
+import { useDesignTokens } from '../hooks/useDesignTokens';
+import { formatInitials } from '../utils/people';
+
+const AVATAR_TONES = ['accent', 'info', 'violet', 'success', 'warning'];
+
+function getAvatarTone(name) {
+  const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  return AVATAR_TONES[checksum % AVATAR_TONES.length];
+}
+
+export function Avatar({ name, size = 40 }) {
+  const { tones } = useDesignTokens();
+  const tone = getAvatarTone(name);
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: tones[tone].tint }]}
+    >
+      <AppText variant="label" color={tone} maxFontSizeMultiplier={1}>
+        {formatInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
+});

@@ -1,0 +1,57 @@
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Badge } from './Badge';
+import { Column } from './Layout';
+import { LinkRow } from './LinkRow';
+import { ROUTE_NAMES } from '../constants/routeNames';
+import { commonStrings } from '../i18n/common';
+import { evaluationStrings } from '../i18n/evaluations';
+import { formatDate, formatDueDate, isPast } from '../utils/dates';
+import { isAwaitingSignature, isUnfinished } from '../utils/evaluations';
+import { joinDetails } from '../utils/text';
+
+const STATUS_TONES = {
+  returned: 'warning',
+  submitted: 'info',
+  signed: 'success',
+  declined: 'warning',
+};
+
+export function EvaluationStatusBadge({ evaluation }) {
+  const { status, dueAt } = evaluation;
+  if (status === 'assigned' && !isPast(dueAt)) return null;
+  if (isAwaitingSignature(evaluation))
+    return <Badge tone="violet" label={evaluationStrings.needsSignature} />;
+  if (isUnfinished(evaluation) && status !== 'returned' && isPast(dueAt))
+    return <Badge tone="danger" label={commonStrings.overdue} />;
+  return <Badge tone={STATUS_TONES[status]} label={evaluationStrings.statuses[status]} />;
+}
+
+/** `leadingPerson` ("subject" or "evaluator") heads the row; `detail` is its last line. */
+export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, ...rowProps }) {
+  const { id, title, subjectName, evaluatorName, submittedAt, dueAt, flagComment } = evaluation;
+  const name = (leadingPerson === 'subject' && subjectName) || evaluatorName;
+
+  return (
+    <LinkRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={joinDetails(title, submittedAt ? formatDate(submittedAt) : formatDueDate(dueAt))}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <EvaluationStatusBadge evaluation={evaluation} />
+          {flagComment && <Badge tone="violet" icon="flag" label={evaluationStrings.flagged} />}
+        </Column>
+      }
+      routeName={ROUTE_NAMES.evaluation}
+      params={{ id }}
+      {...rowProps}
+    >
+      {Boolean(detail) && (
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {detail}
+        </AppText>
+      )}
+    </LinkRow>
+  );
+}

@@ -1,0 +1,68 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Column } from './Layout';
+import { RowGroupCell } from './RowGroup';
+import { SectionHeader } from './SectionHeader';
+import { SPACE } from '../constants/designTokens';
+
+const INITIAL_ROW_COUNT = 12;
+// In screen heights. The default of 21 makes every update render hundreds of rows.
+const RENDER_WINDOW_SIZE = 5;
+
+/**
+ * A virtualized list. Its items are rows of one card, or with `hasCardItems` cards of their own.
+ * Consecutive items with the same `getSectionTitle(item)` form a section.
+ */
+export function ItemList({
+  items,
+  renderItem,
+  getKey = (item) => item.id,
+  getSectionTitle = () => null,
+  hasMinorSections = false,
+  hasCardItems = false,
+  header,
+  ...flatListProps
+}) {
+  function renderCell({ item, index }) {
+    const sectionTitle = getSectionTitle(item);
+    const isFirst = index === 0 || getSectionTitle(items[index - 1]) !== sectionTitle;
+    const isLast = index === items.length - 1 || getSectionTitle(items[index + 1]) !== sectionTitle;
+
+    return (
+      <View style={(isLast || hasCardItems) && styles.spaced}>
+        {isFirst && sectionTitle !== null && (
+          <View style={styles.sectionHeader}>
+            <SectionHeader title={sectionTitle} isMinor={hasMinorSections} />
+          </View>
+        )}
+        {hasCardItems ? (
+          renderItem(item, index)
+        ) : (
+          <RowGroupCell isFirst={isFirst} isLast={isLast}>
+            {renderItem(item, index)}
+          </RowGroupCell>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={getKey}
+      ListHeaderComponent={header ? <Column style={styles.spaced}>{header}</Column> : null}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...flatListProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  spaced: { paddingBottom: SPACE.md },
+  sectionHeader: { paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { RADIUS, SPACE } from '../constants/designTokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useDesignTokens } from '../hooks/useDesignTokens';
+
+/** A tinted explanation inside a page, such as why a record is read-only. */
+export function Notice({ tone = 'neutral', icon, title, message, children }) {
+  const { tones } = useDesignTokens();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && title);
+
+  return (
+    <Column style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
+      <Row align="flex-start">
+        <Icon name={icon} size={19} color={tone} />
+        <Column gap="none" fill>
+          <AppText variant="label" color={tone} role={isAlert ? 'alert' : undefined}>
+            {title}
+          </AppText>
+          {Boolean(message) && <AppText variant="caption">{message}</AppText>}
+        </Column>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACE.md, borderRadius: RADIUS.tile },
+});

@@ -1,0 +1,63 @@
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+import { commonStrings } from '../i18n/common';
+import { getErrorMessage } from '../services/errors';
+
+/**
+ * Renders `children(data)` once there is data, and otherwise the loading, offline or error state.
+ * Pass `data` when it is not `query.data` itself, as with queued changes merged in.
+ */
+export function QueryView({ query, data = query.data, skeleton, children }) {
+  if (data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+
+  return (
+    <>
+      {hasRefetchError(query) && <RefetchErrorBanner query={query} />}
+      {children(data)}
+    </>
+  );
+}
+
+export function QueryPlaceholder({ query, skeleton = <Skeleton /> }) {
+  if (!query.isError || query.isFetching) return skeleton;
+
+  const action = { label: commonStrings.retry, onPress: () => query.refetch() };
+  if (query.error.isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={commonStrings.offlineTitle}
+        message={commonStrings.offlineMessage}
+        action={action}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={commonStrings.loadFailedTitle}
+      message={getErrorMessage(query.error)}
+      action={action}
+    />
+  );
+}
+
+/** Being offline does not count, because the connection banner already says so. */
+export function hasRefetchError(query) {
+  return query.isError && !query.error.isOffline;
+}
+
+export function RefetchErrorBanner({ query }) {
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle"
+      message={getErrorMessage(query.error)}
+      detail={commonStrings.retry}
+      onPress={() => query.refetch()}
+    />
+  );
+}

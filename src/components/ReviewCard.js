@@ -1,0 +1,34 @@
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Card } from './Card';
+import { Column, Row } from './Layout';
+
+/** A card about one person's record, with `actions` (buttons) along its foot. */
+export function ReviewCard({
+  personName,
+  title = personName,
+  subtitle,
+  leading,
+  badge,
+  actions,
+  children,
+}) {
+  return (
+    <Card>
+      <Row gap="md">
+        {leading ?? <Avatar name={personName} />}
+        <Column gap="none" fill>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {badge}
+      </Row>
+      {children}
+      {actions && <Row wrap>{actions}</Row>}
+    </Card>
+  );
+}

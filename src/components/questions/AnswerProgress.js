@@ -1,0 +1,16 @@
+import { questionStrings } from '../../i18n/questions';
+import { countAnswered } from '../../utils/answers';
+import { ProgressBar } from '../ProgressBar';
+
+export function AnswerProgress({ questions, answers }) {
+  const answeredCount = countAnswered(questions, answers);
+
+  return (
+    <ProgressBar
+      label={questionStrings.progressLabel}
+      value={answeredCount}
+      max={questions.length}
+      caption={questionStrings.formatProgress(answeredCount, questions.length)}
+    />
+  );
+}

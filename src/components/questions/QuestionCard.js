@@ -1,0 +1,91 @@
+import { memo } from 'react';
+
+import { MAX_TEXT_LENGTH } from '../../constants/limits';
+import { useStyles } from '../../hooks/useStyles';
+import { commonStrings } from '../../i18n/common';
+import { questionStrings } from '../../i18n/questions';
+import { DEFAULT_SCALE_POINT_COUNT } from '../../utils/answers';
+import { buildOptions } from '../../utils/collections';
+import { joinDetails } from '../../utils/text';
+import { Card } from '../Card';
+import { ChoiceGroup } from '../ChoiceGroup';
+import { FieldError } from '../FieldFrame';
+import { TextField } from '../TextField';
+import { MilestoneInput } from './MilestoneInput';
+import { QuestionHeading } from './QuestionHeading';
+
+const YES_NO_OPTIONS = buildOptions(questionStrings.yesNo);
+
+function ScaleInput({ question, value, onChange }) {
+  const pointCount = question.options?.length ?? DEFAULT_SCALE_POINT_COUNT;
+  const options = Array.from({ length: pointCount }, (_, index) => ({
+    value: index + 1,
+    label: String(index + 1),
+    spokenLabel: joinDetails(index + 1, question.options?.[index]),
+  }));
+
+  const describedOptions = value ? [options[value - 1]] : [options[0], options.at(-1)];
+  const hint = question.options && describedOptions.map((option) => option.spokenLabel).join('\n');
+  return <ChoiceGroup isFilled options={options} value={value} onChange={onChange} hint={hint} />;
+}
+
+function YesNoInput({ value, onChange }) {
+  return <ChoiceGroup isFilled options={YES_NO_OPTIONS} value={value} onChange={onChange} />;
+}
+
+function ChoiceInput({ question, value, onChange }) {
+  const options = question.options.map((label, index) => ({ value: index, label }));
+  return <ChoiceGroup isFilled isStacked options={options} value={value} onChange={onChange} />;
+}
+
+function FreeTextInput({ question, value = '', onChange }) {
+  const isTooLong = [...value].length > MAX_TEXT_LENGTH;
+
+  return (
+    <TextField
+      multiline
+      aria-label={question.text}
+      placeholder={questionStrings.textPlaceholder}
+      value={value}
+      onChange={onChange}
+      error={isTooLong && commonStrings.formatTooLong(MAX_TEXT_LENGTH)}
+    />
+  );
+}
+
+const INPUTS_BY_TYPE = {
+  scale: ScaleInput,
+  milestone: MilestoneInput,
+  yesno: YesNoInput,
+  choice: ChoiceInput,
+  text: FreeTextInput,
+};
+
+/** Memoized: with a stable `onAnswer(questionId, answer)`, a change renders one question. */
+export const QuestionCard = memo(function QuestionCard({
+  question,
+  index,
+  answer,
+  isMissing,
+  onAnswer,
+}) {
+  const styles = useStyles(createStyles);
+  const Input = INPUTS_BY_TYPE[question.type];
+
+  function changeAnswer(newAnswer) {
+    const isDeselected = newAnswer === answer && !question.required && question.type !== 'text';
+    onAnswer(question.id, isDeselected ? undefined : newAnswer);
+  }
+
+  return (
+    <Card testID={`question-${question.id}`} style={isMissing && styles.missing}>
+      <QuestionHeading question={question} index={index} showsOptional />
+      <Input question={question} value={answer} onChange={changeAnswer} />
+      <FieldError message={isMissing && questionStrings.missingAnswer} />
+    </Card>
+  );
+});
+
+const createStyles = ({ tones }) => ({
+  missing: { borderColor: tones.danger.text, boxShadow: `inset 0 0 0 1px ${tones.danger.text}` },
+});

@@ -1,0 +1,22 @@
+/** The server's `Resource` names. A change to one refetches the queries that list it. */
+export const RESOURCES = {
+  attendance: 'attendance',
+  conferences: 'conferences',
+  documents: 'documents',
+  dutyEntries: 'duty_entries',
+  dutyRules: 'duty_rules',
+  evaluations: 'evaluations',
+  learningAssignments: 'learning_assignments',
+  leavePeriods: 'leave_periods',
+  messages: 'messages',
+  notifications: 'notifications',
+  patientLogs: 'patient_logs',
+  procedureLogs: 'procedure_logs',
+  procedureTypes: 'procedure_types',
+  quizzes: 'quizzes',
+  scheduleEntries: 'schedule_entries',
+  subcompetencies: 'subcompetencies',
+  templates: 'templates',
+  users: 'users',
+  violations: 'violations',
+};

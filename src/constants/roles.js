@@ -1,0 +1,7 @@
+export const USER_ROLES = {
+  trainee: 'trainee',
+  faculty: 'faculty',
+  nurse: 'nurse',
+  staff: 'staff',
+  admin: 'admin',
+};

@@ -1,0 +1,16 @@
+export const coreRouteNames = {
+  signIn: 'SignIn',
+  // Params: institutionCode, username
+  setupCode: 'SetupCode',
+  tabs: 'Tabs',
+  home: 'Home',
+  // Params: segment?
+  logs: 'Logs',
+  schedules: 'Schedules',
+  admin: 'Admin',
+  // Params: type?
+  tasks: 'Tasks',
+  accountSettings: 'AccountSettings',
+  changePassword: 'ChangePassword',
+  programSettings: 'ProgramSettings',
+};

@@ -1,0 +1,5 @@
+export const peopleRouteNames = {
+  people: 'People',
+  changeEmail: 'ChangeEmail',
+  imports: 'Imports',
+};

@@ -1,0 +1,6 @@
+export const reportsRouteNames = {
+  ownExports: 'OwnExports',
+  programExports: 'ProgramExports',
+  // Params: userId?
+  traineeSummary: 'TraineeSummary',
+};

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import { useServices } from './useServices';
+import { selectIsOffline } from '../store/networkStore';
+
+export function useIsOffline() {
+  return useStore(useServices().networkStore, selectIsOffline);
+}

@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useFeedback } from './useFeedback';
+import { commonStrings } from '../i18n/common';
+
+/**
+ * Asks before a form with unsaved input is left by button, swipe or Android back.
+ * Returns `leaveScreen(navigate?)`, which leaves without asking, for use after a save.
+ */
+export function useLeaveGuard(hasUnsavedInput) {
+  const navigation = useNavigation();
+  const { requestConfirmation } = useFeedback();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    const canLeave =
+      isSavedRef.current ||
+      (await requestConfirmation({
+        title: commonStrings.leaveFormTitle,
+        message: commonStrings.leaveFormMessage,
+        confirmLabel: commonStrings.discard,
+        cancelLabel: commonStrings.keepEditing,
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return function leaveScreen(navigate = navigation.goBack) {
+    isSavedRef.current = true;
+    navigate();
+  };
+}

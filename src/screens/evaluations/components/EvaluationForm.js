@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { SubjectCard } from './SubjectCard';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { AnswerProgress } from '../../../components/questions/AnswerProgress';
+import { QuestionList } from '../../../components/questions/QuestionList';
+import { Screen } from '../../../components/Screen';
+import { SyncFailureNotice } from '../../../components/SyncFailureNotice';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { evaluationStrings } from '../../../i18n/evaluations';
+import { formatShortName } from '../../../utils/people';
+import { useEvaluationDraft } from '../hooks/useEvaluationDraft';
+
+function describeVisibility({ subjectId, subjectName, evaluatorId, isAnonymous }) {
+  if (!subjectId || subjectId === evaluatorId) return evaluationStrings.administratorsSeeName;
+
+  const name = formatShortName(subjectName);
+  return isAnonymous
+    ? evaluationStrings.formatAnonymousVisibility(name)
+    : evaluationStrings.formatNamedVisibility(name);
+}
+
+export function EvaluationForm({ evaluation }) {
+  const { id, title, kind, status, questions, reviewComment, syncFailure } = evaluation;
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { showSuccess, showError } = useFeedback();
+  const { answers, setAnswer, saveAnswers, resetDraft } = useEvaluationDraft(evaluation);
+  const questionListRef = useRef(null);
+  const kindLabel = evaluationStrings.kinds[kind];
+
+  async function saveDraft() {
+    await saveAnswers('draft');
+    showSuccess(evaluationStrings.draftSaved);
+    navigation.goBack();
+  }
+
+  async function submitAnswers() {
+    if (!questionListRef.current.validateAnswers()) return;
+
+    await saveAnswers('submitted');
+    showSuccess(isOffline ? evaluationStrings.submittedOffline : evaluationStrings.submitted);
+    navigation.popTo(ROUTE_NAMES.tasks);
+  }
+
+  return (
+    <Screen
+      title={title}
+      headerRight={
+        status === 'draft' &&
+        !syncFailure && <Badge icon="checkmark" label={evaluationStrings.draftSaved} />
+      }
+      footer={
+        <Row gap="md" wrap>
+          <Button
+            variant="outlined"
+            label={evaluationStrings.saveDraft}
+            onPress={() => saveDraft().catch(showError)}
+          />
+          <Button
+            fill
+            label={evaluationStrings.submit}
+            onPress={() => submitAnswers().catch(showError)}
+          />
+        </Row>
+      }
+    >
+      <QuestionList
+        ref={questionListRef}
+        questions={questions}
+        answers={answers}
+        onAnswer={setAnswer}
+        header={
+          <>
+            {syncFailure && (
+              <SyncFailureNotice recordId={id} failure={syncFailure} onDiscarded={resetDraft} />
+            )}
+            {reviewComment && (
+              <Notice
+                tone="warning"
+                icon="arrow-undo-outline"
+                title={evaluationStrings.returnedTitle}
+                message={reviewComment}
+              />
+            )}
+            <SubjectCard
+              evaluation={evaluation}
+              subtitle={describeVisibility(evaluation)}
+              badge={kindLabel && <Badge tone="info" label={kindLabel} />}
+            >
+              <AnswerProgress questions={questions} answers={answers} />
+            </SubjectCard>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { AppText } from '../../../components/AppText';
+import { Inset } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { evaluationStrings } from '../../../i18n/evaluations';
+import { formatDateTime, formatWeekdayDate } from '../../../utils/dates';
+import { isAwaitingSignature } from '../../../utils/evaluations';
+
+/** The signatures and steps that the evaluation has been through. */
+export function EvaluationTimeline({ evaluation }) {
+  const {
+    evaluatorName,
+    subjectName,
+    dueAt,
+    submittedAt,
+    signedAt,
+    acknowledgedAt,
+    acknowledgedByName,
+  } = evaluation;
+
+  return (
+    <Inset gap="sm">
+      {submittedAt ? (
+        <Step
+          title={evaluationStrings.formatSubmittedBy(evaluatorName)}
+          completedAt={submittedAt}
+        />
+      ) : (
+        <Step
+          title={evaluationStrings.formatAssignedTo(evaluatorName)}
+          caption={evaluationStrings.formatDueOn(formatWeekdayDate(dueAt))}
+        />
+      )}
+      {submittedAt && isAwaitingSignature(evaluation) && (
+        <Step title={evaluationStrings.formatAwaitingSignature(subjectName)} />
+      )}
+      {signedAt && (
+        <Step title={evaluationStrings.formatSignedBy(subjectName)} completedAt={signedAt} />
+      )}
+      {acknowledgedAt && (
+        <Step
+          title={evaluationStrings.formatAcknowledgedBy(acknowledgedByName)}
+          completedAt={acknowledgedAt}
+        />
+      )}
+    </Inset>
+  );
+}
+
+function Step({ title, completedAt, caption = completedAt && formatDateTime(completedAt) }) {
+  return (
+    <Row align="flex-start">
+      {completedAt ? (
+        <Icon name="checkmark-circle" size={18} color="success" />
+      ) : (
+        <Icon name="time-outline" size={18} />
+      )}
+      <Column gap="none" fill>
+        <AppText variant="captionStrong">{title}</AppText>
+        {caption && (
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+}

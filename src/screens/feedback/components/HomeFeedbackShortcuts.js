@@ -1,0 +1,3 @@
+export function HomeFeedbackShortcuts() {
+  return null;
+}

@@ -1,0 +1,64 @@
+import { useQuery } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+
+import { RecordLinks } from './components/RecordLinks';
+import { Shortcuts } from './components/Shortcuts';
+import { TaskCounts } from './components/TaskCounts';
+import { UrgentAction } from './components/UrgentAction';
+import { Avatar } from '../../components/Avatar';
+import { Row } from '../../components/Layout';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Skeleton } from '../../components/Skeleton';
+import { Touchable } from '../../components/Touchable';
+import { MIN_TARGET_SIZE } from '../../constants/designTokens';
+import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useSession } from '../../hooks/useSession';
+import { homeStrings } from '../../i18n/home';
+import { getHomeQuery } from '../../services/homeApi';
+import { formatShortName } from '../../utils/people';
+import { HomeDutyAlerts } from '../dutyHours/components/HomeDutyAlerts';
+import { HomeFeedbackShortcuts } from '../feedback/components/HomeFeedbackShortcuts';
+import { NotificationButton } from '../notifications/components/NotificationButton';
+import { TodaySchedule } from '../schedules/components/TodaySchedule';
+
+export function HomeScreen({ navigation }) {
+  const { user } = useSession();
+  const query = useQuery(getHomeQuery());
+
+  return (
+    <Screen
+      isTab
+      eyebrow={dayjs().format('dddd, MMMM D')}
+      title={homeStrings.formatGreeting(formatShortName(user.displayName))}
+      headerRight={
+        <Row>
+          <NotificationButton />
+          <Touchable
+            aria-label={homeStrings.settings}
+            onPress={() => navigation.navigate(ROUTE_NAMES.accountSettings)}
+          >
+            <Avatar name={user.displayName} size={MIN_TARGET_SIZE} />
+          </Touchable>
+        </Row>
+      }
+    >
+      <ScrollBody onRefresh={query.refetch}>
+        <QueryView query={query} skeleton={<Skeleton shape="tiles" count={6} columnCount={3} />}>
+          {(home) => (
+            <>
+              <UrgentAction home={home} />
+              <HomeDutyAlerts />
+              <TaskCounts counts={home.counts} />
+            </>
+          )}
+        </QueryView>
+        <Shortcuts />
+        <HomeFeedbackShortcuts />
+        {query.data && <TodaySchedule home={query.data} />}
+        <RecordLinks />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { ActionPanel } from '../../../components/ActionPanel';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { TASK_TYPES } from '../../../constants/taskTypes';
+import { useSession } from '../../../hooks/useSession';
+import { adminStrings } from '../../../i18n/admin';
+import { commonStrings } from '../../../i18n/common';
+import { homeStrings } from '../../../i18n/home';
+import { taskStrings } from '../../../i18n/tasks';
+import { getAdminOverviewQuery } from '../../../services/tasksApi';
+import { formatTaskSubtitle, isTaskOverdue } from '../../../utils/tasks';
+
+/** Shows the one most urgent action for the user's roles. */
+export function UrgentAction({ home }) {
+  const { isAdmin } = useSession();
+  const overviewQuery = useQuery({ ...getAdminOverviewQuery(), enabled: isAdmin });
+  const { openViolationCount, inboxCount } = (isAdmin && overviewQuery.data) || {};
+  const { nextTask } = home;
+
+  if (nextTask && isTaskOverdue(nextTask))
+    return <TaskPanel task={nextTask} eyebrow={commonStrings.overdue} />;
+  if (openViolationCount > 0) {
+    return (
+      <ReviewPanel
+        title={adminStrings.formatViolationCount(openViolationCount)}
+        subtitle={homeStrings.violationsHint}
+        routeName={ROUTE_NAMES.violations}
+      />
+    );
+  }
+  if (inboxCount > 0) {
+    return (
+      <ReviewPanel
+        title={adminStrings.formatInboxCount(inboxCount)}
+        subtitle={homeStrings.inboxHint}
+        routeName={ROUTE_NAMES.directorInbox}
+      />
+    );
+  }
+  if (nextTask) return <TaskPanel task={nextTask} eyebrow={homeStrings.upNext} />;
+
+  return (
+    <ActionPanel
+      eyebrow={homeStrings.allDoneEyebrow}
+      title={homeStrings.allDoneTitle}
+      subtitle={homeStrings.allDoneHint}
+    />
+  );
+}
+
+function TaskPanel({ task, eyebrow }) {
+  const navigation = useNavigation();
+  const openTask = () => navigation.navigate(TASK_TYPES[task.type].routeName, { id: task.id });
+
+  return (
+    <ActionPanel
+      eyebrow={eyebrow}
+      title={task.title}
+      subtitle={formatTaskSubtitle(task)}
+      action={{ label: taskStrings.actions[task.type], onPress: openTask }}
+    />
+  );
+}
+
+function ReviewPanel({ title, subtitle, routeName }) {
+  const navigation = useNavigation();
+
+  return (
+    <ActionPanel
+      eyebrow={homeStrings.needsReview}
+      title={title}
+      subtitle={subtitle}
+      action={{ label: commonStrings.review, onPress: () => navigation.navigate(routeName) }}
+    />
+  );
+}

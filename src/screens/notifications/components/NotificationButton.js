@@ -1,0 +1,3 @@
+export function NotificationButton() {
+  return null;
+}

@@ -1,0 +1,76 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { ERROR_CODES } from './errors';
+import { QUERY_SHAPES } from './queryDefinitions';
+import { MAX_PAGE_SIZE } from '../constants/limits';
+
+const STALE_TIME_MS = 30_000;
+const CACHE_TIME_MS = 60 * 60_000;
+const ACCESS_ERROR_CODES = [ERROR_CODES.notFound, ERROR_CODES.forbidden];
+
+async function fetchQueryData(apiClient, { queryKey: [path, params, shape], pageParam, signal }) {
+  const fetchPage = (pageParams) =>
+    apiClient.get(path, { params: { ...params, ...pageParams }, signal });
+  if (shape !== QUERY_SHAPES.fullList) return fetchPage({ cursor: pageParam });
+
+  const items = [];
+  let cursor;
+  do {
+    const page = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+/** A record that the user may no longer read must not stay on screen from the cache. */
+function dropInaccessibleData(error, query) {
+  if (ACCESS_ERROR_CODES.includes(error.code)) query.setState({ data: undefined });
+}
+
+/**
+ * @param {import('axios').AxiosInstance} apiClient
+ * @returns {QueryClient} A client that fetches the queries of `queryDefinitions`.
+ */
+export function createQueryClient(apiClient) {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: dropInaccessibleData }),
+    defaultOptions: {
+      // With networkMode 'always', an offline request fails at once, and the screen can say so.
+      queries: {
+        queryFn: (context) => fetchQueryData(apiClient, context),
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        gcTime: CACHE_TIME_MS,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/**
+ * Marks every query that depends on one of `resources` as stale, and refetches those on screen.
+ *
+ * @param {QueryClient} queryClient
+ * @param {string[]} resources
+ * @returns {Promise<void>}
+ */
+export function invalidateResources(queryClient, resources) {
+  return queryClient.invalidateQueries({
+    predicate: (query) => resources.some((resource) => query.meta?.resources.includes(resource)),
+  });
+}
+
+/**
+ * Like `setQueryData`, and a query that did not exist yet gets the options of its definition.
+ *
+ * @param {QueryClient} queryClient
+ * @param {{ queryKey: unknown[] }} queryOptions
+ * @param {unknown} data
+ */
+export function storeQueryData(queryClient, queryOptions, data) {
+  queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(queryOptions));
+  queryClient.setQueryData(queryOptions.queryKey, data);
+}

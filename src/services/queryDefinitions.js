@@ -1,0 +1,56 @@
+/**
+ * @typedef {object} QueryDefinition
+ * @property {string} path
+ * @property {Record<string, unknown>} [params] Null and undefined values are not sent.
+ * @property {string[]} resources A change to any of these refetches the query.
+ * @property {boolean} [isPersisted] Keeps the data on the phone for offline reading.
+ */
+
+export const QUERY_SHAPES = { single: 'single', paged: 'paged', fullList: 'fullList' };
+
+function buildOptions(shape, { path, params = {}, resources, isPersisted = false }) {
+  const sentParams = Object.fromEntries(
+    Object.entries(params).filter(([, value]) => value !== null && value !== undefined),
+  );
+  return {
+    queryKey: [path, sentParams, shape],
+    meta: { resources, isPersisted },
+    ...(isPersisted && { gcTime: Infinity }),
+  };
+}
+
+function flattenPages(data) {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/**
+ * Returns `useQuery` options whose data is the response body.
+ *
+ * @param {QueryDefinition} definition
+ */
+export function defineQuery(definition) {
+  return buildOptions(QUERY_SHAPES.single, definition);
+}
+
+/**
+ * Returns `useInfiniteQuery` options whose data is the items of the pages loaded so far.
+ *
+ * @param {QueryDefinition} definition
+ */
+export function definePagedQuery(definition) {
+  return {
+    ...buildOptions(QUERY_SHAPES.paged, definition),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  };
+}
+
+/**
+ * Returns `useQuery` options whose data is the items of all pages, for pick lists.
+ *
+ * @param {QueryDefinition} definition
+ */
+export function defineFullListQuery(definition) {
+  return buildOptions(QUERY_SHAPES.fullList, definition);
+}

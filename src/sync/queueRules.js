@@ -1,0 +1,98 @@
+// The offline queue's decisions, as pure functions.
+import { RESOURCES } from '../constants/resources';
+
+/**
+ * @typedef {object} QueuedWrite
+ * @property {string} writeId
+ * @property {number} sequence The write's position in the whole queue.
+ * @property {string} savedAt
+ * @property {boolean} isDelete
+ * @property {object} [payload] The request fields of a save.
+ * @property {object} [preview] Further fields for display, which the server would supply.
+ * @property {{ code: string, message: string, field?: string, currentRevision?: number }} [failure]
+ *
+ * @typedef {object} QueuedRecord
+ * @property {string} resource
+ * @property {string} id
+ * @property {number} baseRevision
+ * @property {QueuedWrite[]} writes Never empty. A failed write is its record's only one.
+ */
+
+export const SYNC_STATES = { local: 'local', synced: 'synced', failed: 'failed' };
+
+const INITIAL_BACKOFF_MS = 1_000;
+const MAX_BACKOFF_MS = 30_000;
+
+/** @param {QueuedRecord} [queuedRecord] */
+export function getFailure(queuedRecord) {
+  return queuedRecord?.writes[0].failure;
+}
+
+/** @param {QueuedRecord[]} queuedRecords */
+export function getLastSequence(queuedRecords) {
+  return queuedRecords.reduce((last, record) => Math.max(last, record.writes.at(-1).sequence), 0);
+}
+
+/**
+ * A record's first write may already have reached the server, and a write that other records'
+ * writes follow keeps its position. Any other last write is replaced, so autosave stays small.
+ *
+ * @param {QueuedWrite[]} writes
+ * @param {QueuedWrite} newWrite
+ * @returns {QueuedWrite[]}
+ */
+export function appendWrite(writes, newWrite) {
+  const lastWrite = writes.at(-1);
+  const isSuperseded = writes.length > 1 && lastWrite.sequence === newWrite.sequence - 1;
+  const keptWrites = lastWrite?.failure || isSuperseded ? writes.slice(0, -1) : writes;
+  return [...keptWrites, newWrite];
+}
+
+/**
+ * Returns the records whose first write could be sent, in saved order. Duty entries can overlap
+ * one another, so only the earliest duty write is among them.
+ *
+ * @param {QueuedRecord[]} queuedRecords
+ * @returns {QueuedRecord[]}
+ */
+export function listSendableRecords(queuedRecords) {
+  const isDutyEntry = (record) => record.resource === RESOURCES.dutyEntries;
+  const waitingRecords = queuedRecords
+    .filter((record) => !getFailure(record))
+    .sort((first, second) => first.writes[0].sequence - second.writes[0].sequence);
+
+  const firstDutyEntry = waitingRecords.find(isDutyEntry);
+  return waitingRecords.filter((record) => !isDutyEntry(record) || record === firstDutyEntry);
+}
+
+/** @param {QueuedRecord} record */
+export function acknowledgeWrite(record) {
+  return { ...record, baseRevision: record.baseRevision + 1, writes: record.writes.slice(1) };
+}
+
+/**
+ * A refused write that has a successor is dropped, because the successor carries the whole record.
+ *
+ * @param {QueuedRecord} record
+ * @param {QueuedWrite['failure']} failure
+ */
+export function refuseWrite(record, failure) {
+  const [write, ...successors] = record.writes;
+  return { ...record, writes: successors.length > 0 ? successors : [{ ...write, failure }] };
+}
+
+/**
+ * The server remembers the refusal of a `writeId`, so a failed write goes again under a new one.
+ *
+ * @param {QueuedRecord} record
+ * @param {string} writeId
+ */
+export function requeueWrite(record, writeId) {
+  return { ...record, writes: [{ ...record.writes[0], writeId, failure: undefined }] };
+}
+
+/** @param {number} failureCount Consecutive failed attempts, from 1. */
+export function getBackoffMs(failureCount) {
+  const maxDelayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+  return (maxDelayMs * (1 + Math.random())) / 2;
+}

@@ -1,0 +1,71 @@
+// Every function takes an instant or a YYYY-MM-DD date, and works in the device's time zone.
+import dayjs from 'dayjs';
+import { getCalendars } from 'expo-localization';
+
+import { commonStrings } from '../i18n/common';
+
+export const DAYS_PER_WEEK = 7;
+
+const MONTHS_WITHOUT_YEAR = 6;
+const TIME_FORMAT = getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm A';
+
+/** Returns the API's YYYY-MM-DD form of `value`, or of today. */
+export function formatApiDate(value) {
+  return dayjs(value).format('YYYY-MM-DD');
+}
+
+/** Returns the last second of `date`, the instant at which work due on that date is late. */
+export function getDueInstant(date) {
+  return dayjs(date).endOf('day').millisecond(0).toISOString();
+}
+
+export function countDaysFromToday(value) {
+  return dayjs(value).startOf('day').diff(dayjs().startOf('day'), 'day');
+}
+
+export function isPast(instant) {
+  return dayjs().isAfter(instant);
+}
+
+/** Returns the Monday of the week that holds `value`. */
+export function getWeekStart(value) {
+  const date = dayjs(value).startOf('day');
+  return date.subtract((date.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK, 'day');
+}
+
+/** "14:00" or "2:00 PM", as the phone is set. */
+export function formatTime(value) {
+  return dayjs(value).format(TIME_FORMAT);
+}
+
+/** "Jan 5", with the year if it is more than a few months away. */
+export function formatDate(value) {
+  const date = dayjs(value);
+  const isNearToday = Math.abs(date.diff(dayjs(), 'month')) < MONTHS_WITHOUT_YEAR;
+  return date.format(isNearToday ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** "Tue, Jan 5" */
+export function formatWeekdayDate(value) {
+  return `${dayjs(value).format('ddd')}, ${formatDate(value)}`;
+}
+
+/** "Today", "Yesterday", "Tomorrow" or "Tue, Jan 5" */
+export function formatRelativeDate(value) {
+  return commonStrings.relativeDays[countDaysFromToday(value)] ?? formatWeekdayDate(value);
+}
+
+/** "Jan 5, 14:00" */
+export function formatDateTime(value) {
+  return `${formatDate(value)}, ${formatTime(value)}`;
+}
+
+/** "due today", "due Mon" within a week, or "due Jan 22" */
+export function formatDueDate(value) {
+  const dayCount = countDaysFromToday(value);
+  const isWithinWeek = dayCount > 0 && dayCount < DAYS_PER_WEEK;
+  const calendarDay = isWithinWeek ? dayjs(value).format('ddd') : formatDate(value);
+  return commonStrings.formatDue(
+    commonStrings.relativeDays[dayCount]?.toLowerCase() ?? calendarDay,
+  );
+}

@@ -1,0 +1,26 @@
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+function normalizeForSearch(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Keeps the items whose text holds every word of `searchText`, ignoring case and accents. */
+export function filterBySearch(items, searchText, getText) {
+  const words = normalizeForSearch(searchText).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return items;
+
+  return items.filter((item) => {
+    const text = normalizeForSearch(getText(item));
+    return words.every((word) => text.includes(word));
+  });
+}
