@@ -1,0 +1,3 @@
+async function seedAssessment() {}
+
+module.exports = { seedAssessment };

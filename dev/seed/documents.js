@@ -1,0 +1,3 @@
+async function seedDocuments() {}
+
+module.exports = { seedDocuments };

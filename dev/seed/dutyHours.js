@@ -1,0 +1,3 @@
+async function seedDutyHours() {}
+
+module.exports = { seedDutyHours };

@@ -1,0 +1,3 @@
+async function seedFeedback() {}
+
+module.exports = { seedFeedback };

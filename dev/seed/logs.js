@@ -1,0 +1,3 @@
+async function seedLogs() {}
+
+module.exports = { seedLogs };

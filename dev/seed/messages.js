@@ -1,0 +1,3 @@
+async function seedMessages() {}
+
+module.exports = { seedMessages };

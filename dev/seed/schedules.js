@@ -1,0 +1,3 @@
+async function seedSchedules() {}
+
+module.exports = { seedSchedules };

@@ -1,0 +1,3 @@
+async function seedSubcompetencies() {}
+
+module.exports = { seedSubcompetencies };

@@ -1,0 +1,3 @@
+export function StandInQrScanner() {
+  return null;
+}

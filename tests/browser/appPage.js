@@ -1,0 +1,41 @@
+// Opens and steers the browser build in a Playwright page.
+const { buildStoredCredentials } = require('../../dev/lib/accounts');
+
+const TAB_ROUTE_NAMES = ['Home', 'Logs', 'Schedules', 'Admin'];
+
+/** Opens the app. With `account`, it starts as if that user had chosen Remember me. */
+async function openApp(page, { appUrl, server }, account) {
+  await page.addInitScript(
+    ({ apiBaseUrl, credentials }) => {
+      globalThis.preceptaApiBaseUrl = apiBaseUrl;
+      const isFirstLoad = window === window.top && localStorage.length === 0;
+      if (credentials && isFirstLoad)
+        localStorage.setItem('precepta-dev-credentials', JSON.stringify(credentials));
+    },
+    { apiBaseUrl: server.baseUrl, credentials: account && buildStoredCredentials(account) },
+  );
+
+  await page.goto(appUrl);
+  await page.waitForFunction(() => globalThis.precepta?.navigationRef.isReady());
+}
+
+async function openRoute(page, routeName, params) {
+  const target = TAB_ROUTE_NAMES.includes(routeName)
+    ? ['Tabs', { screen: routeName, params }]
+    : [routeName, params];
+  await page.evaluate(
+    (navigateArguments) => globalThis.precepta.navigationRef.navigate(...navigateArguments),
+    target,
+  );
+}
+
+/** Taps the control with this role and name: a string is the whole name, a pattern a part of it. */
+function tapControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+function tapButton(page, name) {
+  return tapControl(page, 'button', name);
+}
+
+module.exports = { TAB_ROUTE_NAMES, openApp, openRoute, tapButton, tapControl };

@@ -1,0 +1,58 @@
+const { tapButton, tapControl } = require('../../browser/appPage');
+
+async function submitWrongPassword(page) {
+  await page.getByLabel('Institution code').fill('LAKESIDE');
+  await page.getByLabel('Username').fill('arivera');
+  await page.getByLabel('Password', { exact: true }).fill('not my password');
+  await tapButton(page, 'Sign in');
+  await page.getByRole('alert').waitFor();
+}
+
+module.exports = [
+  { name: 'sign-in', route: 'SignIn' },
+  { name: 'sign-in-refused', route: 'SignIn', prepare: submitWrongPassword },
+  {
+    name: 'setup-code-invalid',
+    route: 'SetupCode',
+    prepare: (page) => tapButton(page, 'Set password and sign in'),
+  },
+
+  { name: 'home-trainee', username: 'arivera', route: 'Home' },
+  { name: 'home-trainee-whole', username: 'arivera', route: 'Home', height: 1700 },
+  { name: 'home-faculty', username: 'ohaddad', route: 'Home' },
+  { name: 'home-nurse', username: 'koneill', route: 'Home' },
+  { name: 'home-empty', username: 'pstone', route: 'Home' },
+  { name: 'home-loading', username: 'arivera', route: 'Home', network: 'loading' },
+  { name: 'home-error', username: 'arivera', route: 'Home', network: 'error' },
+  { name: 'home-offline', username: 'arivera', route: 'Home', network: 'offline' },
+
+  { name: 'tasks', username: 'arivera', route: 'Tasks' },
+  {
+    name: 'tasks-completed',
+    username: 'ohaddad',
+    route: 'Tasks',
+    prepare: (page) => tapControl(page, 'tab', 'Completed'),
+  },
+  { name: 'tasks-empty', username: 'pstone', route: 'Tasks' },
+  {
+    name: 'tasks-no-matches',
+    username: 'tberg',
+    route: 'Tasks',
+    getParams: () => ({ type: 'procedure' }),
+  },
+  { name: 'tasks-loading', username: 'arivera', route: 'Tasks', network: 'loading' },
+  { name: 'tasks-error', username: 'arivera', route: 'Tasks', network: 'error' },
+
+  { name: 'settings', username: 'arivera', route: 'AccountSettings' },
+  {
+    name: 'sign-out',
+    username: 'arivera',
+    route: 'AccountSettings',
+    prepare: (page) => tapButton(page, 'Sign out'),
+  },
+  { name: 'change-password', username: 'arivera', route: 'ChangePassword' },
+
+  { name: 'admin', username: 'mchen', route: 'Admin' },
+  { name: 'admin-loading', username: 'mchen', route: 'Admin', network: 'loading' },
+  { name: 'program-settings', username: 'mchen', route: 'ProgramSettings' },
+];

@@ -1,0 +1,95 @@
+const { tapButton, tapControl } = require('../../browser/appPage');
+
+function buildParamsGetter(path, isMatch = () => true) {
+  return async (account) => ({ id: (await account.api.get(path)).items.find(isMatch).id });
+}
+
+const getDraftParams = buildParamsGetter(
+  '/tasks?type=evaluation',
+  (task) => task.evaluationStatus === 'draft',
+);
+const getReturnedParams = buildParamsGetter(
+  '/tasks?type=evaluation',
+  (task) => task.evaluationStatus === 'returned',
+);
+const getUnsignedParams = buildParamsGetter('/admin/evaluations?queue=awaiting_signature');
+
+async function selectAllRows(page) {
+  await tapButton(page, 'Select');
+  await tapButton(page, 'Select all');
+}
+
+async function chooseTrainees(page) {
+  await tapButton(page, /^Evaluators/);
+  await tapControl(page, 'checkbox', 'Trainees');
+}
+
+module.exports = [
+  {
+    name: 'form-invalid',
+    username: 'ohaddad',
+    route: 'Evaluation',
+    getParams: getDraftParams,
+    prepare: (page) => tapButton(page, 'Submit'),
+  },
+  {
+    name: 'form-offline',
+    username: 'ohaddad',
+    route: 'Evaluation',
+    getParams: getDraftParams,
+    network: 'offline',
+  },
+  {
+    name: 'form-loading',
+    username: 'ohaddad',
+    route: 'Evaluation',
+    getParams: getDraftParams,
+    network: 'loading',
+  },
+  { name: 'form-returned', username: 'ohaddad', route: 'Evaluation', getParams: getReturnedParams },
+  {
+    name: 'sign',
+    username: 'arivera',
+    route: 'Evaluation',
+    getParams: buildParamsGetter('/tasks?type=signature'),
+  },
+  {
+    name: 'flagged',
+    username: 'dbrooks',
+    route: 'Evaluation',
+    getParams: buildParamsGetter('/admin/evaluations?queue=flagged'),
+  },
+  {
+    name: 'unfinished',
+    username: 'dbrooks',
+    route: 'Evaluation',
+    getParams: buildParamsGetter('/admin/evaluations?queue=outstanding'),
+  },
+  {
+    name: 'return',
+    username: 'dbrooks',
+    route: 'Evaluation',
+    getParams: getUnsignedParams,
+    prepare: (page) => tapButton(page, 'Return to evaluator'),
+  },
+  { name: 'history', username: 'arivera', route: 'EvaluationHistory' },
+  { name: 'history-empty', username: 'pstone', route: 'EvaluationHistory' },
+  { name: 'inbox', username: 'dbrooks', route: 'DirectorInbox' },
+  { name: 'inbox-selecting', username: 'dbrooks', route: 'DirectorInbox', prepare: selectAllRows },
+  { name: 'inbox-empty', username: 'pstone', route: 'DirectorInbox' },
+  { name: 'inbox-offline', username: 'dbrooks', route: 'DirectorInbox', network: 'offline' },
+  { name: 'review', username: 'dbrooks', route: 'EvaluationReview' },
+  { name: 'outstanding', username: 'dbrooks', route: 'OutstandingEvaluations' },
+  {
+    name: 'assign-invalid',
+    username: 'dbrooks',
+    route: 'AssignEvaluations',
+    prepare: (page) => tapButton(page, 'Assign'),
+  },
+  {
+    name: 'assign-people',
+    username: 'dbrooks',
+    route: 'AssignEvaluations',
+    prepare: chooseTrainees,
+  },
+];

@@ -1,0 +1,3 @@
+module.exports = async function removeTestServer() {
+  await globalThis.testServer.removeServer();
+};

@@ -1,0 +1,18 @@
+/** The part of AsyncStorage that the app uses, in memory. `entries` is its content. */
+export function createMemoryKeyValueStore(entries = new Map()) {
+  return {
+    entries,
+    getItem: async (key) => entries.get(key) ?? null,
+    multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
+    getAllKeys: async () => [...entries.keys()],
+    async setItem(key, value) {
+      entries.set(key, value);
+    },
+    async removeItem(key) {
+      entries.delete(key);
+    },
+    async multiRemove(keys) {
+      keys.forEach((key) => entries.delete(key));
+    },
+  };
+}
