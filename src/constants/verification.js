@@ -1,0 +1,5 @@
+export const VERIFICATION_STATUSES = {
+  pending: 'pending',
+  verified: 'verified',
+  rejected: 'rejected',
+};

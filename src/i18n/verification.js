@@ -1,0 +1,3 @@
+export const verificationStrings = {
+  statuses: { pending: 'Pending', verified: 'Verified', rejected: 'Rejected' },
+};
