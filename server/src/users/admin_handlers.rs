@@ -1,18 +1,37 @@
-use actix_web::post;
-use actix_web::web::{Data, Json};
+use actix_web::web::{Data, Json, Path, Query};
+use actix_web::{get, patch, post};
 use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
 
-use super::models::{CreatedUser, NewUser};
-use super::queries;
+use super::models::{CreatedUser, Member, MemberChanges, MemberFilter, NewUser};
+use super::{members, queries};
 use crate::audit::{self, Action};
 use crate::auth::{AdminUser, setup_codes};
-use crate::changes::{Audience, Resource};
+use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
-use crate::validation::ValidJson;
+use crate::pagination::{Page, PageQuery};
+use crate::validation::{ValidJson, validate_request};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(create_user);
+    config.service(list_users).service(create_user).service(get_user).service(update_user);
+}
+
+/// Lists the people of the caller's program by name, deactivated ones included.
+#[utoipa::path(tag = "users", params(MemberFilter, PageQuery), responses((status = OK, body = Page<Member>), ApiError))]
+#[get("/admin/users")]
+async fn list_users(
+    admin: AdminUser,
+    database: Data<Database>,
+    filter: Query<MemberFilter>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<Member>>> {
+    validate_request(&*filter)?;
+    let page = page.parse()?;
+
+    let members =
+        members::list_members(&database.pool, admin.program_id, None, &filter, &page).await?;
+    Ok(Json(page.build_page(members, |member| (member.display_name.clone(), member.id))))
 }
 
 /// Adds a person to the caller's program.
@@ -23,12 +42,52 @@ async fn create_user(
     database: Data<Database>,
     request: ValidJson<NewUser>,
 ) -> ApiResult<Json<CreatedUser>> {
-    let mut transaction = database.begin().await?;
+    let mut transaction = members::begin_roster_change(&database, &admin).await?;
     let user = queries::insert_user(&mut transaction, admin.program_id, &request).await?;
     let setup_code = setup_codes::issue_setup_code(&mut transaction, user.id).await?;
 
     audit::insert_event(&mut transaction, &admin, Action::CreateUser, user.id).await?;
-    transaction.publish_change(Resource::Users, Audience::Program(admin.program_id));
     transaction.commit().await?;
     Ok(Json(CreatedUser { user, setup_code }))
+}
+
+/// Returns a person of the caller's program.
+#[utoipa::path(tag = "users", responses((status = OK, body = Member), ApiError))]
+#[get("/admin/users/{id}")]
+async fn get_user(
+    admin: AdminUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<Member>> {
+    Ok(Json(members::get_member(&database.pool, &admin, *id).await?))
+}
+
+/// Edits, deactivates or reactivates a person. The change applies to their next request.
+#[utoipa::path(tag = "users", request_body = MemberChanges, responses((status = OK, body = Member), ApiError))]
+#[patch("/admin/users/{id}")]
+async fn update_user(
+    admin: AdminUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    changes: ValidJson<MemberChanges>,
+) -> ApiResult<Json<Member>> {
+    let mut transaction = members::begin_roster_change(&database, &admin).await?;
+    let previous = members::lock_member(&mut transaction, &admin, *id).await?;
+
+    members::update_member(&mut transaction, &previous, &changes).await?;
+    members::require_administrator(&mut transaction, admin.program_id).await?;
+    let action = match (previous.is_active, changes.is_active) {
+        (true, Some(false)) => Action::DeactivateUser,
+        (false, Some(true)) => Action::ReactivateUser,
+        _ => Action::UpdateUser,
+    };
+    if action == Action::DeactivateUser {
+        members::revoke_access(&mut transaction, &[*id]).await?;
+    }
+    let member = members::get_member(&mut *transaction, &admin, *id).await?;
+
+    audit::insert_event(&mut transaction, &admin, action, *id).await?;
+    transaction.publish_change_to_users(Resource::Users, &[*id]);
+    transaction.commit().await?;
+    Ok(Json(member))
 }

@@ -1,16 +1,20 @@
-use actix_web::get;
 use actix_web::web::{Data, Json, Query};
+use actix_web::{get, put};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::directory::{self, Person};
+use super::models::ChangeEmailRequest;
 use super::{User, queries};
-use crate::auth::CurrentUser;
+use crate::audit::{self, Action};
+use crate::auth::{CurrentUser, accounts, setup_codes};
+use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
+use crate::validation::ValidJson;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_current_user).service(list_people);
+    config.service(get_current_user).service(change_email).service(list_people);
 }
 
 /// Returns the caller's own record.
@@ -18,6 +22,28 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 #[get("/me")]
 async fn get_current_user(user: CurrentUser, database: Data<Database>) -> ApiResult<Json<User>> {
     Ok(Json(queries::get_user(&database.pool, user.id).await?))
+}
+
+/// Changes the caller's email address, to which reset codes are sent.
+#[utoipa::path(tag = "users", request_body = ChangeEmailRequest, responses((status = OK, body = User), ApiError))]
+#[put("/me/email")]
+async fn change_email(
+    user: CurrentUser,
+    database: Data<Database>,
+    request: ValidJson<ChangeEmailRequest>,
+) -> ApiResult<Json<User>> {
+    accounts::confirm_current_password(&database.pool, &user, &request.current_password).await?;
+
+    let mut transaction = database.begin().await?;
+    // A code that was mailed to the previous address must not open the account.
+    setup_codes::revoke_setup_code(&mut transaction, user.id).await?;
+    queries::update_email(&mut transaction, user.id, request.email.trim()).await?;
+    let changed_user = queries::get_user(&mut *transaction, user.id).await?;
+
+    audit::insert_event(&mut transaction, &user, Action::ChangeEmail, user.id).await?;
+    transaction.publish_owned_change(Resource::Users, user.id, user.program_id);
+    transaction.commit().await?;
+    Ok(Json(changed_user))
 }
 
 /// Lists the active people of the caller's institution, by name.

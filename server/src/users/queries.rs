@@ -1,8 +1,7 @@
-use itertools::Itertools;
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::{NewUser, Role, User};
+use super::{NewUser, Role, User, normalize_roles};
 use crate::auth::accounts::normalize_identifier;
 use crate::error::{ApiError, ApiResult};
 use crate::validation::trim_optional_text;
@@ -28,7 +27,7 @@ pub async fn insert_user(
     user: &NewUser,
 ) -> ApiResult<User> {
     let username = normalize_identifier(&user.username);
-    let roles: Vec<Role> = user.roles.iter().copied().sorted().dedup().collect();
+    let roles = normalize_roles(&user.roles);
 
     let user_id = sqlx::query_scalar!(
         "INSERT INTO users (institution_id, program_id, username, display_name, email, roles, pgy_level)
@@ -46,13 +45,32 @@ pub async fn insert_user(
     )
     .fetch_optional(&mut *connection)
     .await?
-    .ok_or_else(|| {
-        ApiError::validation_failed(
-            "username",
-            "Someone at your institution already has this username",
-            format!("username {username:?} already exists"),
-        )
-    })?;
+    .ok_or_else(|| build_duplicate_username_error(&username))?;
 
     Ok(get_user(connection, user_id).await?)
+}
+
+pub async fn update_email(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    email: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users
+         SET email = $2
+         WHERE id = $1",
+        user_id,
+        email
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub(super) fn build_duplicate_username_error(username: &str) -> ApiError {
+    ApiError::validation_failed(
+        "username",
+        "Someone at your institution already has this username",
+        format!("username {username:?} already exists"),
+    )
 }

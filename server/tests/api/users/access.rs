@@ -1,6 +1,8 @@
+use reqwest::Method;
 use serde_json::json;
 use uuid::Uuid;
 
+use super::fixtures::build_user_path;
 use crate::support::TestRequest;
 use crate::support::access::{AccessRow, ExpectedStatuses, assert_access_rows};
 
@@ -12,6 +14,40 @@ pub fn list_access_rows() -> Vec<AccessRow> {
             let body = json!({ "username": Uuid::new_v4(), "displayName": "Sam Okafor", "roles": ["trainee"] });
             TestRequest::post("/admin/users", body)
         }),
+        AccessRow::without_input("GET /admin/users", ExpectedStatuses::for_admins(200, 200)),
+        AccessRow::new(
+            "GET /admin/users/{id}",
+            ExpectedStatuses::for_admins(200, 404),
+            async |app| TestRequest::get(&build_user_path(app.trainee.id)),
+        ),
+        AccessRow::new(
+            "PATCH /admin/users/{id}",
+            ExpectedStatuses::for_admins(200, 404),
+            async |app| {
+                TestRequest::new(Method::PATCH, &build_user_path(app.trainee.id))
+                    .with_json(json!({ "pgyLevel": 3 }))
+            },
+        ),
+        // The test users have no password, so each reaches the handler and fails its confirmation.
+        AccessRow::new("PUT /me/email", ExpectedStatuses::for_signed_in(422), async |_| {
+            let body = json!({ "email": "new@example.org", "currentPassword": "not the password" });
+            TestRequest::new(Method::PUT, "/me/email").with_json(body)
+        }),
+        AccessRow::without_input(
+            "GET /admin/academic-year",
+            ExpectedStatuses::for_admins(200, 200),
+        ),
+        AccessRow::new(
+            "POST /admin/academic-year/advance",
+            ExpectedStatuses::for_admins(200, 409),
+            async |app| {
+                let decision = json!({ "userId": app.trainee.id, "pgyLevel": 2, "action": "hold" });
+                TestRequest::post(
+                    "/admin/academic-year/advance",
+                    json!({ "id": Uuid::new_v4(), "decisions": [decision] }),
+                )
+            },
+        ),
     ]
 }
 

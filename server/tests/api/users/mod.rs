@@ -1,3 +1,8 @@
+mod academic_year;
 pub mod access;
 mod creation;
 mod directory;
+mod email;
+pub mod fixtures;
+mod search;
+mod updates;
