@@ -25,7 +25,16 @@ CREATE TABLE schedule_entries (
     location text,
     is_imported boolean NOT NULL DEFAULT false,
     CHECK (num_nonnulls(rotation_id, start_date, end_date) = CASE kind WHEN 'rotation' THEN 3 ELSE 0 END),
-    UNIQUE (user_id, end_at, start_at, kind, title, program_id)
+    CONSTRAINT schedule_entries_are_distinct UNIQUE (user_id, end_at, start_at, kind, title, program_id)
 );
 
 CREATE INDEX schedule_entries_by_program ON schedule_entries (program_id, end_at);
+CREATE INDEX schedule_entries_by_rotation ON schedule_entries (rotation_id, end_date)
+    WHERE rotation_id IS NOT NULL;
+
+-- A user has a row while their feed is on.
+CREATE TABLE calendar_feeds (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    -- Not hashed: the owner can read the address again, and it opens only their schedule.
+    token text NOT NULL UNIQUE
+);

@@ -15,10 +15,12 @@ CREATE TABLE conferences (
     cme_template_id uuid REFERENCES templates,
     cme_credit_hours double precision,
     is_cancelled boolean NOT NULL DEFAULT false,
+    created_at timestamptz NOT NULL DEFAULT now(),
     UNIQUE (institution_id, code)
 );
 
 CREATE INDEX conferences_by_program ON conferences (program_id, start_at, id);
+CREATE INDEX conferences_by_time_range ON conferences (program_id, end_at, start_at);
 
 CREATE TYPE attendance_method AS ENUM ('qr', 'code', 'admin');
 
@@ -33,3 +35,15 @@ CREATE TABLE attendance (
 );
 
 CREATE INDEX attendance_by_user ON attendance (user_id, recorded_at, id);
+
+-- The denominator of attendance rates: each member of the program who attended a conference, or
+-- who is active and had an account when it was held or entered.
+CREATE VIEW expected_attendance AS
+SELECT conferences.id AS conference_id, conferences.start_at, users.id AS user_id,
+       'trainee' = ANY(users.roles) AS is_trainee, attendance.id IS NOT NULL AS is_attended
+FROM conferences
+JOIN users ON users.program_id = conferences.program_id
+LEFT JOIN attendance ON attendance.conference_id = conferences.id AND attendance.user_id = users.id
+WHERE NOT conferences.is_cancelled
+  AND (attendance.id IS NOT NULL
+       OR (users.is_active AND users.created_at <= greatest(conferences.end_at, conferences.created_at)));

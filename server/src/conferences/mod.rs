@@ -1,3 +1,5 @@
+pub mod check_in_window;
+
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(_config: &mut ServiceConfig) {}

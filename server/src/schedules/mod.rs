@@ -1,3 +1,25 @@
+//! Rotations, schedule entries and the calendar feed.
+
+mod admin_handlers;
+mod calendar;
+mod calendar_feed;
+mod models;
+mod own_schedule;
+mod queries;
+mod requests;
+mod rotation_handlers;
+mod rotations;
+mod rules;
+
+pub use models::{Rotation, ScheduleEntry, ScheduleKind};
+pub use own_schedule::load_today;
+pub use requests::{DateRangeQuery, TimeBounds};
+pub use rules::{get_rotation_instants, validate_time_range};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(own_schedule::list_own_schedule_entries);
+    admin_handlers::configure_routes(config);
+    rotation_handlers::configure_routes(config);
+    calendar_feed::configure_routes(config);
+}

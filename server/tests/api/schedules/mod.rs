@@ -1,1 +1,5 @@
 pub mod access;
+mod calendar_feed;
+mod entries;
+pub mod fixtures;
+mod rotations;
