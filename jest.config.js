@@ -12,7 +12,11 @@ function buildProject(platform) {
 }
 
 module.exports = {
-  projects: [buildProject('ios'), buildProject('android')],
+  // The fault tests render no screens, so one preset is enough for them.
+  projects: [
+    buildProject('ios'),
+    { ...buildProject('android'), testPathIgnorePatterns: ['<rootDir>/tests/faults'] },
+  ],
   globalSetup: '<rootDir>/tests/support/globalSetup.js',
   globalTeardown: '<rootDir>/tests/support/globalTeardown.js',
   testTimeout: 120_000,

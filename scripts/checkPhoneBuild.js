@@ -9,7 +9,8 @@ const { runScript } = require('./runScript');
 
 const OUTPUT_DIRECTORY = path.join(LOCAL_DIRECTORY, 'phone');
 const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE'];
-const EXPECTED_IOS_USAGE_KEYS = ['NSCameraUsageDescription'];
+// expo-dev-client adds the local-network key, and a build phase that removes it from releases.
+const EXPECTED_IOS_USAGE_KEYS = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'];
 
 function readExportedJson(relativePath) {
   return JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));

@@ -18,7 +18,7 @@ function buildDatabaseUrl(databaseName) {
 }
 
 /** Gives node-postgres the defaults that the server's driver has: the socket and the OS user. */
-function addConnectionDefaults(databaseUrl) {
+function createDatabaseClient(databaseUrl) {
   const url = new URL(databaseUrl);
   const socketName = `.s.PGSQL.${process.env.PGPORT ?? 5432}`;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
@@ -29,12 +29,12 @@ function addConnectionDefaults(databaseUrl) {
     url.searchParams.set('host', process.env.PGHOST ?? socketDirectory ?? 'localhost');
   if (!url.username && !url.searchParams.has('user'))
     url.searchParams.set('user', process.env.PGUSER ?? os.userInfo().username);
-  return url.href;
+  return new Client({ connectionString: url.href });
 }
 
 /** Runs one statement on a connection of its own and returns the rows. */
 async function runSql(databaseUrl, statement, parameters) {
-  const client = new Client({ connectionString: addConnectionDefaults(databaseUrl) });
+  const client = createDatabaseClient(databaseUrl);
   await client.connect().catch((error) => {
     throw new Error(
       `Cannot reach PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL in .env.`,
@@ -67,6 +67,7 @@ module.exports = {
   DATABASE_URL,
   buildDatabaseUrl,
   checkDatabaseServer,
+  createDatabaseClient,
   dropDatabase,
   getDatabaseName,
   runSql,

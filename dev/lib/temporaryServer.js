@@ -18,19 +18,30 @@ async function startTemporaryServer({ executablePath = buildServer(), variables 
   const documentsDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'precepta-documents-'));
   await runServerCommand({ executablePath, databaseUrl }, ['migrate']);
 
-  const server = await startServer({
-    executablePath,
-    databaseUrl,
-    onLogEntry: printServerError,
-    variables: {
-      BIND_ADDRESS: '127.0.0.1:0',
-      JWT_SECRET: randomBytes(32).toString('hex'),
-      DOCUMENTS_DIRECTORY: documentsDirectory,
-      PUBLIC_URL: undefined,
-      SMTP_URL: undefined,
-      ...variables,
-    },
-  });
+  const serverVariables = {
+    BIND_ADDRESS: '127.0.0.1:0',
+    JWT_SECRET: randomBytes(32).toString('hex'),
+    DOCUMENTS_DIRECTORY: documentsDirectory,
+    PUBLIC_URL: undefined,
+    SMTP_URL: undefined,
+    ...variables,
+  };
+  const startProcess = (changedVariables) =>
+    startServer({
+      executablePath,
+      databaseUrl,
+      onLogEntry: printServerError,
+      variables: { ...serverVariables, ...changedVariables },
+    });
+  let server = await startProcess();
+
+  async function killAndRestartServer(changedVariables) {
+    await server.stopServer('SIGKILL');
+    server = await startProcess({
+      BIND_ADDRESS: new URL(server.baseUrl).host,
+      ...changedVariables,
+    });
+  }
 
   async function removeServer() {
     await server.stopServer();
@@ -38,7 +49,15 @@ async function startTemporaryServer({ executablePath = buildServer(), variables 
     fs.rmSync(documentsDirectory, { recursive: true, force: true });
   }
 
-  return { ...server, removeServer };
+  return {
+    executablePath,
+    databaseUrl,
+    documentsDirectory,
+    baseUrl: server.baseUrl,
+    getProcessId: () => server.processId,
+    killAndRestartServer,
+    removeServer,
+  };
 }
 
 module.exports = { startTemporaryServer };

@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+
+import {
+  assignEvaluation,
+  createEvaluationProgram,
+  submitEvaluation,
+} from '../../../../tests/support/evaluationFixtures';
+import {
+  enterText,
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../tests/support/renderApp';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { formatApiDate } from '../../../utils/dates';
+
+let program;
+
+beforeEach(async () => {
+  program = await createEvaluationProgram();
+});
+
+async function openSubmittedEvaluation() {
+  const { id } = await submitEvaluation(program);
+  await renderApp(program.admin, { route: ROUTE_NAMES.evaluationReview });
+  await pressButton(/Ana Rivera/);
+  return id;
+}
+
+test('the PD inbox acknowledges many evaluations at once', async () => {
+  await Promise.all([submitEvaluation(program, 1), submitEvaluation(program, 2)]);
+  await renderApp(program.admin, { route: ROUTE_NAMES.directorInbox });
+  await pressButton('Select');
+  await pressButton('Select all');
+
+  await pressButton('Acknowledge 2');
+
+  expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Flag', 'Flag for follow-up', { flagComment: 'See me' }],
+  ['Return', 'Return to evaluator', { status: 'returned', reviewComment: 'See me' }],
+  ['Void', 'Void evaluation', { status: 'voided', voidReason: 'See me' }],
+])('%s stores the administrator’s comment', async (confirmLabel, rowLabel, expectedFields) => {
+  const id = await openSubmittedEvaluation();
+  await pressButton(rowLabel);
+  await enterText(/^(Comment|Reason)$/, 'See me');
+
+  await pressButton(confirmLabel);
+
+  await screen.findByRole('status');
+  expect(await program.admin.api.get(`/evaluations/${id}`)).toMatchObject(expectedFields);
+});
+
+test('Return needs a comment', async () => {
+  await openSubmittedEvaluation();
+  await pressButton('Return to evaluator');
+
+  await pressButton('Return');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Say what should change');
+});
+
+test('an outstanding assignment gets a new due date', async () => {
+  const { id } = await assignEvaluation(program);
+  const newDueDate = formatApiDate(dayjs().add(1, 'month'));
+  await renderApp(program.admin, { route: ROUTE_NAMES.outstandingEvaluations });
+  await pressButton(/Omar Haddad/);
+  await pressButton('Change due date');
+
+  await pickDateOrTime(newDueDate);
+
+  await screen.findByText('Due date changed');
+  expect(formatApiDate((await program.admin.api.get(`/evaluations/${id}`)).dueAt)).toBe(newDueDate);
+});
+
+test('leaving a half-filled assignment asks first', async () => {
+  await renderApp(program.admin, { route: ROUTE_NAMES.assignEvaluations });
+  await pressControl('radio', 'In 2 weeks');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
