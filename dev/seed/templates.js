@@ -21,7 +21,7 @@ function buildTemplates(subcompetenciesByCode) {
     type: 'milestone',
     text,
     required: true,
-    subcompetencyId: subcompetenciesByCode[code]?.id,
+    subcompetencyId: subcompetenciesByCode[code].id,
   });
 
   return {
@@ -82,7 +82,7 @@ function buildTemplates(subcompetenciesByCode) {
   };
 }
 
-async function seedTemplates({ coordinator, subcompetenciesByCode = {} }) {
+async function seedTemplates({ coordinator, subcompetenciesByCode }) {
   const templates = {};
   for (const [key, template] of Object.entries(buildTemplates(subcompetenciesByCode))) {
     templates[key] = await coordinator.api.post('/admin/templates', template);

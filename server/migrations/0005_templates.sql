@@ -6,7 +6,9 @@ CREATE TABLE subcompetencies (
     competency text NOT NULL,
     -- Empty, or one description for each of levels 1 to 5.
     level_descriptions text[] NOT NULL DEFAULT '{}',
-    is_archived boolean NOT NULL DEFAULT false
+    is_archived boolean NOT NULL DEFAULT false,
+    -- Subcompetencies are shown in the order in which the program entered them.
+    sort_order bigint NOT NULL GENERATED ALWAYS AS IDENTITY
 );
 
 CREATE UNIQUE INDEX subcompetencies_by_code ON subcompetencies (program_id, lower(code));
@@ -30,7 +32,8 @@ CREATE TABLE templates (
     requires_subject_signature boolean NOT NULL,
     is_anonymous boolean NOT NULL,
     is_on_demand boolean NOT NULL,
-    is_archived boolean NOT NULL DEFAULT false
+    is_archived boolean NOT NULL DEFAULT false,
+    revision integer NOT NULL DEFAULT 1
 );
 
 CREATE INDEX templates_by_program ON templates (program_id, name, id);

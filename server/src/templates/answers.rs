@@ -9,7 +9,8 @@ use crate::validation::{check_field, require, validate_text};
 const DEFAULT_SCALE_POINT_COUNT: usize = 5;
 const MAX_MILESTONE_LEVEL: f64 = 5.0;
 const MILESTONE_STEP: f64 = 0.5;
-const NON_NUMERIC_MILESTONE_ANSWERS: [&str; 2] = ["not_assessable", "below_level_1"];
+pub const BELOW_LEVEL_1_ANSWER: &str = "below_level_1";
+const NON_NUMERIC_MILESTONE_ANSWERS: [&str; 2] = ["not_assessable", BELOW_LEVEL_1_ANSWER];
 
 /// Checks each answer against its question, and leaves out null and blank ones.
 pub fn parse_answers(

@@ -1,7 +1,7 @@
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::questions::{Question, QuestionType, TemplateKind};
@@ -26,6 +26,16 @@ pub struct FormTemplate {
     pub is_anonymous: bool,
     pub is_on_demand: bool,
     pub is_archived: bool,
+    /// Increases with each edit.
+    pub revision: i32,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+pub struct TemplateFilter {
+    /// `true` lists the archived templates instead of the active ones.
+    pub is_archived: Option<bool>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -46,6 +56,8 @@ pub struct TemplateRequest {
     pub is_on_demand: bool,
     #[garde(custom(validate_question_count), dive)]
     pub questions: Vec<QuestionRequest>,
+    /// For an edit: the revision that it is based on. Without it, the last edit wins.
+    pub revision: Option<i32>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -65,6 +77,5 @@ pub struct QuestionRequest {
 }
 
 fn validate_question_count(questions: &[QuestionRequest], _: &()) -> garde::Result {
-    require(!questions.is_empty(), "Add at least one question")?;
     require(questions.len() <= MAX_QUESTION_COUNT, "A form can have at most 200 questions")
 }

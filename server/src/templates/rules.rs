@@ -6,9 +6,9 @@ use std::ops::RangeInclusive;
 use itertools::Itertools;
 use uuid::Uuid;
 
-use super::models::{QuestionRequest, TemplateRequest};
+use super::models::{FormTemplate, QuestionRequest, TemplateRequest};
 use super::questions::{Question, QuestionType, SubcompetencySnapshot, TemplateKind};
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::validation::{check_field, require};
 
 const MAX_FOCUSED_QUESTION_COUNT: usize = 5;
@@ -25,6 +25,16 @@ pub fn build_template_content(
     subcompetencies: &HashMap<Uuid, SubcompetencySnapshot>,
 ) -> ApiResult<TemplateContent> {
     validate_anonymity(request)?;
+
+    let lists_subcompetencies =
+        request.kind == TemplateKind::SelfAssessment && !subcompetencies.is_empty();
+    check_field(
+        "questions",
+        require(
+            lists_subcompetencies || !request.questions.is_empty(),
+            "Add at least one question",
+        ),
+    )?;
 
     let questions: Vec<Question> = request
         .questions
@@ -46,6 +56,46 @@ pub fn build_template_content(
     let competency =
         is_focused.then(|| resolve_focused_competency(request, &questions)).transpose()?;
     Ok(TemplateContent { questions, competency })
+}
+
+pub fn validate_edit(template: &FormTemplate, request: &TemplateRequest) -> ApiResult<()> {
+    check_field(
+        "kind",
+        require(request.kind == template.kind, "A form’s type can’t change. Create a new form."),
+    )?;
+
+    match request.revision.filter(|revision| *revision != template.revision) {
+        Some(revision) => Err(ApiError {
+            current_revision: Some(template.revision),
+            ..ApiError::new(
+                ErrorCode::RevisionConflict,
+                "This form has changed since you opened it",
+                format!("revision {revision} is not the stored revision {}", template.revision),
+            )
+        }),
+        None => Ok(()),
+    }
+}
+
+/// Gives each unchanged question the id that it had, so that its answers stay comparable across
+/// edits of the template.
+pub fn reuse_question_ids(questions: &mut [Question], previous_questions: &[Question]) {
+    let mut candidates = previous_questions.iter().collect_vec();
+
+    for question in questions {
+        if let Some(index) = candidates.iter().position(|other| is_same_question(question, other)) {
+            question.id = candidates.remove(index).id;
+        }
+    }
+}
+
+/// `required` is ignored, because it does not affect what an answer means.
+fn is_same_question(question: &Question, other: &Question) -> bool {
+    question.question_type == other.question_type
+        && question.text == other.text
+        && question.options == other.options
+        && question.correct_option == other.correct_option
+        && question.subcompetency_id == other.subcompetency_id
 }
 
 fn validate_anonymity(request: &TemplateRequest) -> ApiResult<()> {
@@ -124,17 +174,18 @@ fn resolve_focused_competency(
         ),
     )?;
 
-    let competencies = questions
-        .iter()
-        .filter_map(|question| question.subcompetency.as_ref())
-        .map(|subcompetency| subcompetency.competency.as_str())
-        .chain(request.competency.as_deref().map(str::trim))
-        .unique_by(|competency| competency.to_lowercase())
-        .collect_vec();
-    check_field(
-        "questions",
-        require(competencies.len() <= 1, "A focused form covers one competency"),
-    )?;
+    let mut competency = request.competency.as_deref().map(str::trim);
+    for (index, question) in questions.iter().enumerate() {
+        let Some(subcompetency) = &question.subcompetency else { continue };
+        let expected = competency.get_or_insert(&subcompetency.competency);
+        check_field(
+            &format!("questions[{index}].subcompetencyId"),
+            require(
+                expected.to_lowercase() == subcompetency.competency.to_lowercase(),
+                &format!("A focused form covers one competency. Choose from {expected}."),
+            ),
+        )?;
+    }
 
-    Ok(competencies.first().copied().unwrap_or(request.name.trim()).to_owned())
+    Ok(competency.unwrap_or(request.name.trim()).to_owned())
 }

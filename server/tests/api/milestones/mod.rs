@@ -1,1 +1,5 @@
 pub mod access;
+pub mod fixtures;
+mod ratings;
+mod self_assessments;
+mod subcompetencies;

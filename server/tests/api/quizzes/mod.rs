@@ -1,1 +1,5 @@
 pub mod access;
+mod assignment;
+mod attempts;
+pub mod fixtures;
+mod results;

@@ -1,3 +1,5 @@
 pub mod access;
+mod archiving;
 mod creation;
+mod editing;
 pub mod fixtures;
