@@ -1,3 +1,24 @@
+//! Procedure and patient logs, their verification, and the competency report.
+
+pub mod competency;
+mod editing;
+mod events;
+mod filters;
+mod headers;
+mod models;
+mod patients;
+mod procedure_types;
+mod procedures;
+mod review;
+mod rules;
+
+pub use models::{AgeBand, CareSetting, ProcedureRole};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub fn configure_routes(config: &mut ServiceConfig) {
+    procedures::configure_routes(config);
+    patients::configure_routes(config);
+    review::configure_routes(config);
+    competency::configure_routes(config);
+    procedure_types::configure_routes(config);
+}

@@ -1,0 +1,171 @@
+use actix_web::web::{Data, Json, Path, Query};
+use actix_web::{HttpResponse, delete, get, post};
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use super::models::{PatientLog, SavePatientLogRequest, SettingFilter};
+use super::queries;
+use crate::auth::{AdminUser, CurrentUser};
+use crate::database::{Database, Transaction};
+use crate::error::{ApiError, ApiResult};
+use crate::logs::editing;
+use crate::logs::filters::LogQuery;
+use crate::logs::models::LogType;
+use crate::logs::review::{self, Decision, RejectLogRequest, VerifyPatientLogRequest};
+use crate::pagination::{Page, PageQuery};
+use crate::sync::{self, DeleteQuery, SavedRecord};
+use crate::validation::{ValidJson, validate_request};
+
+const LOG_TYPE: LogType = LogType::PatientLog;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(list_patient_logs)
+        .service(save_patient_log)
+        .service(get_patient_log)
+        .service(delete_patient_log)
+        .service(verify_patient_log)
+        .service(reject_patient_log)
+        .service(unverify_patient_log);
+}
+
+/// Lists one person's patient logs, newest first.
+#[utoipa::path(
+    tag = "logs",
+    params(LogQuery, SettingFilter, PageQuery),
+    responses((status = OK, body = Page<PatientLog>), ApiError)
+)]
+#[get("/patient-logs")]
+async fn list_patient_logs(
+    user: CurrentUser,
+    database: Data<Database>,
+    query: Query<LogQuery>,
+    setting_filter: Query<SettingFilter>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<PatientLog>>> {
+    let page = page.parse()?;
+    let filter = query.authorize_filter(&database.pool, &user).await?;
+    let logs = queries::list_logs(&database.pool, &filter, setting_filter.setting, &page).await?;
+    Ok(Json(page.build_page(logs, |log| (log.date, log.created_at, log.id))))
+}
+
+/// Creates or edits one of the caller's patient logs.
+#[utoipa::path(
+    tag = "logs",
+    responses(
+        (status = OK, body = PatientLog),
+        (status = NO_CONTENT, description = "A repeated write to a log that was deleted since"),
+        ApiError
+    )
+)]
+#[post("/patient-logs")]
+async fn save_patient_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    request: Json<SavePatientLogRequest>,
+) -> ApiResult<SavedRecord<PatientLog>> {
+    sync::apply_save(
+        &database,
+        request.common.to_write(LOG_TYPE, &user),
+        async |transaction| store_log(transaction, &user, &request).await,
+        async |connection| Ok(queries::find_log(connection, &user, request.common.id).await?),
+    )
+    .await
+}
+
+async fn store_log(
+    transaction: &mut Transaction,
+    owner: &CurrentUser,
+    request: &SavePatientLogRequest,
+) -> ApiResult<PatientLog> {
+    validate_request(request)?;
+    let save = editing::validate_save(transaction, owner, LOG_TYPE, &request.common).await?;
+
+    let log =
+        queries::upsert_log(transaction, owner, request, save.supervisor_name.as_deref()).await?;
+    editing::publish_save(transaction, owner, LOG_TYPE, &request.common, &save).await?;
+    Ok(log)
+}
+
+/// Returns a patient log to its owner, its supervisor or an administrator.
+#[utoipa::path(tag = "logs", responses((status = OK, body = PatientLog), ApiError))]
+#[get("/patient-logs/{id}")]
+async fn get_patient_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<PatientLog>> {
+    let log = queries::find_log(&database.pool, &user, *id).await?;
+    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+}
+
+/// Deletes one of the caller's patient logs, unless it is verified.
+#[utoipa::path(tag = "logs", params(DeleteQuery), responses((status = NO_CONTENT), ApiError))]
+#[delete("/patient-logs/{id}")]
+async fn delete_patient_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    query: Query<DeleteQuery>,
+) -> ApiResult<HttpResponse> {
+    let write = query.to_write(LOG_TYPE.get_resource(), user.id, *id);
+    sync::apply_delete(&database, write, async |transaction| {
+        editing::delete_log(transaction, LOG_TYPE, write).await
+    })
+    .await
+}
+
+/// Verifies a pending patient log as its supervisor or an administrator.
+#[utoipa::path(tag = "logs", responses((status = OK, body = PatientLog), ApiError))]
+#[post("/patient-logs/{id}/verify")]
+async fn verify_patient_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    request: Json<VerifyPatientLogRequest>,
+) -> ApiResult<Json<PatientLog>> {
+    let decision = Decision::verify(None);
+    let mut transaction = database.begin().await?;
+    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
+        .await?;
+    commit_review(transaction, &user, *id).await
+}
+
+/// Rejects a pending patient log as its supervisor or an administrator.
+#[utoipa::path(tag = "logs", request_body = RejectLogRequest, responses((status = OK, body = PatientLog), ApiError))]
+#[post("/patient-logs/{id}/reject")]
+async fn reject_patient_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    request: ValidJson<RejectLogRequest>,
+) -> ApiResult<Json<PatientLog>> {
+    let decision = Decision::reject(&request.reason);
+    let mut transaction = database.begin().await?;
+    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
+        .await?;
+    commit_review(transaction, &user, *id).await
+}
+
+/// Makes a verified patient log pending again.
+#[utoipa::path(tag = "logs", responses((status = OK, body = PatientLog), ApiError))]
+#[post("/admin/patient-logs/{id}/unverify")]
+async fn unverify_patient_log(
+    admin: AdminUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<PatientLog>> {
+    let mut transaction = database.begin().await?;
+    review::unverify_log(&mut transaction, &admin, LOG_TYPE, *id).await?;
+    commit_review(transaction, &admin, *id).await
+}
+
+async fn commit_review(
+    mut transaction: Transaction,
+    reviewer: &CurrentUser,
+    id: Uuid,
+) -> ApiResult<Json<PatientLog>> {
+    let log = queries::find_log(&mut *transaction, reviewer, id).await?;
+    transaction.commit().await?;
+    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+}

@@ -1,0 +1,5 @@
+mod handlers;
+mod models;
+mod queries;
+
+pub use handlers::configure_routes;

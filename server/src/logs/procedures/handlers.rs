@@ -1,0 +1,183 @@
+use actix_web::web::{Data, Json, Path, Query};
+use actix_web::{HttpResponse, delete, get, post};
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use super::models::{ProcedureFilter, ProcedureLog, SaveProcedureLogRequest};
+use super::queries;
+use crate::auth::{AdminUser, CurrentUser};
+use crate::database::{Database, Transaction};
+use crate::error::{ApiError, ApiResult};
+use crate::logs::editing;
+use crate::logs::filters::LogQuery;
+use crate::logs::models::LogType;
+use crate::logs::review::{self, Decision, RejectLogRequest, VerifyProcedureLogRequest};
+use crate::pagination::{Page, PageQuery};
+use crate::sync::{self, DeleteQuery, SavedRecord};
+use crate::validation::{ValidJson, validate_request};
+
+const LOG_TYPE: LogType = LogType::Procedure;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(list_procedure_logs)
+        .service(save_procedure_log)
+        .service(get_procedure_log)
+        .service(delete_procedure_log)
+        .service(verify_procedure_log)
+        .service(reject_procedure_log)
+        .service(unverify_procedure_log);
+}
+
+/// Lists one person's procedure logs, newest first.
+#[utoipa::path(
+    tag = "logs",
+    params(LogQuery, ProcedureFilter, PageQuery),
+    responses((status = OK, body = Page<ProcedureLog>), ApiError)
+)]
+#[get("/procedure-logs")]
+async fn list_procedure_logs(
+    user: CurrentUser,
+    database: Data<Database>,
+    query: Query<LogQuery>,
+    procedure_filter: Query<ProcedureFilter>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<ProcedureLog>>> {
+    let page = page.parse()?;
+    let filter = query.authorize_filter(&database.pool, &user).await?;
+    let logs = queries::list_logs(&database.pool, &filter, &procedure_filter, &page).await?;
+    Ok(Json(page.build_page(logs, |log| (log.date, log.created_at, log.id))))
+}
+
+/// Creates or edits one of the caller's procedure logs.
+#[utoipa::path(
+    tag = "logs",
+    responses(
+        (status = OK, body = ProcedureLog),
+        (status = NO_CONTENT, description = "A repeated write to a log that was deleted since"),
+        ApiError
+    )
+)]
+#[post("/procedure-logs")]
+async fn save_procedure_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    request: Json<SaveProcedureLogRequest>,
+) -> ApiResult<SavedRecord<ProcedureLog>> {
+    sync::apply_save(
+        &database,
+        request.common.to_write(LOG_TYPE, &user),
+        async |transaction| store_log(transaction, &user, &request).await,
+        async |connection| Ok(queries::find_log(connection, &user, request.common.id).await?),
+    )
+    .await
+}
+
+async fn store_log(
+    transaction: &mut Transaction,
+    owner: &CurrentUser,
+    request: &SaveProcedureLogRequest,
+) -> ApiResult<ProcedureLog> {
+    validate_request(request)?;
+    let save = editing::validate_save(transaction, owner, LOG_TYPE, &request.common).await?;
+
+    let supervisor_name = save.supervisor_name.as_deref();
+    let Some(log) = queries::upsert_log(transaction, owner, request, supervisor_name).await? else {
+        let write = request.common.to_write(LOG_TYPE, owner);
+        editing::lock_editable_log(transaction, LOG_TYPE, write).await?;
+        return Err(ApiError::validation_failed(
+            "procedureTypeId",
+            "Choose a procedure from your program’s list",
+            format!(
+                "procedureTypeId {} is not of program {}",
+                request.procedure_type_id, owner.program_id
+            ),
+        ));
+    };
+
+    editing::publish_save(transaction, owner, LOG_TYPE, &request.common, &save).await?;
+    Ok(log)
+}
+
+/// Returns a procedure log to its owner, its supervisor or an administrator.
+#[utoipa::path(tag = "logs", responses((status = OK, body = ProcedureLog), ApiError))]
+#[get("/procedure-logs/{id}")]
+async fn get_procedure_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<ProcedureLog>> {
+    let log = queries::find_log(&database.pool, &user, *id).await?;
+    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+}
+
+/// Deletes one of the caller's procedure logs, unless it is verified.
+#[utoipa::path(tag = "logs", params(DeleteQuery), responses((status = NO_CONTENT), ApiError))]
+#[delete("/procedure-logs/{id}")]
+async fn delete_procedure_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    query: Query<DeleteQuery>,
+) -> ApiResult<HttpResponse> {
+    let write = query.to_write(LOG_TYPE.get_resource(), user.id, *id);
+    sync::apply_delete(&database, write, async |transaction| {
+        editing::delete_log(transaction, LOG_TYPE, write).await
+    })
+    .await
+}
+
+/// Verifies a pending procedure log as its supervisor or an administrator.
+#[utoipa::path(tag = "logs", responses((status = OK, body = ProcedureLog), ApiError))]
+#[post("/procedure-logs/{id}/verify")]
+async fn verify_procedure_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    request: Json<VerifyProcedureLogRequest>,
+) -> ApiResult<Json<ProcedureLog>> {
+    let decision = Decision::verify(request.verified_role);
+    let mut transaction = database.begin().await?;
+    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
+        .await?;
+    commit_review(transaction, &user, *id).await
+}
+
+/// Rejects a pending procedure log as its supervisor or an administrator.
+#[utoipa::path(tag = "logs", request_body = RejectLogRequest, responses((status = OK, body = ProcedureLog), ApiError))]
+#[post("/procedure-logs/{id}/reject")]
+async fn reject_procedure_log(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    request: ValidJson<RejectLogRequest>,
+) -> ApiResult<Json<ProcedureLog>> {
+    let decision = Decision::reject(&request.reason);
+    let mut transaction = database.begin().await?;
+    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
+        .await?;
+    commit_review(transaction, &user, *id).await
+}
+
+/// Makes a verified procedure log pending again.
+#[utoipa::path(tag = "logs", responses((status = OK, body = ProcedureLog), ApiError))]
+#[post("/admin/procedure-logs/{id}/unverify")]
+async fn unverify_procedure_log(
+    admin: AdminUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<ProcedureLog>> {
+    let mut transaction = database.begin().await?;
+    review::unverify_log(&mut transaction, &admin, LOG_TYPE, *id).await?;
+    commit_review(transaction, &admin, *id).await
+}
+
+async fn commit_review(
+    mut transaction: Transaction,
+    reviewer: &CurrentUser,
+    id: Uuid,
+) -> ApiResult<Json<ProcedureLog>> {
+    let log = queries::find_log(&mut *transaction, reviewer, id).await?;
+    transaction.commit().await?;
+    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+}

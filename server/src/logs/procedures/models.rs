@@ -1,0 +1,60 @@
+use chrono::{DateTime, NaiveDate, Utc};
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use crate::logs::editing::CommonLogFields;
+use crate::logs::{AgeBand, ProcedureRole};
+use crate::validation::validate_optional_text;
+use crate::verification::VerificationStatus;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ProcedureLog {
+    pub id: Uuid,
+    pub revision: i32,
+    pub user_id: Uuid,
+    pub user_name: String,
+    pub program_id: Uuid,
+    pub date: NaiveDate,
+    pub procedure_type_id: Uuid,
+    /// The name of the procedure type.
+    pub procedure_type: String,
+    pub role: ProcedureRole,
+    pub supervisor_id: Option<Uuid>,
+    pub supervisor_name: Option<String>,
+    /// Null only in an imported log.
+    pub age_band: Option<AgeBand>,
+    pub notes: String,
+    pub status: VerificationStatus,
+    /// The role that counts toward competency. Set while the log is verified.
+    pub verified_role: Option<ProcedureRole>,
+    pub rejection_reason: Option<String>,
+    pub reviewer_name: Option<String>,
+    pub reviewed_at: Option<DateTime<Utc>>,
+    pub is_imported: bool,
+    pub created_at: DateTime<Utc>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+#[garde(allow_unvalidated)]
+pub struct SaveProcedureLogRequest {
+    #[serde(flatten)]
+    pub common: CommonLogFields,
+    pub procedure_type_id: Uuid,
+    pub role: ProcedureRole,
+    #[serde(default)]
+    #[garde(custom(validate_optional_text))]
+    pub notes: String,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+pub struct ProcedureFilter {
+    pub procedure_type_id: Option<Uuid>,
+    /// Matches `verifiedRole` where it is set, and `role` otherwise.
+    pub role: Option<ProcedureRole>,
+}
