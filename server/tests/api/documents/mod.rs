@@ -1,1 +1,5 @@
 pub mod access;
+mod downloads;
+pub mod fixtures;
+mod lists;
+mod uploads;

@@ -1,1 +1,4 @@
 pub mod access;
+mod completion;
+pub mod fixtures;
+mod materials;

@@ -1,0 +1,130 @@
+//! How users list and download documents.
+
+use actix_files::NamedFile;
+use actix_web::get;
+use actix_web::http::header::{
+    Charset, ContentDisposition, DispositionParam, DispositionType, ExtendedValue,
+};
+use actix_web::web::{Data, Json, Path, Query};
+use serde::Deserialize;
+use utoipa::IntoParams;
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use super::models::{ConferenceHandouts, Document};
+use super::{queries, storage};
+use crate::auth::CurrentUser;
+use crate::config::Config;
+use crate::database::Database;
+use crate::error::{ApiError, ApiResult};
+use crate::pagination::{Page, PageQuery};
+use crate::users::directory::authorize_record_owner;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(list_portfolio_documents)
+        .service(list_conference_handouts)
+        .service(list_upcoming_handouts)
+        .service(download_document);
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+struct PortfolioFilter {
+    /// The portfolio's owner; the caller by default.
+    user_id: Option<Uuid>,
+}
+
+/// Lists a portfolio, newest first.
+#[utoipa::path(
+    tag = "documents",
+    params(PortfolioFilter, PageQuery),
+    responses((status = OK, body = Page<Document>), ApiError)
+)]
+#[get("/documents")]
+async fn list_portfolio_documents(
+    user: CurrentUser,
+    database: Data<Database>,
+    filter: Query<PortfolioFilter>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<Document>>> {
+    let owner_id = filter.user_id.unwrap_or(user.id);
+    authorize_record_owner(&database.pool, &user, owner_id).await?;
+
+    Ok(Json(queries::list_portfolio(&database.pool, owner_id, &page.parse()?).await?))
+}
+
+/// Lists a conference's handouts in upload order.
+#[utoipa::path(
+    tag = "documents",
+    params(PageQuery),
+    responses((status = OK, body = Page<Document>), ApiError)
+)]
+#[get("/conferences/{id}/handouts")]
+async fn list_conference_handouts(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<Document>>> {
+    queries::load_conference_program_id(&database.pool, &user, *id).await?;
+
+    Ok(Json(queries::list_handouts(&database.pool, *id, &page.parse()?).await?))
+}
+
+/// Lists the handouts of each of the program's conferences from a day ago to a week ahead.
+#[utoipa::path(
+    tag = "documents",
+    params(PageQuery),
+    responses((status = OK, body = Page<ConferenceHandouts>), ApiError)
+)]
+#[get("/upcoming-handouts")]
+async fn list_upcoming_handouts(
+    user: CurrentUser,
+    database: Data<Database>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<ConferenceHandouts>>> {
+    let page = page.parse()?;
+    Ok(Json(queries::list_upcoming_handouts(&database.pool, user.program_id, &page).await?))
+}
+
+/// Sends a document's content, with the type that was verified at upload.
+#[utoipa::path(
+    tag = "documents",
+    responses((status = OK, description = "The file", content_type = "*/*"), ApiError)
+)]
+#[get("/documents/{id}/content")]
+async fn download_document(
+    user: CurrentUser,
+    database: Data<Database>,
+    config: Data<Config>,
+    id: Path<Uuid>,
+) -> ApiResult<NamedFile> {
+    let document =
+        queries::load_readable_document(&mut *database.pool.acquire().await?, &user, *id).await?;
+
+    let path = storage::get_file_path(&config, document.id);
+    let file = storage::run_blocking(|| NamedFile::open(path)).await?;
+    Ok(file
+        .set_content_type(document.mime_type.parse().map_err(ApiError::internal)?)
+        .set_content_disposition(build_content_disposition(&document.name)))
+}
+
+/// `filename` is an ASCII approximation, for clients that ignore the encoded `filename*`.
+fn build_content_disposition(name: &str) -> ContentDisposition {
+    let is_unsafe = |character: char| !character.is_ascii_alphanumeric() && !" .-".contains(character);
+    let encoded_name = ExtendedValue {
+        charset: Charset::Ext("UTF-8".to_owned()),
+        language_tag: None,
+        value: name.into(),
+    };
+
+    ContentDisposition {
+        disposition: DispositionType::Attachment,
+        parameters: vec![
+            DispositionParam::Filename(name.replace(is_unsafe, "_")),
+            DispositionParam::FilenameExt(encoded_name),
+        ],
+    }
+}

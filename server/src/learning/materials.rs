@@ -1,0 +1,159 @@
+//! Queries for the materials that administrators write.
+//!
+//! Progress leaves out deactivated people who had not finished, since they never will.
+
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
+
+use super::models::{
+    LearnerProgress, LearningMaterial, LearningMaterialSummary, SaveLearningMaterialRequest,
+};
+use crate::documents::attachments::list_attachments;
+use crate::error::{ApiError, ApiResult};
+use crate::pagination::{Page, PageRequest};
+
+pub async fn list_materials(
+    pool: &PgPool,
+    program_id: Uuid,
+    page: &PageRequest<(DateTime<Utc>, Uuid)>,
+) -> sqlx::Result<Page<LearningMaterialSummary>> {
+    let (cursor_at, cursor_id) = page.cursor.unzip();
+    let materials = sqlx::query_as!(
+        LearningMaterialSummary,
+        r#"SELECT material.id, title, due_at,
+                  assigned_count AS "assigned_count!", completed_count AS "completed_count!"
+           FROM learning_materials AS material
+           CROSS JOIN LATERAL (
+               SELECT count(*) AS assigned_count, count(completed_at) AS completed_count
+               FROM learning_assignments
+               JOIN users ON users.id = user_id
+               WHERE material_id = material.id AND (users.is_active OR completed_at IS NOT NULL)
+           ) AS progress
+           WHERE material.program_id = $1
+             AND ($2::timestamptz IS NULL OR (due_at, material.id) < ($2, $3))
+           ORDER BY due_at DESC, material.id DESC
+           LIMIT $4"#,
+        program_id,
+        cursor_at,
+        cursor_id,
+        page.row_limit
+    )
+    .fetch_all(pool)
+    .await?;
+
+    Ok(page.build_page(materials, |material| (material.due_at, material.id)))
+}
+
+pub async fn load_material(
+    connection: &mut PgConnection,
+    program_id: Uuid,
+    id: Uuid,
+) -> ApiResult<LearningMaterial> {
+    let material = sqlx::query!(
+        "SELECT title, body, due_at
+         FROM learning_materials
+         WHERE id = $1 AND program_id = $2",
+        id,
+        program_id
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(|| build_not_found_error(id))?;
+
+    Ok(LearningMaterial {
+        id,
+        title: material.title,
+        body: material.body,
+        due_at: material.due_at,
+        attachments: list_attachments(connection, id).await?,
+        learners: list_learners(connection, id).await?,
+    })
+}
+
+async fn list_learners(
+    connection: &mut PgConnection,
+    material_id: Uuid,
+) -> sqlx::Result<Vec<LearnerProgress>> {
+    sqlx::query_as!(
+        LearnerProgress,
+        "SELECT assignment.id AS assignment_id, user_id, display_name, note, completed_at
+         FROM learning_assignments AS assignment
+         JOIN users ON users.id = user_id
+         WHERE material_id = $1 AND (users.is_active OR completed_at IS NOT NULL)
+         ORDER BY completed_at IS NOT NULL, display_name, user_id",
+        material_id
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Returns false, and changes nothing, if a material with this `id` exists.
+pub async fn insert_material(
+    connection: &mut PgConnection,
+    program_id: Uuid,
+    id: Uuid,
+    request: &SaveLearningMaterialRequest,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "INSERT INTO learning_materials (id, program_id, title, body, due_at)
+         VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (id) DO NOTHING",
+        id,
+        program_id,
+        request.title.trim(),
+        request.body.trim(),
+        request.due_at
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() > 0)
+}
+
+/// Serializes changes to a material. Fails with 404 unless it belongs to `program_id`.
+pub async fn lock_material(
+    connection: &mut PgConnection,
+    program_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "SELECT id
+         FROM learning_materials
+         WHERE id = $1 AND program_id = $2
+         FOR UPDATE",
+        id,
+        program_id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| build_not_found_error(id))?;
+    Ok(())
+}
+
+pub async fn update_material(
+    connection: &mut PgConnection,
+    id: Uuid,
+    request: &SaveLearningMaterialRequest,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE learning_materials
+         SET title = $2, body = $3, due_at = $4
+         WHERE id = $1",
+        id,
+        request.title.trim(),
+        request.body.trim(),
+        request.due_at
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_material(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM learning_materials WHERE id = $1", id).execute(connection).await?;
+    Ok(())
+}
+
+fn build_not_found_error(id: Uuid) -> ApiError {
+    ApiError::not_found("learning material", id)
+}

@@ -1,0 +1,82 @@
+use std::path::Path;
+
+use chrono::{TimeDelta, Utc};
+use reqwest::Method;
+use reqwest::multipart::{Form, Part};
+use serde_json::Value;
+use uuid::Uuid;
+
+use crate::support::{TestApp, TestRequest, TestResponse, TestUser};
+
+pub const PDF_CONTENT: &[u8] = b"%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n";
+pub const ATTACHMENTS_PATH: &str = "/admin/learning-attachments";
+
+pub fn build_part(file_name: &str, content: &[u8]) -> Part {
+    Part::bytes(content.to_vec()).file_name(file_name.to_owned())
+}
+
+pub fn build_upload(path: &str, part: Part) -> TestRequest {
+    TestRequest::new(Method::POST, path).with_multipart(Form::new().part("file", part))
+}
+
+pub fn build_pdf_upload(path: &str) -> TestRequest {
+    build_upload(path, build_part("Slides.pdf", PDF_CONTENT))
+}
+
+pub fn get_portfolio_path(owner: &TestUser) -> String {
+    format!("/admin/users/{}/documents", owner.id)
+}
+
+pub fn get_handouts_path(conference_id: Uuid) -> String {
+    format!("/admin/conferences/{conference_id}/handouts")
+}
+
+pub fn get_content_path(document: &Value) -> &str {
+    document["url"].as_str().unwrap()
+}
+
+/// Uploads to the portfolio of `app.trainee`.
+pub async fn upload_file(app: &TestApp, file_name: &str, content: &[u8]) -> TestResponse {
+    let part = build_part(file_name, content);
+    app.admin.send(build_upload(&get_portfolio_path(&app.trainee), part)).await
+}
+
+pub async fn upload_portfolio_document(app: &TestApp) -> Value {
+    upload_file(app, "Certificate.pdf", PDF_CONTENT).await.expect_success()
+}
+
+pub async fn upload_handout(app: &TestApp, conference_id: Uuid) -> Value {
+    app.admin.send(build_pdf_upload(&get_handouts_path(conference_id))).await.expect_success()
+}
+
+pub async fn upload_attachment(admin: &TestUser) -> Value {
+    admin.send(build_pdf_upload(ATTACHMENTS_PATH)).await.expect_success()
+}
+
+pub async fn insert_conference(app: &TestApp, days_from_now: i64) -> Uuid {
+    sqlx::query_scalar(
+        "INSERT INTO conferences (institution_id, program_id, title, location, start_at, end_at, code, qr_token)
+         SELECT institution_id, id, 'Grand Rounds', 'Auditorium', $2, $2 + interval '1 hour',
+                gen_random_uuid(), gen_random_uuid()
+         FROM programs
+         WHERE id = $1
+         RETURNING id",
+    )
+    .bind(app.program.id)
+    .bind(Utc::now() + TimeDelta::days(days_from_now))
+    .fetch_one(&app.pool)
+    .await
+    .unwrap()
+}
+
+/// Counts temporary files too.
+pub fn count_stored_files(app: &TestApp) -> usize {
+    count_files(&app.config.documents_directory)
+}
+
+fn count_files(path: &Path) -> usize {
+    if path.is_file() {
+        return 1;
+    }
+    path.read_dir().unwrap().map(|entry| count_files(&entry.unwrap().path())).sum()
+}
