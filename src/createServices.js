@@ -1,10 +1,13 @@
 import { createApiClient } from './services/apiClient';
 import { watchConnectivity } from './services/connectivity';
+import { createDocumentCache } from './services/documentCache';
+import { createDocumentDownloader } from './services/documentDownloader';
 import { createHttpClient } from './services/httpClient';
 import { createQueryClient } from './services/queryClient';
 import { createQueryPersistence } from './services/queryPersistence';
 import { createRememberedAccount } from './services/rememberedAccount';
 import { createSession } from './services/session';
+import { createDocumentStore } from './store/documentStore';
 import { createFeedbackStore } from './store/feedbackStore';
 import { createNetworkStore } from './store/networkStore';
 import { createPreferencesStore } from './store/preferencesStore';
@@ -14,11 +17,12 @@ import { createSyncQueueStore } from './sync/syncQueueStore';
 
 /** Builds the stores, services and queue of one running app from its adapters. */
 export function createServices(adapters) {
-  const { apiBaseUrl, keyValueStore, networkMonitor, crashReporter } = adapters;
+  const { apiBaseUrl, keyValueStore, fileStore, networkMonitor, crashReporter } = adapters;
 
   const sessionStore = createSessionStore();
   const networkStore = createNetworkStore();
   const syncQueueStore = createSyncQueueStore();
+  const documentStore = createDocumentStore();
 
   const httpClient = createHttpClient({ apiBaseUrl, networkStore });
   const session = createSession({
@@ -38,19 +42,23 @@ export function createServices(adapters) {
     queryPersistence,
     crashReporter,
   });
+  const downloader = createDocumentDownloader({ apiBaseUrl, fileStore, networkStore, session });
+  const documentCache = createDocumentCache({ adapters, documentStore, downloader });
 
   async function openUserData(userId) {
     await queryPersistence.openCache(userId);
     await syncQueue.openQueue(userId);
+    await documentCache.openCache(userId);
   }
 
   function closeUserData() {
     syncQueue.closeQueue();
     queryPersistence.closeCache();
+    documentCache.closeCache();
   }
 
   async function eraseUserData() {
-    await queryPersistence.eraseCache();
+    await Promise.all([queryPersistence.eraseCache(), documentCache.eraseCache()]);
   }
 
   /** Restores the session, and returns the function that stops all background work. */
@@ -73,6 +81,7 @@ export function createServices(adapters) {
     sessionStore,
     networkStore,
     syncQueueStore,
+    documentStore,
     preferencesStore: createPreferencesStore(keyValueStore),
     feedbackStore: createFeedbackStore(),
     session,
@@ -80,6 +89,7 @@ export function createServices(adapters) {
     apiClient,
     queryClient,
     syncQueue,
+    documentCache,
     startServices,
   };
 }

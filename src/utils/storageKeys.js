@@ -3,6 +3,7 @@ const KEY_PREFIX = 'precepta:v1';
 export const STORAGE_AREAS = {
   // Copies of server data. Sign-out removes them.
   cache: 'cache',
+  documents: 'documents',
   profile: 'profile',
   // The user's own unsent work. It stays for their next sign-in.
   queue: 'queue',

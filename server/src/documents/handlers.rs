@@ -113,7 +113,8 @@ async fn download_document(
 
 /// `filename` is an ASCII approximation, for clients that ignore the encoded `filename*`.
 fn build_content_disposition(name: &str) -> ContentDisposition {
-    let is_unsafe = |character: char| !character.is_ascii_alphanumeric() && !" .-".contains(character);
+    let is_unsafe =
+        |character: char| !character.is_ascii_alphanumeric() && !" .-".contains(character);
     let encoded_name = ExtendedValue {
         charset: Charset::Ext("UTF-8".to_owned()),
         language_tag: None,

@@ -170,7 +170,9 @@ pub async fn insert_document(
 ) -> sqlx::Result<Uuid> {
     let (kind, owner_id, conference_id) = match target {
         UploadTarget::Portfolio { owner_id } => (DocumentKind::Portfolio, Some(owner_id), None),
-        UploadTarget::Handout { conference_id } => (DocumentKind::Handout, None, Some(conference_id)),
+        UploadTarget::Handout { conference_id } => {
+            (DocumentKind::Handout, None, Some(conference_id))
+        }
         UploadTarget::Attachment => (DocumentKind::Attachment, None, None),
     };
 

@@ -132,7 +132,8 @@ fn identify_file(part: &Field, name: Option<&str>) -> ApiResult<(String, &'stati
 /// Drops directories, control characters, and the bidirectional controls that disguise extensions.
 fn sanitize_file_name(path: &str) -> String {
     let is_hidden = |character: char| {
-        character.is_control() || matches!(character, '\u{202A}'..='\u{202E}' | '\u{2066}'..='\u{2069}')
+        character.is_control()
+            || matches!(character, '\u{202A}'..='\u{202E}' | '\u{2066}'..='\u{2069}')
     };
     let base_name = path.rsplit(['/', '\\']).next().unwrap_or_default();
     base_name.replace(is_hidden, "").trim().to_owned()

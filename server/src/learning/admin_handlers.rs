@@ -69,7 +69,8 @@ async fn save_learning_material(
     request: ValidJson<SaveLearningMaterialRequest>,
 ) -> ApiResult<Json<LearningMaterial>> {
     let mut transaction = database.begin().await?;
-    let is_new = materials::insert_material(&mut transaction, admin.program_id, *id, &request).await?;
+    let is_new =
+        materials::insert_material(&mut transaction, admin.program_id, *id, &request).await?;
     if !is_new {
         materials::lock_material(&mut transaction, admin.program_id, *id).await?;
         materials::update_material(&mut transaction, *id, &request).await?;
@@ -81,7 +82,8 @@ async fn save_learning_material(
     let deleted_document_ids =
         replace_attachments(&mut transaction, &admin, *id, &request.attachment_ids).await?;
 
-    let action = if is_new { Action::CreateLearningMaterial } else { Action::UpdateLearningMaterial };
+    let action =
+        if is_new { Action::CreateLearningMaterial } else { Action::UpdateLearningMaterial };
     audit::insert_event(&mut transaction, &admin, action, *id).await?;
     let learner_ids = [previous_learner_ids.as_slice(), &request.user_ids].concat();
     publish_change(&mut transaction, admin.program_id, &learner_ids);

@@ -91,8 +91,13 @@ pub async fn assign_new_learners(
     request: &SaveLearningMaterialRequest,
 ) -> ApiResult<()> {
     let current_ids = list_learner_ids(transaction, material_id).await?;
-    let new_ids =
-        request.user_ids.iter().copied().filter(|id| !current_ids.contains(id)).unique().collect_vec();
+    let new_ids = request
+        .user_ids
+        .iter()
+        .copied()
+        .filter(|id| !current_ids.contains(id))
+        .unique()
+        .collect_vec();
     resolve_program_members(&mut **transaction, admin, "userIds", &new_ids).await?;
 
     let notifications = sqlx::query!(

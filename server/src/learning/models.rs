@@ -84,7 +84,10 @@ pub struct SaveLearningMaterialRequest {
 }
 
 fn validate_attachment_count(ids: &[Uuid], _: &()) -> garde::Result {
-    require(ids.len() <= MAX_ATTACHMENT_COUNT, &format!("Attach at most {MAX_ATTACHMENT_COUNT} files"))
+    require(
+        ids.len() <= MAX_ATTACHMENT_COUNT,
+        &format!("Attach at most {MAX_ATTACHMENT_COUNT} files"),
+    )
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

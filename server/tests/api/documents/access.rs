@@ -49,7 +49,10 @@ pub fn list_access_rows() -> Vec<AccessRow> {
             ExpectedStatuses::for_admins(204, 404),
             async |app| {
                 let handout = upload_handout(app, insert_conference(app, 1).await).await;
-                TestRequest::new(Method::DELETE, &format!("/admin/documents/{}", parse_id(&handout)))
+                TestRequest::new(
+                    Method::DELETE,
+                    &format!("/admin/documents/{}", parse_id(&handout)),
+                )
             },
         ),
     ]

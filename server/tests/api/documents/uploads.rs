@@ -34,7 +34,11 @@ async fn accepts_each_supported_type() {
         ("Pathway.png", PNG_CONTENT, "image/png"),
         ("Photo.jpeg", JPEG_CONTENT, "image/jpeg"),
         ("Notes.txt", multibyte_text.as_bytes(), "text/plain"),
-        ("Doses.xlsx", &workbook, "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"),
+        (
+            "Doses.xlsx",
+            &workbook,
+            "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+        ),
         ("Letter.doc", COMPOUND_FILE_CONTENT, "application/msword"),
     ] {
         let document = upload_file(&app, file_name, content).await.expect_success();
@@ -187,7 +191,8 @@ async fn lists_nothing_after_the_file_could_not_be_written() {
 async fn keeps_no_file_after_the_commit_failed() {
     let app = TestApp::start().await;
     upload_portfolio_document(&app).await;
-    app.execute_sql("ALTER TABLE documents ADD UNIQUE (owner_id) DEFERRABLE INITIALLY DEFERRED").await;
+    app.execute_sql("ALTER TABLE documents ADD UNIQUE (owner_id) DEFERRABLE INITIALLY DEFERRED")
+        .await;
 
     upload_file(&app, "Slides.pdf", PDF_CONTENT).await.assert_error(500, "internal_error");
 

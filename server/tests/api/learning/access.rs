@@ -13,7 +13,9 @@ pub fn list_access_rows() -> Vec<AccessRow> {
         AccessRow::new(
             "GET /learning-assignments/{id}",
             ExpectedStatuses { trainee: 200, admin: 200, ..hidden },
-            async |app| TestRequest::get(&get_assignment_path(&create_material(app, json!({})).await)),
+            async |app| {
+                TestRequest::get(&get_assignment_path(&create_material(app, json!({})).await))
+            },
         ),
         AccessRow::new(
             "POST /learning-assignments/{id}/complete",
@@ -23,7 +25,10 @@ pub fn list_access_rows() -> Vec<AccessRow> {
                 TestRequest::post(&get_completion_path(&material), json!({}))
             },
         ),
-        AccessRow::without_input("GET /admin/learning-materials", ExpectedStatuses::for_admins(200, 200)),
+        AccessRow::without_input(
+            "GET /admin/learning-materials",
+            ExpectedStatuses::for_admins(200, 200),
+        ),
         AccessRow::new("GET /admin/learning-materials/{id}", own_admin_only, async |app| {
             build_material_request(app, Method::GET).await
         }),

@@ -2,7 +2,9 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::fixtures::*;
-use crate::documents::fixtures::{count_stored_files, upload_attachment, upload_portfolio_document};
+use crate::documents::fixtures::{
+    count_stored_files, upload_attachment, upload_portfolio_document,
+};
 use crate::support::{TestApp, parse_id};
 
 fn list_learner_names(material: &Value) -> Vec<&str> {
@@ -27,7 +29,9 @@ async fn shows_an_edit_to_the_learner() {
     let app = TestApp::start().await;
     let material = create_material(&app, json!({})).await;
 
-    save_material(&app, parse_id(&material), json!({ "title": "Septic shock" })).await.expect_success();
+    save_material(&app, parse_id(&material), json!({ "title": "Septic shock" }))
+        .await
+        .expect_success();
 
     let assignment = app.trainee.get(&get_assignment_path(&material)).await.expect_success();
     assert_eq!(assignment["title"], "Septic shock");
@@ -39,7 +43,8 @@ async fn withdraws_the_material_only_from_removed_people_who_have_not_finished()
     let material = create_material(&app, json!({ "userIds": [app.trainee.id, app.peer.id] })).await;
     complete_as_trainee(&app, &material, "").await.expect_success();
 
-    let response = save_material(&app, parse_id(&material), json!({ "userIds": [app.nurse.id] })).await;
+    let response =
+        save_material(&app, parse_id(&material), json!({ "userIds": [app.nurse.id] })).await;
 
     assert_eq!(list_learner_names(&response.expect_success()), ["Kate Neill", "Ana Rivera"]);
 }
@@ -70,7 +75,9 @@ async fn refuses_invalid_fields_and_creates_nothing() {
         ("attachmentIds", json!([upload_portfolio_document(&app).await["id"]])),
         ("attachmentIds", json!([upload_attachment(&app.other_program_admin).await["id"]])),
     ] {
-        save_material(&app, Uuid::new_v4(), json!({ field: value })).await.assert_invalid_field(field);
+        save_material(&app, Uuid::new_v4(), json!({ field: value }))
+            .await
+            .assert_invalid_field(field);
     }
 
     assert!(app.admin.get("/admin/learning-materials").await.expect_items().is_empty());

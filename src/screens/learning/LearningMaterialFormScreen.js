@@ -1,0 +1,144 @@
+import { useQuery } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AttachmentsField } from './components/AttachmentsField';
+import { Button } from '../../components/Button';
+import { ControlledField } from '../../components/ControlledField';
+import { DUE_DAY_OFFSETS, DateChips } from '../../components/DateFields';
+import { PeopleField } from '../../components/PeopleField';
+import { QueryPlaceholder } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { TextField } from '../../components/TextField';
+import { RESOURCES } from '../../constants/resources';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServerMutation } from '../../hooks/useServerMutation';
+import { commonStrings } from '../../i18n/common';
+import { learningStrings } from '../../i18n/learning';
+import { ATTACHMENT_UPLOAD_PATH } from '../../services/documentsApi';
+import { getLearningMaterialQuery, saveLearningMaterial } from '../../services/learningApi';
+import { formatApiDate, getDueInstant } from '../../utils/dates';
+import { buildNameRules, buildTextRules } from '../../utils/formRules';
+import { useDocumentUpload } from '../documents/hooks/useDocumentUpload';
+
+function createEmptyMaterial() {
+  const dueAt = getDueInstant(dayjs().add(DUE_DAY_OFFSETS[0], 'day'));
+  return { id: randomUUID(), title: '', body: '', dueAt, attachments: [], learners: [] };
+}
+
+export function LearningMaterialFormScreen({ route }) {
+  const [emptyMaterial] = useState(createEmptyMaterial);
+  const id = route.params?.id;
+
+  return id ? <ExistingMaterialForm id={id} /> : <MaterialForm isNew material={emptyMaterial} />;
+}
+
+function ExistingMaterialForm({ id }) {
+  const query = useQuery(getLearningMaterialQuery(id));
+  if (query.data) return <MaterialForm material={query.data} />;
+
+  return (
+    <Screen isModal title={learningStrings.editAssignment}>
+      <ScrollBody>
+        <QueryPlaceholder query={query} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function MaterialForm({ material, isNew = false }) {
+  const { showError } = useFeedback();
+  const form = useForm({
+    defaultValues: {
+      title: material.title,
+      body: material.body,
+      attachmentIds: material.attachments.map((attachment) => attachment.id),
+      userIds: material.learners.map((learner) => learner.userId),
+      dueAt: formatApiDate(material.dueAt),
+    },
+  });
+  const { control } = form;
+  const hasFinishedLearners = material.learners.some((learner) => learner.completedAt);
+
+  const [documents, setDocuments] = useState(material.attachments);
+  const upload = useDocumentUpload(ATTACHMENT_UPLOAD_PATH, (document) => {
+    setDocuments((previous) => [...previous, document]);
+    const attachmentIds = [...form.getValues('attachmentIds'), document.id];
+    form.setValue('attachmentIds', attachmentIds, { shouldDirty: true });
+  });
+
+  const leaveScreen = useLeaveGuard(form.formState.isDirty || upload.isUploading);
+  const save = useServerMutation({
+    sendRequest: (apiClient, request) => saveLearningMaterial(apiClient, material.id, request),
+    resources: [RESOURCES.learningAssignments],
+    form,
+    successMessage: ({ learners }) =>
+      isNew ? learningStrings.formatAssigned(learners.length) : learningStrings.saved,
+    onSuccess: () => leaveScreen(),
+  });
+
+  function submitForm(values) {
+    if (upload.isUploading) showError(learningStrings.waitForUpload);
+    else save.mutate({ ...values, dueAt: getDueInstant(values.dueAt) });
+  }
+
+  return (
+    <Screen
+      isModal
+      title={isNew ? learningStrings.newAssignment : learningStrings.editAssignment}
+      footer={
+        <Button
+          label={isNew ? learningStrings.assign : commonStrings.save}
+          isBusy={save.isPending}
+          onPress={form.handleSubmit(submitForm)}
+        />
+      }
+    >
+      <ScrollBody gap="lg">
+        <ControlledField
+          control={control}
+          name="title"
+          rules={buildNameRules(learningStrings.titleRequired)}
+          component={TextField}
+          label={learningStrings.title}
+        />
+        <ControlledField
+          control={control}
+          name="body"
+          rules={buildTextRules(learningStrings.bodyRequired)}
+          component={TextField}
+          label={learningStrings.body}
+          hint={learningStrings.bodyHint}
+          multiline
+        />
+        <ControlledField
+          control={control}
+          name="attachmentIds"
+          component={AttachmentsField}
+          documents={documents}
+          upload={upload}
+        />
+        <ControlledField
+          control={control}
+          name="userIds"
+          rules={{ required: learningStrings.learnersRequired }}
+          component={PeopleField}
+          label={learningStrings.learners}
+          hint={hasFinishedLearners && learningStrings.finishedLearnersHint}
+          isMultiple
+        />
+        <ControlledField
+          control={control}
+          name="dueAt"
+          component={DateChips}
+          label={learningStrings.dueDate}
+          dayOffsets={DUE_DAY_OFFSETS}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
