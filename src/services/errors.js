@@ -7,6 +7,9 @@ export const ERROR_CODES = {
   notFound: 'not_found',
   overlappingEntry: 'overlapping_entry',
   revisionConflict: 'revision_conflict',
+  checkInNotOpen: 'check_in_not_open',
+  alreadyCheckedIn: 'already_checked_in',
+  invalidCheckInCode: 'invalid_check_in_code',
   // The last three never come from the server.
   noResponse: 'no_response',
   invalidResponse: 'invalid_response',
