@@ -1,5 +1,15 @@
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 
+ALTER TABLE programs
+    ADD max_weekly_avg integer NOT NULL DEFAULT 80,
+    ADD avg_weeks integer NOT NULL DEFAULT 4,
+    ADD max_shift_hours integer NOT NULL DEFAULT 28,
+    ADD min_rest_hours integer NOT NULL DEFAULT 8,
+    ADD days_off_per_7 integer NOT NULL DEFAULT 1,
+    ADD min_post_call_rest_hours integer NOT NULL DEFAULT 14,
+    ADD call_interval_nights integer NOT NULL DEFAULT 3,
+    ADD is_intern_moonlighting_allowed boolean NOT NULL DEFAULT false;
+
 CREATE TYPE shift_type AS ENUM ('regular', 'call', 'moonlighting');
 
 CREATE TABLE duty_entries (
@@ -20,7 +30,9 @@ CREATE TABLE duty_entries (
         WHERE (status <> 'rejected')
 );
 
-CREATE INDEX duty_entries_by_user ON duty_entries (user_id, start_at, id);
+-- Covers the columns that every write reads from the user's whole history.
+CREATE INDEX duty_entries_by_user ON duty_entries (user_id, start_at, id)
+    INCLUDE (end_at, shift_type, pgy_level, status);
 CREATE INDEX pending_duty_entries ON duty_entries (user_id, start_at) WHERE status = 'pending';
 
 CREATE TABLE leave_periods (
@@ -44,14 +56,24 @@ CREATE TABLE violations (
     user_id uuid NOT NULL REFERENCES users,
     rule duty_rule NOT NULL,
     period_start date NOT NULL,
+    -- Inclusive.
     period_end date NOT NULL,
+    -- The instants of the window, work period or rest.
+    start_at timestamptz NOT NULL,
+    end_at timestamptz NOT NULL,
     measured_value double precision NOT NULL,
     limit_value double precision NOT NULL,
     explanation text,
     reviewed_by uuid REFERENCES users,
     reviewed_at timestamptz,
+    -- measured_value at the review. A worse value reopens the violation.
+    reviewed_value double precision,
     -- A reviewed violation that no longer holds.
     is_resolved boolean NOT NULL DEFAULT false
 );
 
 CREATE INDEX violations_by_user ON violations (user_id, period_start, id);
+
+CREATE TABLE dismissed_duty_suggestions (
+    schedule_entry_id uuid PRIMARY KEY REFERENCES schedule_entries ON DELETE CASCADE
+);

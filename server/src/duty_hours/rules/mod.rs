@@ -1,0 +1,27 @@
+//! The duty-hour rules. Nothing here reads the database or the clock.
+
+mod calendar;
+mod findings;
+mod models;
+mod windows;
+mod work_periods;
+
+use chrono::TimeDelta;
+pub use findings::{DutyRule, Finding, match_findings};
+pub use models::{DutyHistory, DutyRules, Shift, ShiftType};
+pub use windows::{WindowTotals, get_current_window};
+
+/// Applies all seven rules. The findings are ordered by their start.
+pub fn find_violations(history: &DutyHistory) -> Vec<Finding> {
+    let work_periods = work_periods::build_work_periods(&history.shifts);
+    let days = calendar::build_calendar(history, &work_periods, None);
+
+    let mut findings = work_periods::find_period_violations(history, &work_periods);
+    findings.extend(windows::find_window_violations(&history.rules, &days));
+    findings.sort_by_key(|finding| finding.start);
+    findings
+}
+
+pub fn convert_to_hours(duration: TimeDelta) -> f64 {
+    duration.as_seconds_f64() / TimeDelta::hours(1).as_seconds_f64()
+}
