@@ -40,7 +40,10 @@ pub async fn lock_program_histories(
     Ok(())
 }
 
-pub async fn load_rules(connection: &mut PgConnection, program_id: Uuid) -> sqlx::Result<DutyRules> {
+pub async fn load_rules(
+    connection: &mut PgConnection,
+    program_id: Uuid,
+) -> sqlx::Result<DutyRules> {
     sqlx::query_as!(
         DutyRules,
         "SELECT max_weekly_avg, avg_weeks, max_shift_hours, min_rest_hours, days_off_per_7,

@@ -46,19 +46,20 @@ pub fn build_work_periods(shifts: &[Shift]) -> Vec<WorkPeriod> {
 
 pub fn find_period_violations(history: &DutyHistory, work_periods: &[WorkPeriod]) -> Vec<Finding> {
     let rules = history.rules;
-    let check_duration = |rule: DutyRule, start: DateTime<Utc>, end: DateTime<Utc>, limit_hours: i32| {
-        let measured_value = convert_to_hours(end - start);
-        let limit_value = f64::from(limit_hours);
-        rule.is_worse(measured_value, limit_value).then(|| Finding {
-            rule,
-            period_start: get_local_date(start, history.time_zone),
-            period_end: get_local_date(end, history.time_zone),
-            start,
-            end,
-            measured_value,
-            limit_value,
-        })
-    };
+    let check_duration =
+        |rule: DutyRule, start: DateTime<Utc>, end: DateTime<Utc>, limit_hours: i32| {
+            let measured_value = convert_to_hours(end - start);
+            let limit_value = f64::from(limit_hours);
+            rule.is_worse(measured_value, limit_value).then(|| Finding {
+                rule,
+                period_start: get_local_date(start, history.time_zone),
+                period_end: get_local_date(end, history.time_zone),
+                start,
+                end,
+                measured_value,
+                limit_value,
+            })
+        };
 
     let long_shifts = work_periods.iter().filter_map(|period| {
         check_duration(DutyRule::ShiftLength, period.start, period.end, rules.max_shift_hours)

@@ -11,7 +11,8 @@ async fn returns_a_saved_entry_as_pending_and_in_utc() {
     let fields =
         json!({ "start": MONDAY_MORNING, "end": "2026-08-03T18:00:00-04:00", "shiftType": "call" });
 
-    let entry = app.trainee.post("/duty-entries", build_creation_body(fields)).await.expect_success();
+    let entry =
+        app.trainee.post("/duty-entries", build_creation_body(fields)).await.expect_success();
 
     assert_eq!(entry["start"], "2026-08-03T10:00:00Z");
     assert_eq!(entry["status"], "pending");
@@ -41,7 +42,8 @@ async fn refuses_an_overlapping_entry() {
     let app = TestApp::start().await;
     log_entry(&app.trainee, get_fixed_instant(0), 8).await;
 
-    let response = app.trainee.post("/duty-entries", build_entry_body(get_fixed_instant(7), 8)).await;
+    let response =
+        app.trainee.post("/duty-entries", build_entry_body(get_fixed_instant(7), 8)).await;
 
     response.assert_error(409, "overlapping_entry");
     assert_eq!(response.body["message"], "Overlaps an existing entry");
@@ -52,7 +54,8 @@ async fn accepts_entries_that_only_touch() {
     let app = TestApp::start().await;
     log_entry(&app.trainee, get_fixed_instant(0), 8).await;
 
-    let response = app.trainee.post("/duty-entries", build_entry_body(get_fixed_instant(8), 8)).await;
+    let response =
+        app.trainee.post("/duty-entries", build_entry_body(get_fixed_instant(8), 8)).await;
 
     assert_eq!(response.status, 200);
 }
@@ -99,7 +102,8 @@ async fn filters_own_entries_by_status() {
 async fn refuses_leave_that_ends_before_it_starts() {
     let app = TestApp::start().await;
 
-    let response = app.trainee.post("/leave-periods", build_leave_body(get_relative_date(0), 0)).await;
+    let response =
+        app.trainee.post("/leave-periods", build_leave_body(get_relative_date(0), 0)).await;
 
     response.assert_invalid_field("endDate");
 }

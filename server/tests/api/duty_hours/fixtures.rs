@@ -19,7 +19,10 @@ pub fn get_relative_date(days_from_today: i64) -> NaiveDate {
 }
 
 pub fn get_relative_instant(days_from_today: i64, hour: u32) -> DateTime<Utc> {
-    resolve_local_time(get_relative_date(days_from_today).and_hms_opt(hour, 0, 0).unwrap(), New_York)
+    resolve_local_time(
+        get_relative_date(days_from_today).and_hms_opt(hour, 0, 0).unwrap(),
+        New_York,
+    )
 }
 
 pub fn load_worked_cases() -> Vec<Value> {

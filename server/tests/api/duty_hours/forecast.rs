@@ -38,7 +38,8 @@ async fn log_and_schedule_steps(app: &TestApp, trainee: &TestUser, steps: Vec<St
     for (rest_hours, work_hours, (kind, shift_type)) in steps {
         let start = end + TimeDelta::hours(rest_hours);
         end = start + TimeDelta::hours(work_hours);
-        let body = merge_json(build_entry_body(start, work_hours), json!({ "shiftType": shift_type }));
+        let body =
+            merge_json(build_entry_body(start, work_hours), json!({ "shiftType": shift_type }));
 
         if start < tomorrow {
             trainee.post("/duty-entries", body).await.expect_success();
@@ -103,7 +104,10 @@ async fn counts_no_hour_twice_where_shifts_overlap() {
 
     let forecast = get_forecast(&app.trainee).await;
 
-    assert_eq!(summarize_findings(&forecast), [format!("shift_length {} 30", get_relative_date(3))]);
+    assert_eq!(
+        summarize_findings(&forecast),
+        [format!("shift_length {} 30", get_relative_date(3))]
+    );
 }
 
 #[actix_web::test]

@@ -63,12 +63,8 @@ fn generate_history() -> impl Strategy<Value = DutyHistory> {
     let shift_type = select(vec![ShiftType::Regular, ShiftType::Call, ShiftType::Moonlighting]);
     let steps = prop::collection::vec((0..30 * 60_i64, 2..36 * 60_i64, shift_type), 1..100);
     let leave_offsets = prop::collection::vec((0..150_i64, 0..20_i64), 0..3);
-    let time_zone = select(vec![
-        America::New_York,
-        America::Santiago,
-        Pacific::Auckland,
-        Australia::Lord_Howe,
-    ]);
+    let time_zone =
+        select(vec![America::New_York, America::Santiago, Pacific::Auckland, Australia::Lord_Howe]);
 
     (steps, leave_offsets, time_zone).prop_map(|(steps, leave_offsets, time_zone)| {
         let get_date = |days| get_fixed_instant(0).date_naive() + TimeDelta::days(days);

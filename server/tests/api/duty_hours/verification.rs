@@ -88,7 +88,8 @@ async fn accepts_an_entry_that_overlaps_a_rejected_one() {
     let (app, entry) = start_with_entry().await;
     reject_entry(&app.admin, &entry).await.expect_success();
 
-    let response = app.trainee.post("/duty-entries", build_entry_body(get_fixed_instant(0), 8)).await;
+    let response =
+        app.trainee.post("/duty-entries", build_entry_body(get_fixed_instant(0), 8)).await;
 
     assert_eq!(response.status, 200);
 }
