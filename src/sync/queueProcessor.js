@@ -50,11 +50,13 @@ export function createQueueProcessor(dependencies) {
     isRunning = true;
     clearTimeout(timeoutId);
     for (let record = findDueRecord(); record && !isStopped; record = findDueRecord()) {
+      syncQueueStore.setState({ isSending: true });
       await processRecord(record).catch((error) => scheduleRetry(record, error));
     }
     isRunning = false;
     if (isStopped) return;
 
+    syncQueueStore.setState({ isSending: false });
     invalidateResources(queryClient, [...changedResources]);
     changedResources.clear();
 
