@@ -22,3 +22,12 @@ CREATE TABLE notifications (
 );
 
 CREATE INDEX notifications_by_user ON notifications (user_id, created_at, id);
+CREATE INDEX unread_notifications ON notifications (user_id) WHERE read_at IS NULL;
+
+-- Tied to the session, so that a token is removed when its user signs out.
+CREATE TABLE device_tokens (
+    session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+    token text NOT NULL
+);
+
+CREATE INDEX device_tokens_by_token ON device_tokens (token);

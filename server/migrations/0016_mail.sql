@@ -1,4 +1,5 @@
-CREATE TYPE mail_kind AS ENUM ('setup_code', 'digest');
+-- In the order of sending.
+CREATE TYPE mail_kind AS ENUM ('setup_code', 'reminder', 'digest');
 
 -- A row is deleted once it is sent, because its body can hold a setup code.
 CREATE TABLE mail_outbox (
@@ -14,3 +15,10 @@ CREATE TABLE mail_outbox (
 );
 
 CREATE INDEX mail_outbox_by_priority ON mail_outbox (kind, next_attempt_at);
+
+-- Limits how often Forgot password mails one user.
+CREATE TABLE password_reset_requests (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    request_count integer NOT NULL DEFAULT 1,
+    requested_at timestamptz NOT NULL DEFAULT now()
+);

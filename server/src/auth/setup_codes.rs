@@ -4,6 +4,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::secrets::{generate_code, hash_secret, normalize_code};
+use crate::mail::discard_setup_mails;
 
 pub const SETUP_CODE_LIFETIME_DAYS: i32 = 7;
 const CODE_GROUP_LENGTH: usize = 5;
@@ -39,8 +40,10 @@ pub async fn issue_setup_codes(
         &code_hashes,
         SETUP_CODE_LIFETIME_DAYS
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
+
+    discard_setup_mails(connection, user_ids).await?;
     Ok(codes)
 }
 
@@ -69,9 +72,10 @@ pub async fn revoke_setup_code(connection: &mut PgConnection, user_id: Uuid) -> 
          WHERE user_id = $1",
         user_id
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
-    Ok(())
+
+    discard_setup_mails(connection, &[user_id]).await
 }
 
 fn hash_code(code: &str) -> Vec<u8> {

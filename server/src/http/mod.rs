@@ -19,9 +19,9 @@ use utoipa_actix_web::AppExt;
 
 use crate::auth::middleware::authenticate_request;
 use crate::auth::tokens::TokenKeys;
-use crate::changes;
 use crate::config::Config;
 use crate::database::{Database, create_pool};
+use crate::{changes, jobs, live};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 const BACKGROUND_CONNECTION_COUNT: u32 = 4;
@@ -50,7 +50,10 @@ pub async fn start_server(
     let connections_per_worker = (config.database_max_connections / worker_count).max(1);
 
     let background_pool = create_pool(database_options.clone(), BACKGROUND_CONNECTION_COUNT);
-    let change_sender = changes::spawn_publisher(background_pool);
+    let change_sender = changes::spawn_publisher(background_pool.clone());
+    let live_hub = Data::from(live::start_hub(database_options.clone()));
+    jobs::start_scheduler(Database::new(background_pool, change_sender.clone()), &config).await?;
+
     let token_keys = Data::new(TokenKeys::new(&config.jwt_secret)?);
     let config = Data::new(config);
 
@@ -63,6 +66,7 @@ pub async fn start_server(
             .app_data(Data::new(Database::new(pool, change_sender.clone())))
             .app_data(token_keys.clone())
             .app_data(config.clone())
+            .app_data(live_hub.clone())
             .configure(framework_errors::configure_error_handlers)
             .into_utoipa_app()
             .configure(routes::configure_routes)

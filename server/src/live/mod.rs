@@ -1,3 +1,10 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Live updates: the WebSocket that tells an open app what changed.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod connection;
+mod handlers;
+mod hub;
+mod listener;
+mod protocol;
+
+pub use handlers::configure_routes;
+pub use listener::start_hub;

@@ -2,13 +2,19 @@
 
 use chrono::{DateTime, Utc};
 use itertools::Itertools;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
+
+/// A claimed mail is due again after this time, in case its process stopped.
+const CLAIM_DURATION_SECONDS: f64 = 120.0;
+const INITIAL_RETRY_DELAY_SECONDS: f64 = 5.0;
+const MAX_RETRY_DELAY_SECONDS: f64 = 60.0 * 60.0;
 
 #[derive(Clone, Copy, Debug, sqlx::Type)]
 #[sqlx(type_name = "mail_kind", rename_all = "snake_case")]
 pub enum MailKind {
     SetupCode,
+    Reminder,
     Digest,
 }
 
@@ -16,6 +22,16 @@ pub struct NewMail {
     pub user_id: Uuid,
     pub subject: &'static str,
     pub body: String,
+}
+
+pub struct ClaimedMail {
+    pub id: Uuid,
+    /// `None` if the user was deactivated, or their address removed, after the mail was queued.
+    pub address: Option<String>,
+    pub subject: String,
+    pub body: String,
+    /// Failed attempts so far.
+    pub attempt_count: i32,
 }
 
 /// Queues `mails` for distinct users. Each replaces its user's unsent mail of the same `kind`.
@@ -44,6 +60,71 @@ pub async fn insert_mails(
         expires_at
     )
     .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Removes the unsent mails whose setup codes no longer work.
+pub async fn discard_setup_mails(
+    connection: &mut PgConnection,
+    user_ids: &[Uuid],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM mail_outbox
+         WHERE user_id = ANY($1) AND kind = 'setup_code'",
+        user_ids
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Reserves up to `max_count` due mails for this process. No lock is held while they are sent.
+pub async fn claim_due_mails(pool: &PgPool, max_count: i64) -> sqlx::Result<Vec<ClaimedMail>> {
+    sqlx::query_as!(
+        ClaimedMail,
+        "WITH due AS MATERIALIZED (
+             SELECT id
+             FROM mail_outbox
+             WHERE next_attempt_at <= now() AND expires_at > now()
+             ORDER BY kind, next_attempt_at
+             LIMIT $1
+             FOR UPDATE SKIP LOCKED
+         )
+         UPDATE mail_outbox AS mail
+         SET next_attempt_at = now() + make_interval(secs => $2)
+         FROM due
+         WHERE mail.id = due.id
+         RETURNING mail.id, mail.subject, mail.body, mail.attempt_count,
+                   (SELECT email FROM users WHERE id = mail.user_id AND is_active) AS address",
+        max_count,
+        CLAIM_DURATION_SECONDS
+    )
+    .fetch_all(pool)
+    .await
+}
+
+pub async fn delete_mail(pool: &PgPool, mail_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM mail_outbox
+         WHERE id = $1",
+        mail_id
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+pub async fn schedule_retry(pool: &PgPool, mail: &ClaimedMail) -> sqlx::Result<()> {
+    let delay_seconds = INITIAL_RETRY_DELAY_SECONDS * f64::from(mail.attempt_count).exp2();
+    sqlx::query!(
+        "UPDATE mail_outbox
+         SET attempt_count = attempt_count + 1, next_attempt_at = now() + make_interval(secs => $2)
+         WHERE id = $1",
+        mail.id,
+        delay_seconds.min(MAX_RETRY_DELAY_SECONDS)
+    )
+    .execute(pool)
     .await?;
     Ok(())
 }

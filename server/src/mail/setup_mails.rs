@@ -7,6 +7,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::outbox::{self, MailKind, NewMail};
+use super::recipients::{Recipient, list_recipients};
 use super::text::collapse_whitespace;
 use crate::auth::setup_codes::SETUP_CODE_LIFETIME_DAYS;
 use crate::config::Config;
@@ -20,14 +21,6 @@ pub enum SetupMailKind {
     ForgottenPassword,
 }
 
-struct Recipient {
-    id: Uuid,
-    display_name: String,
-    username: String,
-    program_name: String,
-    institution_code: String,
-}
-
 /// Queues a mail for each of `user_ids` with the code at the same index of `setup_codes`.
 ///
 /// Returns the ids that mail can reach: active users with an address, if `SMTP_URL` is set.
@@ -38,12 +31,8 @@ pub async fn queue_setup_mails(
     user_ids: &[Uuid],
     setup_codes: &[String],
 ) -> sqlx::Result<HashSet<Uuid>> {
-    if config.smtp_url.is_none() {
-        return Ok(HashSet::new());
-    }
-
     let codes_by_user_id: HashMap<_, _> = user_ids.iter().zip(setup_codes).collect();
-    let mails: Vec<NewMail> = list_recipients(connection, user_ids)
+    let mails: Vec<NewMail> = list_recipients(connection, config, user_ids)
         .await?
         .iter()
         .map(|recipient| build_mail(kind, recipient, codes_by_user_id[&recipient.id]))
@@ -53,24 +42,6 @@ pub async fn queue_setup_mails(
     let expires_at = Utc::now() + TimeDelta::days(SETUP_CODE_LIFETIME_DAYS.into());
     outbox::insert_mails(connection, MailKind::SetupCode, expires_at, mails).await?;
     Ok(reachable_ids)
-}
-
-async fn list_recipients(
-    connection: &mut PgConnection,
-    user_ids: &[Uuid],
-) -> sqlx::Result<Vec<Recipient>> {
-    sqlx::query_as!(
-        Recipient,
-        "SELECT users.id, users.display_name, users.username, programs.name AS program_name,
-                institutions.code AS institution_code
-         FROM users
-         JOIN programs ON programs.id = users.program_id
-         JOIN institutions ON institutions.id = users.institution_id
-         WHERE users.id = ANY($1) AND users.is_active AND users.email IS NOT NULL",
-        user_ids
-    )
-    .fetch_all(connection)
-    .await
 }
 
 fn build_mail(kind: SetupMailKind, recipient: &Recipient, setup_code: &str) -> NewMail {

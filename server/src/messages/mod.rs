@@ -1,3 +1,9 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Threads that an administrator starts. A recipient exchanges messages with the author only.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod delivery;
+mod handlers;
+mod models;
+mod queries;
+mod rules;
+
+pub use handlers::configure_routes;

@@ -1,10 +1,20 @@
-//! Notifications and the preferences that mute them.
+//! Notifications, the preferences that mute them, and reminders of open tasks.
 
+mod handlers;
 mod insert;
+mod manual_reminders;
 mod models;
+pub mod open_tasks;
+mod preferences;
+mod queries;
+pub mod reminders;
 
 pub use insert::{NewNotification, insert_notification, insert_notifications};
-pub use models::{NotificationCategory, NotificationKind};
+pub use models::{Notification, NotificationCategory, NotificationKind};
+pub use queries::{NotificationSelection, list_notifications, mark_notifications_read};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub fn configure_routes(config: &mut ServiceConfig) {
+    handlers::configure_routes(config);
+    config.service(manual_reminders::send_reminders);
+}

@@ -1,5 +1,10 @@
+use chrono::{DateTime, Utc};
+use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::validation::validate_name;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -69,4 +74,29 @@ impl NotificationKind {
             }
         }
     }
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Notification {
+    pub id: Uuid,
+    pub user_id: Uuid,
+    pub category: NotificationCategory,
+    pub kind: NotificationKind,
+    pub record_id: Uuid,
+    pub title: String,
+    pub body: String,
+    pub created_at: DateTime<Utc>,
+    pub read_at: Option<DateTime<Utc>>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct UnreadNotificationCount {
+    pub count: i64,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct DeviceTokenRequest {
+    #[garde(custom(validate_name))]
+    pub token: String,
 }

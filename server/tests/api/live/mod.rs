@@ -1,1 +1,5 @@
 pub mod access;
+mod closing;
+pub mod fixtures;
+mod processes;
+mod routing;

@@ -1,1 +1,4 @@
 pub mod access;
+pub mod fixtures;
+mod inbox;
+mod sending;
