@@ -1,1 +1,6 @@
 pub mod access;
+mod attendance;
+mod check_in;
+mod cme;
+pub mod fixtures;
+mod management;

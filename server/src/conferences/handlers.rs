@@ -1,0 +1,46 @@
+use actix_web::get;
+use actix_web::web::{Data, Json, Path, Query};
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use super::models::Conference;
+use super::queries;
+use crate::auth::CurrentUser;
+use crate::database::Database;
+use crate::error::{ApiError, ApiResult};
+use crate::pagination::{Page, PageQuery};
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(list_upcoming_conferences).service(get_conference);
+}
+
+/// Lists the upcoming conferences of the caller's program, earliest first.
+#[utoipa::path(
+    tag = "conferences",
+    params(PageQuery),
+    responses((status = OK, body = Page<Conference>), ApiError)
+)]
+#[get("/conferences")]
+async fn list_upcoming_conferences(
+    user: CurrentUser,
+    database: Data<Database>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<Conference>>> {
+    let page = page.parse()?;
+    let sort_keys = queries::list_upcoming_keys(&database.pool, user.program_id, &page).await?;
+
+    let ids = page.build_page(sort_keys, |key| *key).map(|(_, id)| id);
+    let items = queries::find_conferences(&database.pool, &user, &ids.items).await?;
+    Ok(Json(Page { items, next_cursor: ids.next_cursor }))
+}
+
+/// Returns a conference of the caller's institution.
+#[utoipa::path(tag = "conferences", responses((status = OK, body = Conference), ApiError))]
+#[get("/conferences/{id}")]
+async fn get_conference(
+    user: CurrentUser,
+    database: Data<Database>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<Conference>> {
+    Ok(Json(queries::load_conference(&database.pool, &user, *id).await?))
+}
