@@ -18,6 +18,7 @@ export function createSession({ httpClient, sessionStore, rememberedAccount, use
   let activeSession = null;
 
   async function showUser(user) {
+    if (activeSession.isRemembered) await rememberedAccount.saveUser(user);
     await userData.open(user.id);
     sessionStore.setState({ isRestoring: false, user, expiredIdentity: null });
   }
@@ -54,7 +55,6 @@ export function createSession({ httpClient, sessionStore, rememberedAccount, use
       refreshToken,
       failureCount: 0,
     });
-    if (isRemembered) await rememberedAccount.saveUser(user);
     await showUser(user);
   }
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { cacheServerRecord } from './cacheUpdates';
 import {
   acknowledgeWrite,
-  getBackoffMs,
   getFailure,
   listSendableRecords,
   refuseWrite,
@@ -13,6 +12,7 @@ import { RESOURCES } from '../constants/resources';
 import { ApiError, ERROR_CODES } from '../services/errors';
 import { invalidateResources } from '../services/queryClient';
 import { sendWrite } from '../services/syncApi';
+import { getBackoffMs } from '../utils/backoff';
 
 /**
  * Sends one user's queued writes, one at a time and in saved order.

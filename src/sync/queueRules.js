@@ -20,9 +20,6 @@ import { RESOURCES } from '../constants/resources';
 
 export const SYNC_STATES = { local: 'local', synced: 'synced', failed: 'failed' };
 
-const INITIAL_BACKOFF_MS = 1_000;
-const MAX_BACKOFF_MS = 30_000;
-
 /** @param {QueuedRecord} [queuedRecord] */
 export function getFailure(queuedRecord) {
   return queuedRecord?.writes[0].failure;
@@ -89,10 +86,4 @@ export function refuseWrite(record, failure) {
  */
 export function requeueWrite(record, writeId) {
   return { ...record, writes: [{ ...record.writes[0], writeId, failure: undefined }] };
-}
-
-/** @param {number} failureCount Consecutive failed attempts, from 1. */
-export function getBackoffMs(failureCount) {
-  const maxDelayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
-  return (maxDelayMs * (1 + Math.random())) / 2;
 }

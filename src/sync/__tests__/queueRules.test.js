@@ -1,6 +1,7 @@
 import { RESOURCES } from '../../constants/resources';
+import { getBackoffMs } from '../../utils/backoff';
 import { mergeList } from '../mergeRecords';
-import { appendWrite, getBackoffMs, listSendableRecords, refuseWrite } from '../queueRules';
+import { appendWrite, listSendableRecords, refuseWrite } from '../queueRules';
 
 const FAILURE = { code: 'record_locked', message: 'Locked' };
 
