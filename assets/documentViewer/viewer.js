@@ -77,6 +77,8 @@ async function showPdf(blob, pdfjs) {
     setZoom(zoom, origin) {
       const scaleFactor = (fittedScale * zoom) / viewer.currentScale;
       viewer.updateScale({ scaleFactor, origin, drawingDelay: REDRAW_DELAY_MS });
+      // updateScale rounds, which can leave a page slightly wider than the screen.
+      if (zoom === 1) viewer.currentScale = fittedScale;
     },
   };
 }
