@@ -1,6 +1,6 @@
 //! Who can read an evaluation, and which of its parts.
 
-use super::models::{Evaluation, EvaluationSummary};
+use super::models::{Evaluation, EvaluationOrigin, EvaluationStatus, EvaluationSummary};
 use crate::auth::CurrentUser;
 
 /// On an evaluation about themselves, an administrator has only a subject's rights.
@@ -10,7 +10,10 @@ pub fn can_review(user: &CurrentUser, evaluation: &EvaluationSummary) -> bool {
 }
 
 pub fn can_read(user: &CurrentUser, evaluation: &EvaluationSummary) -> bool {
-    let is_open_to_subject = evaluation.status.is_completed() && !evaluation.is_anonymous;
+    let is_declined_request = evaluation.origin == EvaluationOrigin::Request
+        && evaluation.status == EvaluationStatus::Declined;
+    let is_open_to_subject =
+        (evaluation.status.is_completed() || is_declined_request) && !evaluation.is_anonymous;
 
     evaluation.evaluator_id == user.id
         || can_review(user, evaluation)

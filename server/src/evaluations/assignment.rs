@@ -11,11 +11,12 @@ use crate::audit::{self, Action};
 use crate::auth::CurrentUser;
 use crate::database::Transaction;
 use crate::error::ApiResult;
+use crate::milestones::resolve_question_set_id;
 use crate::templates::FormTemplate;
 use crate::templates::questions::TemplateKind;
 use crate::users::Role;
 use crate::users::directory::Person;
-use crate::validation::{check_field, require};
+use crate::validation::{check_field, require, trim_optional_text};
 
 /// What the evaluations of one assignment share.
 pub struct Assignment<'a> {
@@ -33,6 +34,14 @@ pub struct NewEvaluation {
     pub subject_id: Option<Uuid>,
     pub is_anonymous: bool,
     pub requires_subject_signature: bool,
+}
+
+/// `topic` says what the evaluation covers, such as a procedure or a rotation.
+pub fn format_title(template: &FormTemplate, topic: Option<&str>) -> String {
+    match trim_optional_text(topic) {
+        Some(topic) => format!("{}: {topic}", template.name),
+        None => template.name.clone(),
+    }
 }
 
 pub fn build_evaluation(
@@ -111,12 +120,13 @@ pub async fn assign_as_admin(
 }
 
 /// Skips an evaluation that a unique index identifies as a duplicate.
-async fn insert_evaluations(
+pub async fn insert_evaluations(
     connection: &mut PgConnection,
     assignment: &Assignment<'_>,
     evaluations: &[NewEvaluation],
 ) -> sqlx::Result<Vec<Uuid>> {
     let template = assignment.template;
+    let question_set_id = resolve_question_set_id(connection, template).await?;
     sqlx::query_scalar!(
         "INSERT INTO evaluations (
              program_id, template_id, kind, question_set_id, title, origin, due_at, observed_on,
@@ -131,7 +141,7 @@ async fn insert_evaluations(
         template.program_id,
         template.id,
         template.kind as TemplateKind,
-        template.question_set_id,
+        question_set_id,
         assignment.title,
         assignment.origin as EvaluationOrigin,
         assignment.due_at,

@@ -2,7 +2,7 @@
 
 use uuid::Uuid;
 
-use super::models::EvaluationSummary;
+use super::models::{EvaluationOrigin, EvaluationSummary};
 use crate::audit::{self, Action};
 use crate::auth::CurrentUser;
 use crate::changes::{Audience, Resource};
@@ -50,8 +50,11 @@ pub async fn notify_assignments(
     evaluations: &[EvaluationSummary],
 ) -> sqlx::Result<()> {
     let notifications = evaluations.iter().map(|evaluation| {
-        let (kind, title) = match evaluation.kind {
-            TemplateKind::Cme => (NotificationKind::CmeAssigned, "CME evaluation to complete"),
+        let (kind, title) = match (evaluation.kind, evaluation.origin) {
+            (TemplateKind::Cme, _) => (NotificationKind::CmeAssigned, "CME evaluation to complete"),
+            (_, EvaluationOrigin::Request) => {
+                (NotificationKind::EvaluationRequested, "Feedback requested")
+            }
             _ => (NotificationKind::EvaluationAssigned, "Evaluation to complete"),
         };
         build_notification(evaluation, evaluation.evaluator_id, kind, title)
@@ -63,12 +66,9 @@ pub async fn notify_submission(
     transaction: &mut Transaction,
     evaluation: &EvaluationSummary,
 ) -> sqlx::Result<()> {
-    let administrator_ids =
-        list_administrator_ids(&mut **transaction, evaluation.program_id, evaluation.subject_id)
-            .await?;
-    let mut notifications: Vec<_> = administrator_ids
+    let mut notifications: Vec<_> = list_reviewer_ids(transaction, evaluation)
+        .await?
         .into_iter()
-        .filter(|id| *id != evaluation.evaluator_id)
         .map(|id| {
             build_notification(
                 evaluation,
@@ -98,6 +98,39 @@ pub async fn notify_return(
     let notification =
         build_notification(evaluation, evaluation.evaluator_id, kind, "Evaluation returned to you");
     insert_notification(transaction, notification).await
+}
+
+/// Tells whoever asked for the evaluation: its subject, or the administrators.
+pub async fn notify_decline(
+    transaction: &mut Transaction,
+    evaluation: &EvaluationSummary,
+) -> sqlx::Result<()> {
+    let (recipient_ids, title) = match evaluation.origin {
+        EvaluationOrigin::Request => {
+            (Vec::from_iter(evaluation.subject_id), "Feedback request declined")
+        }
+        EvaluationOrigin::Assignment => {
+            (list_reviewer_ids(transaction, evaluation).await?, "Evaluation declined")
+        }
+        EvaluationOrigin::Evaluator | EvaluationOrigin::Attendance => return Ok(()),
+    };
+
+    let notifications = recipient_ids
+        .into_iter()
+        .map(|id| build_notification(evaluation, id, NotificationKind::EvaluationDeclined, title));
+    insert_notifications(transaction, notifications.collect()).await
+}
+
+/// Lists the program's administrators, without the evaluation's subject and evaluator.
+async fn list_reviewer_ids(
+    transaction: &mut Transaction,
+    evaluation: &EvaluationSummary,
+) -> sqlx::Result<Vec<Uuid>> {
+    let mut administrator_ids =
+        list_administrator_ids(&mut **transaction, evaluation.program_id, evaluation.subject_id)
+            .await?;
+    administrator_ids.retain(|id| *id != evaluation.evaluator_id);
+    Ok(administrator_ids)
 }
 
 fn get_informed_subject_id(evaluation: &EvaluationSummary) -> Option<Uuid> {

@@ -107,6 +107,32 @@ pub async fn list_own_evaluations(
     load_page(pool, user, page.build_page(sort_keys, |key| *key)).await
 }
 
+/// Returns unredacted summaries of the evaluations that the trainee requested, newest first.
+pub async fn list_requested_evaluations(
+    pool: &PgPool,
+    trainee_id: Uuid,
+    page: &PageRequest<SortKey>,
+) -> sqlx::Result<Page<EvaluationSummary>> {
+    let (cursor_at, cursor_id) = page.cursor.unzip();
+    let ids = sqlx::query_scalar!(
+        "SELECT id
+         FROM evaluations
+         WHERE subject_id = $1 AND origin = 'request'
+           AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
+         ORDER BY created_at DESC, id DESC
+         LIMIT $4",
+        trainee_id,
+        cursor_at,
+        cursor_id,
+        page.row_limit
+    )
+    .fetch_all(pool)
+    .await?;
+
+    let summaries = queries::load_summaries(pool, &ids).await?;
+    Ok(page.build_page(summaries, |summary| (summary.created_at, summary.id)))
+}
+
 pub async fn list_program_evaluations(
     pool: &PgPool,
     admin: &CurrentUser,

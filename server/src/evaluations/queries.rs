@@ -89,11 +89,11 @@ pub async fn get_evaluation(
         .ok_or_else(|| ApiError::not_found("evaluation", evaluation_id))
 }
 
-/// Locks in id order, so that two bulk actions cannot deadlock.
+/// Locks in id order, so that two bulk actions cannot deadlock. Returns the ids that exist.
 pub async fn lock_evaluations(
     connection: &mut PgConnection,
     evaluation_ids: &[Uuid],
-) -> sqlx::Result<()> {
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "SELECT id
          FROM evaluations
@@ -103,8 +103,7 @@ pub async fn lock_evaluations(
         evaluation_ids
     )
     .fetch_all(connection)
-    .await?;
-    Ok(())
+    .await
 }
 
 /// Locks the evaluations, and fails with 404 unless `admin` can review each of them.

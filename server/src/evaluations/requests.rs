@@ -6,7 +6,8 @@ use uuid::Uuid;
 
 use crate::templates::questions::{Answer, RequestAnswers};
 use crate::validation::{
-    validate_date, validate_ids, validate_instant, validate_optional_text, validate_text,
+    validate_date, validate_ids, validate_instant, validate_optional_name, validate_optional_text,
+    validate_text,
 };
 
 #[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
@@ -14,16 +15,31 @@ use crate::validation::{
 pub enum SaveStatus {
     Draft,
     Submitted,
+    Declined,
 }
 
-#[derive(Deserialize, ToSchema)]
+#[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
+#[garde(allow_unvalidated)]
 pub struct SaveEvaluationRequest {
     pub write_id: Uuid,
     pub revision: i32,
     #[schema(value_type = HashMap<String, Answer>)]
     pub answers: RequestAnswers,
     pub status: SaveStatus,
+    /// Required with the status `declined`.
+    pub decline_reason: Option<String>,
+    /// With `subjectId`, starts an on-demand evaluation if the id is new.
+    pub template_id: Option<Uuid>,
+    pub subject_id: Option<Uuid>,
+    /// The version of the template that was answered. Defaults to the current one.
+    pub question_set_id: Option<Uuid>,
+    /// What was observed, such as a procedure. It is appended to the title.
+    #[garde(inner(custom(validate_optional_name)))]
+    pub topic: Option<String>,
+    /// Defaults to today.
+    #[garde(inner(custom(validate_date)))]
+    pub observed_on: Option<NaiveDate>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

@@ -1,13 +1,27 @@
 //! The state flow: assigned, draft, submitted, signed where required, acknowledged.
 
 use super::EvaluationStatus::*;
-use super::models::EvaluationSummary;
+use super::models::{EvaluationOrigin, EvaluationSummary};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 pub fn validate_save(evaluation: &EvaluationSummary) -> ApiResult<()> {
     if !evaluation.status.is_unfinished() {
         return Err(build_state_error(ErrorCode::RecordLocked, evaluation, "save"));
+    }
+    Ok(())
+}
+
+/// Only a draft that the evaluator started, and that nobody else has read, can be deleted.
+pub fn validate_discard(evaluation: &EvaluationSummary) -> ApiResult<()> {
+    validate_save(evaluation)?;
+
+    if evaluation.origin != EvaluationOrigin::Evaluator || evaluation.review_comment.is_some() {
+        return Err(ApiError::new(
+            ErrorCode::InvalidTransition,
+            "This evaluation can be declined, but not discarded",
+            format!("evaluation {} was assigned, requested or returned", evaluation.id),
+        ));
     }
     Ok(())
 }

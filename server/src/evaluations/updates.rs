@@ -30,6 +30,39 @@ pub async fn store_answers(
     Ok(())
 }
 
+pub async fn mark_declined(
+    connection: &mut PgConnection,
+    evaluation_id: Uuid,
+    revision: i32,
+    reason: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE evaluations
+         SET status = 'declined', revision = $2, decline_reason = $3
+         WHERE id = $1",
+        evaluation_id,
+        revision,
+        reason
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_evaluation(
+    connection: &mut PgConnection,
+    evaluation_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM evaluations
+         WHERE id = $1",
+        evaluation_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn mark_signed(
     connection: &mut PgConnection,
     evaluation_id: Uuid,

@@ -1,3 +1,13 @@
-use utoipa_actix_web::service_config::ServiceConfig;
+//! Records as CSV files for spreadsheets.
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+mod attendance;
+mod audit_events;
+pub mod csv_format;
+mod duty_hours;
+mod evaluations;
+mod handlers;
+mod logs;
+mod scope;
+mod streaming;
+
+pub use handlers::configure_routes;

@@ -2,6 +2,8 @@ use reqwest::Method;
 use serde_json::json;
 
 use super::fixtures::*;
+use super::on_demand_fixtures::*;
+use super::rotation_fixtures::TestRotation;
 use crate::support::TestRequest;
 use crate::support::access::{AccessRow, ExpectedStatuses, assert_access_rows};
 use crate::templates::fixtures::create_template;
@@ -32,6 +34,47 @@ pub fn list_access_rows() -> Vec<AccessRow> {
             async |app| {
                 let path = submit_evaluation_to_sign(app).await.get_path();
                 TestRequest::post(&format!("{path}/sign"), json!({ "revision": 1 }))
+            },
+        ),
+        AccessRow::new(
+            "DELETE /evaluations/{id}",
+            ExpectedStatuses { faculty: 204, ..hidden },
+            async |app| {
+                TestRequest::new(Method::DELETE, &build_discard_path(start_draft(app).await))
+            },
+        ),
+        AccessRow::without_input("GET /on-demand-templates", ExpectedStatuses::for_signed_in(200)),
+        AccessRow::without_input("GET /feedback-contacts", ExpectedStatuses::for_signed_in(200)),
+        AccessRow::without_input("GET /feedback-requests", ExpectedStatuses::for_signed_in(200)),
+        AccessRow::new(
+            "POST /feedback-requests",
+            ExpectedStatuses { trainee: 200, peer: 200, ..ExpectedStatuses::for_signed_in(403) },
+            async |app| {
+                let template = create_on_demand_template(app).await;
+                TestRequest::post("/feedback-requests", build_feedback_request_body(app, &template))
+            },
+        ),
+        AccessRow::new(
+            "GET /admin/rotation-blocks",
+            ExpectedStatuses::for_admins(200, 200),
+            async |app| {
+                let rotation_id = TestRotation::create(app).await.id;
+                TestRequest::get(&format!("/admin/rotation-blocks?rotationId={rotation_id}"))
+            },
+        ),
+        AccessRow::new(
+            "GET /admin/rotation-pairs",
+            ExpectedStatuses::for_admins(200, 200),
+            async |app| {
+                TestRequest::get(&TestRotation::create(app).await.get_pairs_path("faculty"))
+            },
+        ),
+        AccessRow::new(
+            "POST /admin/rotation-evaluations",
+            ExpectedStatuses::for_admins(200, 422),
+            async |app| {
+                let body = TestRotation::create(app).await.build_assignment_body(app).await;
+                TestRequest::post("/admin/rotation-evaluations", body)
             },
         ),
         AccessRow::without_input("GET /admin/evaluations", ExpectedStatuses::for_admins(200, 200)),

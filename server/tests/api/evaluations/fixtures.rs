@@ -2,7 +2,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestResponse, TestUser, parse_id};
+use crate::support::{TestApp, TestResponse, TestUser, merge_json, parse_id};
 use crate::templates::fixtures::create_template;
 
 pub struct TestEvaluation {
@@ -32,6 +32,14 @@ impl TestEvaluation {
     pub async fn submit(self) -> Self {
         self.save(1, "submitted").await.expect_success();
         self
+    }
+
+    pub async fn decline(&self, revision: i32, reason: &str) -> TestResponse {
+        let body = merge_json(
+            self.build_save_body(revision, "declined"),
+            json!({ "declineReason": reason }),
+        );
+        self.evaluator.put(&self.get_path(), body).await
     }
 
     pub async fn sign(&self, subject: &TestUser, revision: i32) -> TestResponse {

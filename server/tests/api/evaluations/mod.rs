@@ -1,6 +1,11 @@
 pub mod access;
 mod assignment;
+mod feedback_requests;
 pub mod fixtures;
+mod on_demand;
+mod on_demand_fixtures;
 mod review;
+mod rotation_fixtures;
+mod rotations;
 mod state_flow;
 mod visibility;

@@ -1,1 +1,5 @@
 pub mod access;
+mod fixtures;
+mod own_records;
+mod program_records;
+mod streaming;

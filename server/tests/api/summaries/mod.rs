@@ -1,1 +1,5 @@
 pub mod access;
+mod anonymity;
+mod fixtures;
+mod pooling;
+mod trainee;

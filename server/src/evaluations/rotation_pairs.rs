@@ -1,0 +1,194 @@
+//! Reads from the schedule who worked with whom on a rotation.
+
+use actix_web::get;
+use actix_web::web::{Data, Json, Query};
+use chrono::{NaiveDate, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::PgPool;
+use utoipa::{IntoParams, ToSchema};
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use super::rotation_assignment::{EvaluationPair, find_assigned_pairs};
+use crate::auth::AdminUser;
+use crate::database::Database;
+use crate::error::{ApiError, ApiResult};
+use crate::pagination::{Page, PageQuery, PageRequest};
+use crate::time_zones::get_local_date;
+use crate::validation::{check_field, require, validate_date};
+
+const MAX_BLOCK_COUNT: i64 = 4;
+
+/// The subject's name and id, then the evaluator's.
+type SortKey = (String, Uuid, String, Uuid);
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(list_rotation_blocks).service(list_rotation_pairs);
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+struct RotationBlockFilter {
+    rotation_id: Uuid,
+}
+
+/// Dates for which trainees are scheduled on a rotation.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct RotationBlock {
+    start_date: NaiveDate,
+    end_date: NaiveDate,
+}
+
+/// Lists the latest few blocks of a rotation that have begun, newest first.
+#[utoipa::path(
+    tag = "evaluations",
+    params(RotationBlockFilter),
+    responses((status = OK, body = Page<RotationBlock>), ApiError)
+)]
+#[get("/admin/rotation-blocks")]
+async fn list_rotation_blocks(
+    admin: AdminUser,
+    database: Data<Database>,
+    filter: Query<RotationBlockFilter>,
+) -> ApiResult<Json<Page<RotationBlock>>> {
+    let blocks = sqlx::query_as!(
+        RotationBlock,
+        r#"SELECT start_date AS "start_date!", end_date AS "end_date!"
+           FROM schedule_entries AS entry
+           JOIN users ON users.id = entry.user_id AND 'trainee' = ANY(users.roles)
+           WHERE entry.program_id = $1 AND rotation_id = $2 AND start_date <= $3
+           GROUP BY start_date, end_date
+           ORDER BY end_date DESC, start_date
+           LIMIT $4"#,
+        admin.program_id,
+        filter.rotation_id,
+        get_local_date(Utc::now(), admin.time_zone),
+        MAX_BLOCK_COUNT
+    )
+    .fetch_all(&database.pool)
+    .await?;
+    Ok(Json(Page::from(blocks)))
+}
+
+#[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+enum EvaluatorGroup {
+    Faculty,
+    Trainees,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+struct RotationPairFilter {
+    rotation_id: Uuid,
+    start_date: NaiveDate,
+    /// Inclusive.
+    end_date: NaiveDate,
+    /// Who evaluates the other group.
+    #[param(inline)]
+    evaluators: EvaluatorGroup,
+    /// The template to which `isAssigned` refers.
+    template_id: Option<Uuid>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct RotationPair {
+    evaluator_id: Uuid,
+    evaluator_name: String,
+    subject_id: Uuid,
+    subject_name: String,
+    /// The dates in the range on which both were on the rotation.
+    shared_day_count: i64,
+    /// Always false if the caller is the subject.
+    is_assigned: bool,
+}
+
+/// Pairs the program's trainees on a rotation with the faculty whose dates overlap theirs.
+#[utoipa::path(
+    tag = "evaluations",
+    params(RotationPairFilter, PageQuery),
+    responses((status = OK, body = Page<RotationPair>), ApiError)
+)]
+#[get("/admin/rotation-pairs")]
+async fn list_rotation_pairs(
+    admin: AdminUser,
+    database: Data<Database>,
+    filter: Query<RotationPairFilter>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<RotationPair>>> {
+    check_field("startDate", validate_date(&filter.start_date, &()))?;
+    check_field("endDate", validate_date(&filter.end_date, &()))?;
+    check_field(
+        "endDate",
+        require(filter.start_date <= filter.end_date, "The last day can’t be before the first"),
+    )?;
+
+    let pool = &database.pool;
+    let mut pairs = find_pairs(pool, admin.program_id, &filter, &page.parse()?).await?;
+    if let Some(template_id) = filter.template_id {
+        let assigned_pairs =
+            find_assigned_pairs(pool, admin.program_id, template_id, filter.end_date).await?;
+        for pair in pairs.items.iter_mut().filter(|pair| pair.subject_id != admin.id) {
+            let key =
+                EvaluationPair { evaluator_id: pair.evaluator_id, subject_id: pair.subject_id };
+            pair.is_assigned = assigned_pairs.contains_key(&key);
+        }
+    }
+    Ok(Json(pairs))
+}
+
+async fn find_pairs(
+    pool: &PgPool,
+    program_id: Uuid,
+    filter: &RotationPairFilter,
+    page: &PageRequest<SortKey>,
+) -> sqlx::Result<Page<RotationPair>> {
+    let (subject_name, subject_id, evaluator_name, evaluator_id) =
+        page.cursor.clone().unwrap_or_default();
+    let pairs = sqlx::query_as!(
+        RotationPair,
+        r#"WITH member AS (
+               SELECT users.id, users.display_name AS name, users.program_id,
+                      'trainee' = ANY(users.roles) AS is_trainee,
+                      range_agg(daterange(greatest(start_date, $3), least(end_date, $4), '[]')) AS dates
+               FROM schedule_entries AS entry
+               JOIN users ON users.id = entry.user_id AND users.is_active
+               WHERE entry.program_id = $1 AND rotation_id = $2
+                 AND end_date >= $3 AND start_date <= $4 AND end_at > $3::date - 1
+                 AND users.roles && '{trainee,faculty}'
+               GROUP BY users.id
+           )
+           SELECT evaluator.id AS "evaluator_id!", evaluator.name AS "evaluator_name!",
+                  subject.id AS "subject_id!", subject.name AS "subject_name!",
+                  (SELECT sum(upper(shared) - lower(shared))
+                   FROM unnest(evaluator.dates * subject.dates) AS shared) AS "shared_day_count!",
+                  false AS "is_assigned!"
+           FROM member AS evaluator
+           JOIN member AS subject
+             ON subject.is_trainee <> evaluator.is_trainee AND subject.dates && evaluator.dates
+           WHERE evaluator.is_trainee = $5 AND subject.program_id = $1
+             AND (subject.name, subject.id, evaluator.name, evaluator.id) > ($6, $7, $8, $9)
+           ORDER BY subject.name, subject.id, evaluator.name, evaluator.id
+           LIMIT $10"#,
+        program_id,
+        filter.rotation_id,
+        filter.start_date,
+        filter.end_date,
+        filter.evaluators == EvaluatorGroup::Trainees,
+        subject_name,
+        subject_id,
+        evaluator_name,
+        evaluator_id,
+        page.row_limit
+    )
+    .fetch_all(pool)
+    .await?;
+
+    Ok(page.build_page(pairs, |pair| {
+        (pair.subject_name.clone(), pair.subject_id, pair.evaluator_name.clone(), pair.evaluator_id)
+    }))
+}

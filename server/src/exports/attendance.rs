@@ -1,0 +1,59 @@
+use chrono::{DateTime, Utc};
+use uuid::Uuid;
+
+use super::csv_format::{format_label, format_local_time};
+use super::scope::{ExportScope, Member};
+use super::streaming::{BATCH_SIZE, Batch, Export};
+
+/// The conference's start and the attendance's id.
+type SortKey = (DateTime<Utc>, Uuid);
+
+const HEADER: &[&str] =
+    &["Person", "Conference", "Topic", "Start", "Location", "Method", "Recorded by", "Recorded at"];
+
+pub fn export_attendance(scope: ExportScope) -> Export {
+    Export::for_members(HEADER, scope, fetch_attendance)
+}
+
+async fn fetch_attendance(
+    scope: &ExportScope,
+    member: &Member,
+    after_key: Option<SortKey>,
+) -> sqlx::Result<Batch<SortKey>> {
+    let (after_start, after_id) = after_key.unwrap_or_default();
+    let records = sqlx::query!(
+        r#"SELECT attendance.id, title, topic, start_at, location, method::text AS "method!",
+                  recorder.display_name AS recorder_name, recorded_at
+           FROM attendance
+           JOIN conferences ON conferences.id = conference_id AND NOT is_cancelled
+           JOIN users AS recorder ON recorder.id = recorded_by
+           WHERE user_id = $1 AND tstzrange($2, $3) @> start_at AND (start_at, attendance.id) > ($4, $5)
+           ORDER BY start_at, attendance.id
+           LIMIT $6"#,
+        member.id,
+        scope.bounds.start,
+        scope.bounds.end,
+        after_start,
+        after_id,
+        BATCH_SIZE
+    )
+    .fetch_all(&scope.pool)
+    .await?;
+
+    Ok(Batch::new(
+        records,
+        |record| (record.start_at, record.id),
+        |record| {
+            vec![
+                member.display_name.clone(),
+                record.title,
+                record.topic.unwrap_or_default(),
+                format_local_time(record.start_at, scope.time_zone),
+                record.location,
+                format_label(&record.method),
+                record.recorder_name,
+                format_local_time(record.recorded_at, scope.time_zone),
+            ]
+        },
+    ))
+}

@@ -1,0 +1,110 @@
+//! Sends an export in keyset batches. Each batch borrows a connection for one query only, so a
+//! slow download holds one batch in memory and nothing in the pool.
+
+use actix_web::HttpResponse;
+use actix_web::http::header::ContentDisposition;
+use actix_web::web::Bytes;
+use async_stream::{stream, try_stream};
+use futures_util::StreamExt;
+use futures_util::stream::LocalBoxStream;
+
+use super::csv_format::{Cells, encode_file, encode_rows};
+use super::scope::{ExportScope, Member};
+use crate::error::{ApiError, ApiResult};
+
+pub const BATCH_SIZE: i64 = 500;
+
+const FAILURE_ROW: &str = "EXPORT FAILED: this file is incomplete\r\n";
+
+pub struct Batch<Key> {
+    pub rows: Vec<Cells>,
+    /// The sort key after which the next batch starts, or `None` for the last batch.
+    pub next_key: Option<Key>,
+}
+
+impl<Key> Batch<Key> {
+    /// Takes the records of a query with `LIMIT BATCH_SIZE`.
+    pub fn new<Record>(
+        records: Vec<Record>,
+        get_key: impl Fn(&Record) -> Key,
+        format_record: impl FnMut(Record) -> Cells,
+    ) -> Self {
+        let next_key = records.get(BATCH_SIZE as usize - 1).map(get_key);
+        Self { rows: records.into_iter().map(format_record).collect(), next_key }
+    }
+}
+
+pub struct Export {
+    header: &'static [&'static str],
+    batches: LocalBoxStream<'static, sqlx::Result<Vec<Cells>>>,
+}
+
+impl Export {
+    /// Pages through the program's records with `fetch_batch`.
+    pub fn for_program<Key: 'static>(
+        header: &'static [&'static str],
+        scope: ExportScope,
+        fetch_batch: impl AsyncFn(&ExportScope, Option<Key>) -> sqlx::Result<Batch<Key>> + 'static,
+    ) -> Self {
+        let batches = try_stream! {
+            let mut after_key = None;
+            loop {
+                let batch = fetch_batch(&scope, after_key).await?;
+                yield batch.rows;
+                after_key = batch.next_key;
+                if after_key.is_none() {
+                    break;
+                }
+            }
+        };
+        Self { header, batches: batches.boxed_local() }
+    }
+
+    /// Pages through the records of one member after another with `fetch_batch`.
+    pub fn for_members<Key: 'static>(
+        header: &'static [&'static str],
+        scope: ExportScope,
+        fetch_batch: impl AsyncFn(&ExportScope, &Member, Option<Key>) -> sqlx::Result<Batch<Key>>
+        + 'static,
+    ) -> Self {
+        let batches = try_stream! {
+            let mut members = scope.list_members().await?.into_iter().peekable();
+            let mut after_key = None;
+            while let Some(member) = members.peek() {
+                let batch = fetch_batch(&scope, member, after_key).await?;
+                yield batch.rows;
+                after_key = batch.next_key;
+                if after_key.is_none() {
+                    members.next();
+                }
+            }
+        };
+        Self { header, batches: batches.boxed_local() }
+    }
+
+    /// A failure aborts the response before its last chunk. It also writes `FAILURE_ROW`, because
+    /// a proxy that speaks HTTP/1.0 to this server hides the abort.
+    pub fn into_response(mut self, file_name: &str) -> ApiResult<HttpResponse> {
+        let header = encode_file(&[self.header.iter().map(ToString::to_string).collect()])?;
+        let chunks = stream! {
+            yield Ok(Bytes::from(header));
+            while let Some(rows) = self.batches.next().await {
+                match rows.map_err(ApiError::from).and_then(|rows| encode_rows(&rows)) {
+                    Ok(chunk) => yield Ok(Bytes::from(chunk)),
+                    Err(error) => {
+                        yield Ok(Bytes::from(FAILURE_ROW));
+                        // Lets Actix flush its write buffer, which it drops on an error.
+                        tokio::task::yield_now().await;
+                        yield Err(error);
+                        return;
+                    }
+                }
+            }
+        };
+
+        Ok(HttpResponse::Ok()
+            .content_type("text/csv; charset=utf-8")
+            .insert_header(ContentDisposition::attachment(file_name))
+            .streaming(chunks))
+    }
+}

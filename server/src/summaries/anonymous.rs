@@ -1,0 +1,123 @@
+//! What the subject of anonymous evaluations sees of them.
+
+use actix_web::get;
+use actix_web::web::{Data, Json, Query};
+use itertools::Itertools;
+use serde::Deserialize;
+use sqlx::PgPool;
+use sqlx::types::Json as JsonColumn;
+use utoipa::IntoParams;
+use uuid::Uuid;
+
+use super::question_results::{
+    QuestionResponse, TemplateResults, aggregate_responses, list_responses,
+};
+use crate::auth::CurrentUser;
+use crate::database::Database;
+use crate::error::{ApiError, ApiResult};
+use crate::evaluations::pooling::MIN_BATCH_EVALUATOR_COUNT;
+use crate::pagination::{Page, PageQuery};
+use crate::templates::questions::{Answers, Question};
+use crate::users::directory::authorize_record_owner;
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+pub struct AnonymousSummaryFilter {
+    /// The caller by default.
+    subject_id: Option<Uuid>,
+}
+
+struct PooledEvaluation {
+    template_id: Uuid,
+    template_name: String,
+    batch_id: Uuid,
+    questions: JsonColumn<Vec<Question>>,
+    answers: JsonColumn<Answers>,
+}
+
+/// Lists the pooled results of the anonymous evaluations about a person, one per template.
+/// Administrators get exactly what that person gets.
+#[utoipa::path(
+    tag = "summaries",
+    params(AnonymousSummaryFilter, PageQuery),
+    responses((status = OK, body = Page<TemplateResults>), ApiError)
+)]
+#[get("/anonymous-summaries")]
+pub async fn list_anonymous_summaries(
+    user: CurrentUser,
+    database: Data<Database>,
+    filter: Query<AnonymousSummaryFilter>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<TemplateResults>>> {
+    let page = page.parse::<(String, Uuid)>()?;
+    let subject =
+        authorize_record_owner(&database.pool, &user, filter.subject_id.unwrap_or(user.id)).await?;
+
+    let summaries = load_anonymous_summaries(&database.pool, subject.id)
+        .await?
+        .into_iter()
+        .filter(|summary| Some(get_sort_key(summary)) > page.cursor)
+        .collect();
+    Ok(Json(page.build_page(summaries, get_sort_key)))
+}
+
+/// A batch with a voided or declined evaluation is left out whole: without only that evaluation,
+/// the difference from the earlier summary would be its answers.
+pub async fn load_anonymous_summaries(
+    pool: &PgPool,
+    subject_id: Uuid,
+) -> sqlx::Result<Vec<TemplateResults>> {
+    let evaluations = sqlx::query_as!(
+        PooledEvaluation,
+        r#"SELECT templates.id AS template_id, templates.name AS template_name, pooled.batch_id,
+                  questions AS "questions: _", pooled.answers AS "answers: _"
+           FROM evaluations
+           JOIN pooled_answers AS pooled ON pooled.evaluation_id = evaluations.id
+           JOIN templates ON templates.id = evaluations.template_id
+           JOIN question_sets ON question_sets.id = evaluations.question_set_id
+           WHERE evaluations.subject_id = $1 AND NOT EXISTS (
+               SELECT FROM pooled_answers AS sibling
+               JOIN evaluations AS withdrawn ON withdrawn.id = sibling.evaluation_id
+               WHERE sibling.batch_id = pooled.batch_id AND withdrawn.subject_id = $1
+                 AND withdrawn.status IN ('declined', 'voided')
+           )"#,
+        subject_id
+    )
+    .fetch_all(pool)
+    .await?;
+
+    Ok(evaluations
+        .iter()
+        .into_group_map_by(|evaluation| evaluation.template_id)
+        .into_values()
+        .map(|evaluations| summarize_template(&evaluations))
+        .sorted_by_key(get_sort_key)
+        .collect())
+}
+
+fn get_sort_key(summary: &TemplateResults) -> (String, Uuid) {
+    (summary.title.clone(), summary.template_id)
+}
+
+fn summarize_template(evaluations: &[&PooledEvaluation]) -> TemplateResults {
+    let batches = evaluations.iter().copied().into_group_map_by(|evaluation| evaluation.batch_id);
+    TemplateResults {
+        template_id: evaluations[0].template_id,
+        title: evaluations[0].template_name.clone(),
+        evaluation_count: evaluations.len(),
+        questions: aggregate_responses(batches.into_values().flat_map(list_shared_responses)),
+    }
+}
+
+/// Leaves out a question that a template edit put to too few of the batch's evaluators.
+fn list_shared_responses(batch: Vec<&PooledEvaluation>) -> Vec<QuestionResponse<'_>> {
+    let mut responses = batch
+        .into_iter()
+        .flat_map(|evaluation| list_responses(&evaluation.questions, &evaluation.answers))
+        .collect_vec();
+
+    let evaluator_counts = responses.iter().counts_by(|response| response.key);
+    responses.retain(|response| evaluator_counts[&response.key] >= MIN_BATCH_EVALUATOR_COUNT);
+    responses
+}
