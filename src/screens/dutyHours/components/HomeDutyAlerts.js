@@ -1,3 +1,15 @@
+import { ForecastBanner } from './ForecastBanner';
+import { SuggestionsLink } from './SuggestionsLink';
+import { useSession } from '../../../hooks/useSession';
+
 export function HomeDutyAlerts() {
-  return null;
+  const { isTrainee } = useSession();
+  if (!isTrainee) return null;
+
+  return (
+    <>
+      <ForecastBanner />
+      <SuggestionsLink />
+    </>
+  );
 }

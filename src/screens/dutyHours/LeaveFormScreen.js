@@ -1,0 +1,107 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { DeleteRecordButton } from './components/DeleteRecordButton';
+import { RecordLoader } from './components/RecordLoader';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ControlledField } from '../../components/ControlledField';
+import { DateField } from '../../components/DateFields';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SyncFailureNotice } from '../../components/SyncFailureNotice';
+import { RESOURCES } from '../../constants/resources';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { commonStrings } from '../../i18n/common';
+import { leaveStrings } from '../../i18n/dutyHours';
+import { formatApiDate } from '../../utils/dates';
+import { formatDateRange } from '../../utils/dutyHours';
+
+export function LeaveFormScreen({ route }) {
+  const id = route.params?.id;
+  if (!id) return <LeaveForm />;
+
+  return (
+    <RecordLoader resource={RESOURCES.leavePeriods} id={id} title={leaveStrings.editTitle}>
+      {(period) => <LeaveForm period={period} />}
+    </RecordLoader>
+  );
+}
+
+function LeaveForm({ period }) {
+  const { syncQueue } = useServices();
+  const { showSuccess, showError } = useFeedback();
+
+  const [baseRevision] = useState(period?.revision ?? 0);
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: {
+      startDate: formatApiDate(period?.startDate),
+      endDate: formatApiDate(period?.endDate),
+    },
+  });
+  const leaveScreen = useLeaveGuard(formState.isDirty);
+
+  async function savePeriod(payload) {
+    const id = period?.id ?? randomUUID();
+    await syncQueue.saveRecord({ resource: RESOURCES.leavePeriods, id, baseRevision, payload });
+    showSuccess(leaveStrings.saved);
+    leaveScreen();
+  }
+
+  const footer = (
+    <Row wrap>
+      {period && (
+        <DeleteRecordButton
+          resource={RESOURCES.leavePeriods}
+          record={period}
+          title={leaveStrings.deleteTitle}
+          message={formatDateRange(period.startDate, period.endDate)}
+          successMessage={leaveStrings.deleted}
+          onDeleted={() => leaveScreen()}
+        />
+      )}
+      <Button
+        fill
+        label={commonStrings.save}
+        isBusy={formState.isSubmitting}
+        onPress={handleSubmit((values) => savePeriod(values).catch(showError))}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen isModal title={period ? leaveStrings.editTitle : leaveStrings.logLeave} footer={footer}>
+      <ScrollBody gap="lg">
+        {period?.syncFailure && (
+          <SyncFailureNotice
+            recordId={period.id}
+            failure={period.syncFailure}
+            onDiscarded={() => leaveScreen()}
+          />
+        )}
+        <AppText color="textSecondary">{leaveStrings.explanation}</AppText>
+        <ControlledField
+          control={control}
+          name="startDate"
+          rules={{ deps: ['endDate'] }}
+          component={DateField}
+          label={leaveStrings.firstDay}
+        />
+        <ControlledField
+          control={control}
+          name="endDate"
+          rules={{
+            validate: (endDate, { startDate }) =>
+              endDate >= startDate || leaveStrings.endBeforeStart,
+          }}
+          component={DateField}
+          label={leaveStrings.lastDay}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+
+import { DutyEntryRow } from './DutyEntryRow';
+import { DutySummaryCard } from './DutySummaryCard';
+import { ForecastBanner } from './ForecastBanner';
+import { SuggestionsLink } from './SuggestionsLink';
+import { UsualShiftCard } from './UsualShiftCard';
+import { WeekChart } from './WeekChart';
+import { Button } from '../../../components/Button';
+import { ChipRow } from '../../../components/ChipGroup';
+import { Row } from '../../../components/Layout';
+import { PickerChip } from '../../../components/PickerField';
+import { QueryList } from '../../../components/QueryList';
+import { RESOURCES } from '../../../constants/resources';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useServices } from '../../../hooks/useServices';
+import { dutyStrings, leaveStrings, violationStrings } from '../../../i18n/dutyHours';
+import { verificationStrings } from '../../../i18n/verification';
+import { invalidateResources } from '../../../services/queryClient';
+import { buildOptions } from '../../../utils/collections';
+import { formatHours, formatWeek } from '../../../utils/dutyHours';
+import { joinDetails } from '../../../utils/text';
+import { useDutyEntries } from '../hooks/useDutyRecords';
+import { groupByWeek, sumHours } from '../shifts';
+
+const NO_FILTER = { status: null, shiftType: null };
+const STATUS_OPTIONS = buildOptions(verificationStrings.statuses);
+const SHIFT_TYPE_OPTIONS = buildOptions(dutyStrings.shiftTypes);
+
+function matchesFilter(entry, { status, shiftType }) {
+  return (!status || entry.status === status) && (!shiftType || entry.shiftType === shiftType);
+}
+
+function addSectionTitles(entries) {
+  return groupByWeek(entries).flatMap(({ weekStart, shifts }) => {
+    const sectionTitle = joinDetails(formatWeek(weekStart), formatHours(sumHours(shifts)));
+    return shifts.map((entry) => ({ ...entry, sectionTitle }));
+  });
+}
+
+/** The body of the Logs tab's Duty hours segment. */
+export function DutyHoursSegment() {
+  const navigation = useNavigation();
+  const { queryClient } = useServices();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { records: allEntries } = useDutyEntries();
+  const { query, records } = useDutyEntries(filter);
+  const refreshControl = useRefreshControl(() =>
+    invalidateResources(queryClient, [RESOURCES.dutyEntries]),
+  );
+
+  // Offline, a filter that was never loaded applies to the cached list.
+  const sourceEntries = query.data ? records : allEntries;
+  const entries = useMemo(
+    () =>
+      sourceEntries &&
+      addSectionTitles(sourceEntries.filter((entry) => matchesFilter(entry, filter))),
+    [sourceEntries, filter],
+  );
+  const hasEntries = allEntries?.length > 0;
+  const isFiltered = Boolean(filter.status ?? filter.shiftType);
+
+  const header = (
+    <>
+      <ForecastBanner />
+      {hasEntries && (
+        <DutySummaryCard>
+          <WeekChart entries={allEntries} />
+        </DutySummaryCard>
+      )}
+      {hasEntries && <UsualShiftCard entries={allEntries} />}
+      <SuggestionsLink />
+      <DutyLinks />
+      {hasEntries && (
+        <ChipRow>
+          <PickerChip
+            title={dutyStrings.status}
+            allLabel={dutyStrings.allStatuses}
+            options={STATUS_OPTIONS}
+            value={filter.status}
+            onChange={(status) => setFilter({ ...filter, status })}
+          />
+          <PickerChip
+            title={dutyStrings.shiftType}
+            allLabel={dutyStrings.allShiftTypes}
+            options={SHIFT_TYPE_OPTIONS}
+            value={filter.shiftType}
+            onChange={(shiftType) => setFilter({ ...filter, shiftType })}
+          />
+        </ChipRow>
+      )}
+    </>
+  );
+
+  return (
+    <QueryList
+      query={query}
+      items={entries}
+      header={header}
+      refreshControl={refreshControl}
+      getSectionTitle={(entry) => entry.sectionTitle}
+      renderItem={(entry) => <DutyEntryRow entry={entry} />}
+      onClearFilter={isFiltered ? () => setFilter(NO_FILTER) : undefined}
+      empty={{
+        icon: 'time-outline',
+        title: dutyStrings.emptyTitle,
+        message: dutyStrings.emptyMessage,
+        action: {
+          label: dutyStrings.logHours,
+          onPress: () => navigation.navigate(ROUTE_NAMES.dutyEntryForm),
+        },
+      }}
+    />
+  );
+}
+
+function DutyLinks() {
+  const { navigate } = useNavigation();
+
+  return (
+    <Row wrap>
+      <Button
+        variant="outlined"
+        isSmall
+        fill
+        icon="warning-outline"
+        label={violationStrings.link}
+        onPress={() => navigate(ROUTE_NAMES.ownViolations)}
+      />
+      <Button
+        variant="outlined"
+        isSmall
+        fill
+        icon="airplane-outline"
+        label={leaveStrings.title}
+        onPress={() => navigate(ROUTE_NAMES.leavePeriods)}
+      />
+    </Row>
+  );
+}

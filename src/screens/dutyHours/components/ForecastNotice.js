@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { useSession } from '../../../hooks/useSession';
+import { forecastStrings, violationStrings } from '../../../i18n/dutyHours';
+import { joinDetails } from '../../../utils/text';
+import { formatFindingPeriod, formatWarning, getWarningKey } from '../findings';
+
+const COLLAPSED_WARNING_COUNT = 5;
+
+/** Lists forecast `warnings`. Without any it renders nothing: a forecast never calls a schedule safe. */
+export function ForecastNotice({ warnings = [] }) {
+  const { user } = useSession();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (warnings.length === 0) return null;
+
+  const shownWarnings = isExpanded ? warnings : warnings.slice(0, COLLAPSED_WARNING_COUNT);
+  return (
+    <Notice
+      tone="warning"
+      icon="trending-up"
+      title={forecastStrings.formatTitle(warnings.length)}
+      message={forecastStrings.caveat}
+    >
+      {shownWarnings.map((warning) => (
+        <Column key={getWarningKey(warning)} gap="none">
+          <AppText variant="label">{formatWarning(warning, user.id)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails(
+              formatFindingPeriod(warning),
+              violationStrings.rules[warning.rule].formatLimit(warning.limitValue),
+            )}
+          </AppText>
+        </Column>
+      ))}
+      {shownWarnings.length < warnings.length && (
+        <Button
+          variant="outlined"
+          isSmall
+          label={forecastStrings.formatShowAll(warnings.length)}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,37 @@
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { dutyStrings } from '../../../i18n/dutyHours';
+import { formatRelativeDate } from '../../../utils/dates';
+import { formatShiftTimes } from '../../../utils/dutyHours';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useLeavePeriods } from '../hooks/useDutyRecords';
+import { useShiftLogging } from '../hooks/useShiftLogging';
+import { findUnloggedUsualShift } from '../shifts';
+
+export function UsualShiftCard({ entries }) {
+  const { records: leavePeriods = [] } = useLeavePeriods();
+  const logShifts = useShiftLogging();
+  const shift = findUnloggedUsualShift(entries, leavePeriods, useCurrentTime());
+  if (!shift) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="repeat"
+        tone="accent"
+        title={dutyStrings.usualShift}
+        subtitle={`${formatRelativeDate(shift.start)}, ${formatShiftTimes(shift)}`}
+        trailing={
+          <Button
+            variant="tonal"
+            isSmall
+            label={dutyStrings.add}
+            aria-label={dutyStrings.addUsualShift}
+            onPress={() => logShifts([shift])}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+
+import { formatDate, formatTime, formatWeekdayDate, getWeekStart } from './dates';
+import { joinDetails } from './text';
+import { dutyStrings } from '../i18n/dutyHours';
+
+export function getShiftHours({ start, end }) {
+  return dayjs(end).diff(start, 'hour', true);
+}
+
+export function roundHours(hours) {
+  return Number(hours.toFixed(1));
+}
+
+/** "12.5 h" */
+export function formatHours(hours) {
+  return dutyStrings.formatHours(roundHours(hours));
+}
+
+/** "Thu, Jan 7, 06:30" */
+export function formatShiftInstant(instant) {
+  return `${formatWeekdayDate(instant)}, ${formatTime(instant)}`;
+}
+
+/** "06:30–18:30", or "19:00 – Sat 07:00" */
+export function formatShiftTimes({ start, end }) {
+  if (dayjs(end).isSame(start, 'day')) return `${formatTime(start)}–${formatTime(end)}`;
+  return `${formatTime(start)} – ${dayjs(end).format('ddd')} ${formatTime(end)}`;
+}
+
+/** "Thu, Jan 7 · 16 h" */
+export function formatShiftTitle(shift) {
+  return joinDetails(formatWeekdayDate(shift.start), formatHours(getShiftHours(shift)));
+}
+
+/** "Call · 06:30–22:30" */
+export function formatShiftSubtitle(shift) {
+  return joinDetails(dutyStrings.shiftTypes[shift.shiftType], formatShiftTimes(shift));
+}
+
+/** "Jan 4 – Jan 10", or one date if both are the same. */
+export function formatDateRange(startDate, endDate) {
+  if (dayjs(endDate).isSame(startDate, 'day')) return formatDate(startDate);
+  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+}
+
+/** "This week", "Last week" or "Dec 21 – Dec 27", for the week that holds `value`. */
+export function formatWeek(value) {
+  const weekStart = getWeekStart(value);
+  const weekEnd = weekStart.add(1, 'week').subtract(1, 'day');
+  const weekOffset = weekStart.diff(getWeekStart(), 'week');
+  return dutyStrings.relativeWeeks[weekOffset] ?? formatDateRange(weekStart, weekEnd);
+}
