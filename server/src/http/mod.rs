@@ -1,5 +1,6 @@
 //! The HTTP server: its workers, middleware and routes.
 
+mod database_probe;
 mod framework_errors;
 mod request_log;
 pub mod routes;
@@ -17,6 +18,7 @@ use sqlx::postgres::PgConnectOptions;
 use tokio::net::TcpSocket;
 use utoipa_actix_web::AppExt;
 
+use self::database_probe::{DatabaseProbe, fail_during_outage};
 use crate::auth::middleware::authenticate_request;
 use crate::auth::tokens::TokenKeys;
 use crate::config::Config;
@@ -54,6 +56,7 @@ pub async fn start_server(
     let live_hub = Data::from(live::start_hub(database_options.clone()));
     jobs::start_scheduler(Database::new(background_pool, change_sender.clone()), &config).await?;
 
+    let database_probe = Data::new(DatabaseProbe::new(database_options.clone()));
     let token_keys = Data::new(TokenKeys::new(&config.jwt_secret)?);
     let config = Data::new(config);
 
@@ -64,6 +67,7 @@ pub async fn start_server(
 
         App::new()
             .app_data(Data::new(Database::new(pool, change_sender.clone())))
+            .app_data(database_probe.clone())
             .app_data(token_keys.clone())
             .app_data(config.clone())
             .app_data(live_hub.clone())
@@ -72,6 +76,7 @@ pub async fn start_server(
             .configure(routes::configure_routes)
             .into_app()
             .wrap(from_fn(authenticate_request))
+            .wrap(from_fn(fail_during_outage))
             .wrap(build_default_headers())
             .wrap(Condition::new(!origins.is_empty(), build_cors(origins)))
             .wrap(from_fn(request_log::log_request))
