@@ -48,6 +48,18 @@ function buildTemplates(subcompetenciesByCode) {
         buildComment('What should they keep doing, and what should they work on?'),
       ],
     },
+    clinic: {
+      name: 'Continuity clinic',
+      kind: 'evaluation',
+      questions: [
+        buildMilestone('PC2', 'Physical exam'),
+        buildMilestone('MK2', 'Choosing tests'),
+        buildMilestone('SBP2', 'Patient safety'),
+        buildMilestone('PBLI2', 'Acting on feedback'),
+        buildMilestone('ICS2', 'Working with the team'),
+        buildComment('What should they work on next?'),
+      ],
+    },
     centralLine: {
       name: 'Central line',
       kind: 'focused',

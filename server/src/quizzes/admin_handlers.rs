@@ -5,7 +5,9 @@ use actix_web::{HttpResponse, delete, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::models::{AssignQuizRequest, QuizAttemptFilter, QuizAttemptSummary, QuizResults};
+use super::models::{
+    AssignQuizRequest, QuizAttemptFilter, QuizAttemptSummary, QuizResults, QuizTotals,
+};
 use super::{queries, results, rules};
 use crate::audit::{self, Action};
 use crate::auth::AdminUser;
@@ -24,6 +26,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(assign_quiz)
         .service(list_program_quiz_attempts)
         .service(delete_quiz_attempt)
+        .service(list_quiz_totals)
         .service(get_quiz_results);
 }
 
@@ -115,9 +118,24 @@ async fn delete_quiz_attempt(
     Ok(HttpResponse::NoContent().finish())
 }
 
+/// Lists the totals of each quiz template that is active or has been assigned, by name.
+#[utoipa::path(tag = "quizzes", params(PageQuery), responses((status = OK, body = Page<QuizTotals>), ApiError))]
+#[get("/admin/quiz-results")]
+async fn list_quiz_totals(
+    admin: AdminUser,
+    database: Data<Database>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<QuizTotals>>> {
+    let page = page.parse()?;
+    let template_ids =
+        results::list_quiz_template_ids(&database.pool, admin.program_id, &page).await?;
+    let totals = results::load_totals(&database.pool, &admin, &template_ids).await?;
+    Ok(Json(page.build_page(totals, |quiz| (quiz.title.clone(), quiz.template_id))))
+}
+
 /// Returns the totals of a quiz template, and how often each question was answered correctly.
 #[utoipa::path(tag = "quizzes", responses((status = OK, body = QuizResults), ApiError))]
-#[get("/admin/templates/{id}/quiz-results")]
+#[get("/admin/quiz-results/{id}")]
 async fn get_quiz_results(
     admin: AdminUser,
     database: Data<Database>,
@@ -127,5 +145,8 @@ async fn get_quiz_results(
     if template.kind != TemplateKind::Quiz {
         return Err(ApiError::not_found("quiz template", *id));
     }
-    Ok(Json(results::load_results(&database.pool, &admin, template).await?))
+
+    let totals = results::load_totals(&database.pool, &admin, &[*id]).await?.remove(0);
+    let questions = results::list_question_results(&database.pool, &admin, &template).await?;
+    Ok(Json(QuizResults { totals, questions }))
 }

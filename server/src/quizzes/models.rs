@@ -38,13 +38,20 @@ pub struct QuizAttempt {
 /// The totals over a quiz's attempts, without the caller's own.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct QuizResults {
+pub struct QuizTotals {
     pub template_id: Uuid,
     pub title: String,
+    pub is_archived: bool,
     pub assigned_count: i64,
     pub submitted_count: i64,
     pub overdue_count: i64,
     pub mean_score: Option<f64>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct QuizResults {
+    #[serde(flatten)]
+    pub totals: QuizTotals,
     /// The scored questions that the quiz has now.
     pub questions: Vec<QuizQuestionResult>,
 }

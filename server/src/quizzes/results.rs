@@ -3,7 +3,7 @@
 use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
-use super::models::{QuizAttemptFilter, QuizQuestionResult, QuizResults};
+use super::models::{QuizAttemptFilter, QuizQuestionResult, QuizTotals};
 use crate::auth::CurrentUser;
 use crate::pagination::PageRequest;
 use crate::templates::FormTemplate;
@@ -40,36 +40,57 @@ pub async fn list_program_attempt_ids(
     .await
 }
 
-pub async fn load_results(
-    pool: &PgPool,
-    admin: &CurrentUser,
-    template: FormTemplate,
-) -> sqlx::Result<QuizResults> {
-    let totals = sqlx::query!(
-        r#"SELECT count(*) AS "assigned_count!", count(submitted_at) AS "submitted_count!",
-                  count(*) FILTER (WHERE submitted_at IS NULL AND due_at < now()) AS "overdue_count!",
-                  avg(score) AS mean_score
-           FROM quiz_attempts
-           WHERE program_id = $1 AND template_id = $2 AND user_id <> $3"#,
-        admin.program_id,
-        template.id,
-        admin.id
+/// Lists the quiz templates that are active or have been assigned, by name.
+pub async fn list_quiz_template_ids(
+    executor: impl PgExecutor<'_>,
+    program_id: Uuid,
+    page: &PageRequest<(String, Uuid)>,
+) -> sqlx::Result<Vec<Uuid>> {
+    let (after_name, after_id) = page.cursor.clone().unwrap_or_default();
+    sqlx::query_scalar!(
+        "SELECT id
+         FROM templates
+         WHERE program_id = $1 AND kind = 'quiz' AND (name, id) > ($2, $3)
+           AND (NOT is_archived
+                OR EXISTS (SELECT FROM quiz_attempts WHERE program_id = $1 AND template_id = templates.id))
+         ORDER BY name, id
+         LIMIT $4",
+        program_id,
+        after_name,
+        after_id,
+        page.row_limit
     )
-    .fetch_one(pool)
-    .await?;
-
-    Ok(QuizResults {
-        questions: list_question_results(pool, admin, &template).await?,
-        template_id: template.id,
-        title: template.name,
-        assigned_count: totals.assigned_count,
-        submitted_count: totals.submitted_count,
-        overdue_count: totals.overdue_count,
-        mean_score: totals.mean_score,
-    })
+    .fetch_all(executor)
+    .await
 }
 
-async fn list_question_results(
+/// Returns the totals in the order of the templates' names.
+pub async fn load_totals(
+    executor: impl PgExecutor<'_>,
+    admin: &CurrentUser,
+    template_ids: &[Uuid],
+) -> sqlx::Result<Vec<QuizTotals>> {
+    sqlx::query_as!(
+        QuizTotals,
+        r#"SELECT templates.id AS template_id, name AS title, is_archived,
+                  count(attempt.id) AS "assigned_count!", count(submitted_at) AS "submitted_count!",
+                  count(*) FILTER (WHERE submitted_at IS NULL AND due_at < now()) AS "overdue_count!",
+                  avg(score) AS mean_score
+           FROM templates
+           LEFT JOIN quiz_attempts AS attempt
+               ON attempt.program_id = $2 AND template_id = templates.id AND user_id <> $3
+           WHERE templates.id = ANY($1)
+           GROUP BY templates.id
+           ORDER BY name, templates.id"#,
+        template_ids,
+        admin.program_id,
+        admin.id
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub async fn list_question_results(
     pool: &PgPool,
     admin: &CurrentUser,
     template: &FormTemplate,

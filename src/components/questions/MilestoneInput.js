@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { questionStrings } from '../../i18n/questions';
 import { buildOptions } from '../../utils/collections';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Inset } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { ChoiceGroup } from '../ChoiceGroup';
 import { Column } from '../Layout';
+import { LevelDescriptionList } from './LevelDescriptionList';
 
 function buildLevelOption(level) {
   return { value: level, label: String(level), spokenLabel: questionStrings.formatLevel(level) };
@@ -59,15 +59,8 @@ function LevelDescriptions({ descriptions }) {
         style={styles.toggle}
       />
       {isExpanded && (
-        <Inset gap="sm">
-          {descriptions.map((description, index) => (
-            <View key={index}>
-              <AppText variant="captionStrong">{questionStrings.formatLevel(index + 1)}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {description}
-              </AppText>
-            </View>
-          ))}
+        <Inset>
+          <LevelDescriptionList descriptions={descriptions} />
         </Inset>
       )}
     </>

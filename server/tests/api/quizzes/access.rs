@@ -39,7 +39,8 @@ pub fn list_access_rows() -> Vec<AccessRow> {
                 TestRequest::new(Method::DELETE, &path)
             },
         ),
-        AccessRow::new("GET /admin/templates/{id}/quiz-results", own_admin_only, async |app| {
+        AccessRow::without_input("GET /admin/quiz-results", ExpectedStatuses::for_admins(200, 200)),
+        AccessRow::new("GET /admin/quiz-results/{id}", own_admin_only, async |app| {
             TestRequest::get(&get_results_path(&create_quiz(app).await))
         }),
     ]

@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use crate::evaluations::fixtures::get_due_date;
 use crate::support::{TestApp, TestResponse, TestUser, parse_id};
-use crate::templates::fixtures::{create_template, get_template_path};
+use crate::templates::fixtures::create_template;
 
 pub const CORRECT_OPTIONS: [usize; 2] = [0, 1];
 
@@ -44,7 +44,7 @@ pub async fn create_quiz(app: &TestApp) -> Value {
 }
 
 pub fn get_results_path(quiz: &Value) -> String {
-    get_template_path(quiz) + "/quiz-results"
+    format!("/admin/quiz-results/{}", parse_id(quiz))
 }
 
 pub fn build_quiz_assignment_body(quiz: &Value, learner: &TestUser) -> Value {

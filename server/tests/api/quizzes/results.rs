@@ -2,6 +2,7 @@ use serde_json::{Value, json};
 
 use super::fixtures::*;
 use crate::support::{TestApp, parse_id};
+use crate::templates::fixtures::get_template_path;
 
 /// The trainee scores 100, the peer scores 50, and the nurse has not submitted.
 async fn start_with_results() -> (TestApp, Value) {
@@ -22,6 +23,7 @@ async fn totals_the_attempts_and_each_scored_question() {
     let expected = json!({
         "templateId": quiz["id"],
         "title": quiz["name"],
+        "isArchived": false,
         "assignedCount": 3,
         "submittedCount": 2,
         "overdueCount": 0,
@@ -63,4 +65,19 @@ async fn lists_no_attempt_of_another_program() {
     let (app, _) = start_with_results().await;
 
     assert!(app.other_program_admin.get("/admin/quiz-attempts").await.expect_items().is_empty());
+}
+
+#[actix_web::test]
+async fn lists_an_archived_quiz_only_if_it_was_assigned() {
+    let (app, assigned_quiz) = start_with_results().await;
+
+    for quiz in [&assigned_quiz, &create_quiz(&app).await] {
+        app.admin.post(&(get_template_path(quiz) + "/archive"), json!({})).await.expect_success();
+    }
+
+    let items = app.admin.get("/admin/quiz-results").await.expect_items();
+    assert_eq!(
+        items.iter().map(|item| &item["templateId"]).collect::<Vec<_>>(),
+        [&assigned_quiz["id"]]
+    );
 }

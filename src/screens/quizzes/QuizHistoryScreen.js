@@ -1,0 +1,43 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { describeAttempt } from './attempts';
+import { AttemptBadge } from './components/AttemptBadge';
+import { LinkRow } from '../../components/LinkRow';
+import { QueryList } from '../../components/QueryList';
+import { Screen } from '../../components/Screen';
+import { ROUTE_NAMES } from '../../constants/routeNames';
+import { quizStrings } from '../../i18n/quizzes';
+import { getOwnQuizAttemptsQuery } from '../../services/quizzesApi';
+
+export function QuizHistoryScreen() {
+  const query = useInfiniteQuery(getOwnQuizAttemptsQuery());
+
+  return (
+    <Screen title={quizStrings.historyTitle}>
+      <QueryList
+        query={query}
+        hasMinorSections
+        getSectionTitle={(attempt) =>
+          attempt.submittedAt ? quizStrings.finished : quizStrings.toTake
+        }
+        renderItem={(attempt) => (
+          <LinkRow
+            icon="help-circle-outline"
+            tone="info"
+            title={attempt.title}
+            subtitle={describeAttempt(attempt)}
+            trailing={<AttemptBadge attempt={attempt} />}
+            routeName={ROUTE_NAMES.quiz}
+            params={{ id: attempt.id }}
+          />
+        )}
+        empty={{
+          icon: 'help-circle-outline',
+          tone: 'info',
+          title: quizStrings.historyEmptyTitle,
+          message: quizStrings.historyEmptyMessage,
+        }}
+      />
+    </Screen>
+  );
+}

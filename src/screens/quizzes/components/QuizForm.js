@@ -1,0 +1,75 @@
+import { useRef } from 'react';
+
+import { AttemptBadge } from './AttemptBadge';
+import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
+import { AnswerProgress } from '../../../components/questions/AnswerProgress';
+import { QuestionList } from '../../../components/questions/QuestionList';
+import { ReviewCard } from '../../../components/ReviewCard';
+import { Screen } from '../../../components/Screen';
+import { RESOURCES } from '../../../constants/resources';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useServerMutation } from '../../../hooks/useServerMutation';
+import { useServices } from '../../../hooks/useServices';
+import { quizStrings } from '../../../i18n/quizzes';
+import { storeQueryData } from '../../../services/queryClient';
+import { getQuizAttemptQuery, submitQuizAttempt } from '../../../services/quizzesApi';
+import { countAnswered } from '../../../utils/answers';
+import { describeAttempt } from '../attempts';
+
+export function QuizForm({ attempt, answers, onAnswer }) {
+  const { id, title, questions } = attempt;
+  const { queryClient } = useServices();
+  const { requestConfirmation } = useFeedback();
+  const questionListRef = useRef(null);
+  const submitMutation = useServerMutation({
+    sendRequest: submitQuizAttempt,
+    resources: [RESOURCES.quizzes],
+    successMessage: quizStrings.submitted,
+    onSuccess: (result) => storeQueryData(queryClient, getQuizAttemptQuery(id), result),
+  });
+
+  async function confirmSubmission() {
+    if (!questionListRef.current.validateAnswers()) return;
+
+    const skippedCount = questions.length - countAnswered(questions, answers);
+    const isConfirmed = await requestConfirmation({
+      title: quizStrings.confirmTitle,
+      message:
+        skippedCount > 0 ? quizStrings.formatSkipped(skippedCount) : quizStrings.confirmMessage,
+      confirmLabel: quizStrings.submit,
+      cancelLabel: quizStrings.keepChecking,
+    });
+    if (isConfirmed) submitMutation.mutate({ id, answers });
+  }
+
+  return (
+    <Screen
+      title={title}
+      headerRight={<AttemptBadge attempt={attempt} />}
+      footer={
+        <Button
+          label={quizStrings.submit}
+          isBusy={submitMutation.isPending}
+          onPress={confirmSubmission}
+        />
+      }
+    >
+      <QuestionList
+        ref={questionListRef}
+        questions={questions}
+        answers={answers}
+        onAnswer={onAnswer}
+        header={
+          <ReviewCard
+            leading={<IconTile icon="help-circle-outline" tone="info" />}
+            title={describeAttempt(attempt)}
+            subtitle={quizStrings.instructions}
+          >
+            <AnswerProgress questions={questions} answers={answers} />
+          </ReviewCard>
+        }
+      />
+    </Screen>
+  );
+}
