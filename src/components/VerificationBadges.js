@@ -10,13 +10,15 @@ const APPEARANCES = {
   [VERIFICATION_STATUSES.rejected]: { tone: 'danger', icon: 'close-circle' },
 };
 
-/** Shows `record.status`, and `record.syncState` if it has one. */
+/** Shows `record.syncState`, if any, and the status, which a refused change does not have. */
 export function VerificationBadges({ record }) {
-  const { status = VERIFICATION_STATUSES.pending, syncState } = record;
+  const { status = VERIFICATION_STATUSES.pending, syncState, syncFailure } = record;
 
   return (
     <Row gap="xs" wrap>
-      <Badge label={verificationStrings.statuses[status]} {...APPEARANCES[status]} />
+      {!syncFailure && (
+        <Badge label={verificationStrings.statuses[status]} {...APPEARANCES[status]} />
+      )}
       {syncState && <SyncBadge syncState={syncState} />}
     </Row>
   );

@@ -32,6 +32,8 @@ export const taskStrings = {
   notSent: 'Not sent',
   emptyTitle: 'You’re all caught up',
   emptyMessage: 'New evaluations, quizzes and assignments will appear here.',
+  requestFeedback: 'Request feedback',
+  giveFeedback: 'Give feedback',
   noCompletedTitle: 'Nothing completed yet',
   noCompletedMessage: 'Tasks that you finish will appear here.',
 

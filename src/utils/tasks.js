@@ -1,9 +1,10 @@
 import { formatDate, formatDueDate, isPast } from './dates';
 import { joinDetails } from './text';
+import { LOG_TYPES } from '../constants/logTypes';
 import { taskStrings } from '../i18n/tasks';
 
 export function isVerificationTask(task) {
-  return ['procedure', 'patient_log'].includes(task.type) && !task.isWaiting;
+  return task.type in LOG_TYPES && !task.isWaiting;
 }
 
 export function isTaskOverdue(task) {

@@ -22,7 +22,7 @@ pub struct LogQuery {
     /// Whose logs to list; the caller's by default. Anyone else's need their administrator.
     user_id: Option<Uuid>,
     status: Option<VerificationStatus>,
-    /// Ignores case. Matches the procedure name, notes, diagnosis or supervisor name.
+    /// Words that must all occur in the procedure name, notes, diagnosis or supervisor name.
     #[param(max_length = 200)]
     search: Option<String>,
 }

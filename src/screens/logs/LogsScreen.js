@@ -1,6 +1,49 @@
+import { PatientLogList } from './components/PatientLogList';
+import { ProcedureLogList } from './components/ProcedureLogList';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { ROUTE_NAMES } from '../../constants/routeNames';
 import { commonStrings } from '../../i18n/common';
+import { logStrings } from '../../i18n/logs';
+import { buildOptions } from '../../utils/collections';
+import { DutyHoursSegment } from '../dutyHours/components/DutyHoursSegment';
 
-export function LogsScreen() {
-  return <Screen isTab title={commonStrings.tabs.logs} />;
+const SEGMENT_OPTIONS = buildOptions({ ...logStrings.segments, dutyHours: logStrings.dutyHours });
+
+const FORM_ROUTE_NAMES = {
+  procedures: ROUTE_NAMES.procedureLogForm,
+  patients: ROUTE_NAMES.patientLogForm,
+  dutyHours: ROUTE_NAMES.dutyEntryForm,
+};
+
+export function LogsScreen({ navigation, route }) {
+  const segment = route.params?.segment ?? 'procedures';
+
+  return (
+    <Screen
+      isTab
+      title={commonStrings.tabs.logs}
+      headerRight={
+        <Button
+          isSmall
+          icon="add"
+          label={logStrings.add}
+          aria-label={logStrings.addLabels[segment]}
+          onPress={() => navigation.navigate(FORM_ROUTE_NAMES[segment])}
+        />
+      }
+      toolbar={
+        <SegmentedControl
+          options={SEGMENT_OPTIONS}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
+        />
+      }
+    >
+      {segment === 'procedures' && <ProcedureLogList />}
+      {segment === 'patients' && <PatientLogList />}
+      {segment === 'dutyHours' && <DutyHoursSegment />}
+    </Screen>
+  );
 }

@@ -1,1 +1,6 @@
-export const syncQueueFeature = { routes: [] };
+import { SyncQueueScreen } from './SyncQueueScreen';
+import { ROUTE_NAMES } from '../../constants/routeNames';
+
+export const syncQueueFeature = {
+  routes: [{ name: ROUTE_NAMES.syncQueue, component: SyncQueueScreen }],
+};

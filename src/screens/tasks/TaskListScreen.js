@@ -1,16 +1,26 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { TaskRow } from './components/TaskRow';
 import { TaskTypeFilter } from './components/TaskTypeFilter';
+import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { LOG_TYPES } from '../../constants/logTypes';
+import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useSelection } from '../../hooks/useSelection';
+import { useSession } from '../../hooks/useSession';
+import { logReviewStrings } from '../../i18n/logs';
 import { taskStrings } from '../../i18n/tasks';
+import { getSupervisedPendingLogsQuery } from '../../services/logsApi';
 import { getTasksQuery } from '../../services/tasksApi';
 import { buildOptions } from '../../utils/collections';
 import { DAYS_PER_WEEK, countDaysFromToday } from '../../utils/dates';
 import { isTaskOverdue } from '../../utils/tasks';
+import { PendingLogReview } from '../logs/components/PendingLogReview';
 
 const STATUS_OPTIONS = buildOptions(taskStrings.statuses);
 
@@ -42,10 +52,45 @@ function moveWaitingTasksLast(tasks) {
   );
 }
 
-export function TaskListScreen({ route }) {
+export function TaskListScreen({ navigation, route }) {
+  const { isTrainee, isFaculty } = useSession();
   const [status, setStatus] = useState('open');
   const [type, setType] = useState(route.params?.type ?? null);
   const query = useInfiniteQuery(getTasksQuery({ type, status }));
+  const pendingLogsQuery = useInfiniteQuery({
+    ...getSupervisedPendingLogsQuery(),
+    enabled: isFaculty,
+  });
+  const selection = useSelection(pendingLogsQuery.data);
+  usePreventRemove(selection.isSelecting, selection.stopSelecting);
+
+  if (selection.isSelecting) {
+    return (
+      <PendingLogReview
+        title={logReviewStrings.verifyTitle}
+        query={pendingLogsQuery}
+        selection={selection}
+      />
+    );
+  }
+
+  const showsLogTasks = status === 'open' && (!type || type in LOG_TYPES);
+  const batchReviewLink = showsLogTasks && pendingLogsQuery.data?.length > 1 && (
+    <RowGroup>
+      <ListRow
+        icon="checkmark-done-outline"
+        tone="success"
+        title={logReviewStrings.verifySeveral}
+        subtitle={logReviewStrings.verifySeveralHint}
+        onPress={selection.startSelecting}
+      />
+    </RowGroup>
+  );
+  const feedbackAction = {
+    label: isTrainee ? taskStrings.requestFeedback : taskStrings.giveFeedback,
+    onPress: () =>
+      navigation.navigate(isTrainee ? ROUTE_NAMES.requestFeedback : ROUTE_NAMES.startFeedback),
+  };
 
   return (
     <Screen
@@ -60,10 +105,11 @@ export function TaskListScreen({ route }) {
       <QueryList
         query={query}
         items={moveWaitingTasksLast(query.data)}
+        header={batchReviewLink}
         renderItem={(task) => <TaskRow task={task} />}
         getSectionTitle={getSectionTitle}
         hasMinorSections
-        empty={EMPTY_STATES[status]}
+        empty={{ ...EMPTY_STATES[status], action: feedbackAction }}
         onClearFilter={type && (() => setType(null))}
       />
     </Screen>

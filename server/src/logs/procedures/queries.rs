@@ -33,8 +33,10 @@ pub async fn list_logs(
            JOIN users AS owner ON owner.id = user_id
            WHERE user_id = $1
              AND ($2::verification_status IS NULL OR status = $2)
-             AND ($3::text IS NULL
-                  OR strpos(lower(concat_ws(' ', procedure_type, notes, supervisor_name)), lower($3)) > 0)
+             AND ($3::text IS NULL OR NOT EXISTS (
+                 SELECT FROM string_to_table(lower($3), ' ') AS word
+                 WHERE strpos(lower(concat_ws(' ', procedure_type, notes, supervisor_name)), word) = 0
+             ))
              AND ($4::uuid IS NULL OR procedure_type_id = $4)
              AND ($5::procedure_role IS NULL OR coalesce(verified_role, role) = $5)
              AND ($6::date IS NULL OR (date, log.created_at, log.id) < ($6, $7, $8))

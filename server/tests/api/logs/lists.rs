@@ -33,7 +33,7 @@ async fn filters_procedure_logs() {
         "role=assisted",
         "search=CENTRAL",
         "search=%25",
-        "search=haddad",
+        "search=haddad+line",
         &type_query,
     ] {
         let ids = list_ids(&app.trainee, &format!("/procedure-logs?{query}")).await;

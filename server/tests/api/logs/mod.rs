@@ -5,4 +5,6 @@ pub mod fixtures;
 mod lists;
 mod procedure_types;
 mod review;
+mod sync_contract;
+mod sync_contract_fixtures;
 mod tasks;

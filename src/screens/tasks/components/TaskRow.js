@@ -7,11 +7,15 @@ import { taskStrings } from '../../../i18n/tasks';
 import { mergeRecord } from '../../../sync/mergeRecords';
 import { formatTaskSubtitle, formatTaskTitle, isTaskOverdue } from '../../../utils/tasks';
 
-function getBadgeProps(task, localRecord) {
+const FINISHED_STATUSES = ['submitted', 'declined'];
+
+function getBadgeProps(task, queuedRecord) {
+  const localRecord = mergeRecord(undefined, queuedRecord);
+  const isDiscarded = queuedRecord && !localRecord;
   const status = localRecord?.status ?? task.evaluationStatus;
 
   if (localRecord?.syncFailure) return { label: taskStrings.notSent, tone: 'danger' };
-  if (localRecord?.status === 'submitted')
+  if (isDiscarded || FINISHED_STATUSES.includes(localRecord?.status))
     return { label: taskStrings.waitingToSend, tone: 'warning' };
   if (task.isWaiting) return { label: taskStrings.pending };
   if (status === 'returned') return { label: taskStrings.returned, tone: 'warning' };
@@ -21,7 +25,7 @@ function getBadgeProps(task, localRecord) {
 
 export function TaskRow({ task }) {
   const { icon, tone, routeName } = TASK_TYPES[task.type];
-  const badgeProps = getBadgeProps(task, mergeRecord(undefined, useQueuedRecord(task.id)));
+  const badgeProps = getBadgeProps(task, useQueuedRecord(task.id));
 
   return (
     <LinkRow

@@ -1,0 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getCompetencyReportsQuery } from '../../../services/competencyApi';
+
+/** Returns the reports on the thresholds that `userId` has to meet; none until they are loaded. */
+export function useThresholdReports(userId) {
+  const reports = useQuery(getCompetencyReportsQuery(userId)).data ?? [];
+  return reports.filter((report) => report.requiredCount > 0 && !report.isArchived);
+}

@@ -1,0 +1,81 @@
+import { DiagnosisField } from './components/DiagnosisField';
+import { AgeBandField, LogDateField, SupervisorField } from './components/LogFields';
+import { LogPlaceholder } from './components/LogPlaceholder';
+import { useLog } from './hooks/useLog';
+import { useLogForm } from './hooks/useLogForm';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChipGroup';
+import { ControlledField } from '../../components/ControlledField';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { RESOURCES } from '../../constants/resources';
+import { useSyncedList } from '../../hooks/useSyncedRecords';
+import { commonStrings } from '../../i18n/common';
+import { logStrings } from '../../i18n/logs';
+import { buildOptions } from '../../utils/collections';
+import { formatApiDate } from '../../utils/dates';
+import { buildTextRules } from '../../utils/formRules';
+import { compareLogs } from '../../utils/logs';
+
+const SETTING_OPTIONS = buildOptions(logStrings.settings);
+
+export function PatientLogFormScreen({ route }) {
+  const id = route.params?.id;
+  const { query, log } = useLog(RESOURCES.patientLogs, id);
+  if (id && !log) return <LogPlaceholder isModal title={logStrings.editPatientLog} query={query} />;
+
+  return <PatientLogForm key={id} editedLog={log} />;
+}
+
+function PatientLogForm({ editedLog }) {
+  const recentLogs = useSyncedList(RESOURCES.patientLogs, compareLogs).records ?? [];
+  const { setting = null, supervisorId = null } = editedLog ?? recentLogs[0] ?? {};
+
+  const { form, saveLog } = useLogForm(RESOURCES.patientLogs, editedLog, {
+    diagnosis: editedLog?.diagnosis ?? '',
+    date: editedLog?.date ?? formatApiDate(),
+    ageBand: editedLog?.ageBand ?? null,
+    setting,
+    supervisorId,
+  });
+  const { control, formState, handleSubmit } = form;
+  const savePatientLog = (values) => saveLog({ ...values, diagnosis: values.diagnosis.trim() });
+
+  return (
+    <Screen
+      isModal
+      title={editedLog ? logStrings.editPatientLog : logStrings.addLabels.patients}
+      footer={
+        <Button
+          label={commonStrings.save}
+          isBusy={formState.isSubmitting}
+          onPress={handleSubmit(savePatientLog)}
+        />
+      }
+    >
+      <ScrollBody gap="lg">
+        <ControlledField
+          control={control}
+          name="diagnosis"
+          rules={buildTextRules(logStrings.diagnosisRequired)}
+          component={DiagnosisField}
+          label={logStrings.diagnosis}
+          hint={logStrings.privacyHint}
+          recentLogs={recentLogs}
+        />
+        <AgeBandField control={control} />
+        <LogDateField control={control} />
+        <ControlledField
+          control={control}
+          name="setting"
+          rules={{ required: logStrings.settingRequired }}
+          component={ChipGroup}
+          label={logStrings.setting}
+          options={SETTING_OPTIONS}
+          wrap
+        />
+        <SupervisorField control={control} recentLogs={recentLogs} />
+      </ScrollBody>
+    </Screen>
+  );
+}

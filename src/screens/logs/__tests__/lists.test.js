@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createLogProgram,
+  logProcedure,
+  verifyProcedure,
+} from '../../../../tests/support/logFixtures';
+import { openLogsTab, openLogsTabOffline } from '../../../../tests/support/logSteps';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../tests/support/renderApp';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+
+const PAGE_SIZE = 50;
+
+let program;
+
+beforeEach(async () => {
+  program = await createLogProgram();
+  await logProcedure(program, { procedureTypeId: program.paracentesis.id, notes: 'Albumin given' });
+  await verifyProcedure(program, await logProcedure(program));
+});
+
+test('search matches the notes of cached logs offline', async () => {
+  await openLogsTabOffline(program.trainee);
+
+  await enterText('Search procedures', 'albumin');
+
+  expect(screen.getByText('Paracentesis')).toBeOnTheScreen();
+  expect(screen.queryByText('Central line')).not.toBeOnTheScreen();
+});
+
+test('the status filter works offline', async () => {
+  await openLogsTabOffline(program.trainee);
+
+  await pressButton('Any status');
+  await pressControl('radio', 'Verified');
+
+  expect(screen.getByText('Central line')).toBeOnTheScreen();
+  expect(screen.queryByText('Paracentesis')).not.toBeOnTheScreen();
+});
+
+test('search finds a log that is older than the cached page', async () => {
+  for (let index = 0; index < PAGE_SIZE; index++) await logProcedure(program);
+  await openLogsTab(program.trainee);
+
+  await enterText('Search procedures', 'albumin');
+
+  expect(await screen.findByText('Paracentesis')).toBeOnTheScreen();
+});
+
+test('Clear shows the logs that a search has hidden', async () => {
+  await openLogsTab(program.trainee);
+  await enterText('Search procedures', 'thoracentesis');
+
+  await pressButton('Clear');
+
+  expect(screen.getByText('Central line')).toBeOnTheScreen();
+});
+
+test('an administrator reads a trainee’s logs', async () => {
+  const { id: userId, displayName } = program.trainee;
+
+  await renderApp(program.admin, {
+    route: ROUTE_NAMES.personLogs,
+    params: { userId, displayName },
+  });
+
+  expect(await screen.findByText('Paracentesis')).toBeOnTheScreen();
+});
