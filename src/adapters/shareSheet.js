@@ -25,6 +25,11 @@ async function shareNewFile(fileName, mimeType, writeFile) {
   await shareAsync(file.uri, { mimeType });
 }
 
+// iOS rejects when the user closes the print dialog.
+function ignoreCancelledPrint(error) {
+  if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+}
+
 /** Hands content to other apps, through the system's share sheet and print dialog. */
 export const shareSheet = {
   /** @param {{ fileName: string, mimeType: string, content: string | Uint8Array }} file */
@@ -45,7 +50,7 @@ export const shareSheet = {
   shareText: (text) => Share.share({ message: text }),
 
   /** @param {string} html */
-  printHtml: (html) => printAsync({ html }),
+  printHtml: (html) => printAsync({ html }).catch(ignoreCancelledPrint),
 
   removeSharedFiles,
 };

@@ -12,6 +12,8 @@ export const adminStrings = {
   pendingLogs: 'Pending logs',
   program: 'Program',
   people: 'People',
+  milestones: 'Milestones',
+  milestonesHint: 'Own and faculty ratings by trainee',
   templates: 'Forms and quizzes',
   quizResults: 'Quiz assignments',
   quizResultsHint: 'Assign a quiz and see results',

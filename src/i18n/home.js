@@ -27,6 +27,8 @@ export const homeStrings = {
   records: 'Your records',
   attendance: 'Attendance',
   attendanceHint: 'Conferences you attended',
+  quizzes: 'Quizzes',
+  quizzesHint: 'Your scores and answers',
   cme: 'CME credits',
   summary: 'Training summary',
   summaryHint: 'For your semi-annual review',

@@ -21,7 +21,7 @@ async function openApp(page, { appUrl, server }, account) {
 
 async function openRoute(page, routeName, params) {
   const target = TAB_ROUTE_NAMES.includes(routeName)
-    ? ['Tabs', { screen: routeName, params }]
+    ? ['Tabs', { screen: routeName, params }, { pop: true }]
     : [routeName, params];
   await page.evaluate(
     (navigateArguments) => globalThis.precepta.navigationRef.navigate(...navigateArguments),

@@ -59,6 +59,12 @@ export function ProgramLinks({ overview }) {
           routeName={ROUTE_NAMES.people}
         />
         <LinkRow
+          icon="stats-chart-outline"
+          title={adminStrings.milestones}
+          subtitle={adminStrings.milestonesHint}
+          routeName={ROUTE_NAMES.traineeMilestones}
+        />
+        <LinkRow
           icon="documents-outline"
           title={adminStrings.templates}
           subtitle={adminStrings.formatTemplates(overview.formCount, overview.quizCount)}

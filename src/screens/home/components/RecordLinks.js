@@ -24,6 +24,12 @@ export function RecordLinks() {
           subtitle={homeStrings.attendanceHint}
           routeName={ROUTE_NAMES.attendanceHistory}
         />
+        <LinkRow
+          icon="help-circle-outline"
+          title={homeStrings.quizzes}
+          subtitle={homeStrings.quizzesHint}
+          routeName={ROUTE_NAMES.quizHistory}
+        />
         {isTrainee && (
           <LinkRow
             icon="reader-outline"
