@@ -9,8 +9,15 @@ const REDRAW_DELAY_MS = 300;
 // pdf.js uses the same limit on phones, whose WebViews have little canvas memory.
 const MAX_CANVAS_PIXELS = 5_242_880;
 
+const REASONS_BY_ERROR_NAME = {
+  EncodingError: 'corrupt',
+  InvalidPDFException: 'corrupt',
+  PasswordException: 'encrypted',
+};
+
 const scroller = document.getElementById('scroller');
 const content = document.getElementById('content');
+const pdfjsPromise = importEmbeddedModule('pdf.min.mjs');
 
 function sendMessage(message) {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
@@ -38,7 +45,8 @@ class EmbeddedDataFactory {
   }
 }
 
-async function showPdf(blob, pdfjs) {
+async function showPdf(blob) {
+  const pdfjs = await pdfjsPromise;
   // Sets globalThis.pdfjsWorker, with which pdf.js parses in this page and needs no worker URL.
   await importEmbeddedModule('pdf.worker.min.mjs');
   const { EventBus, PDFLinkService, PDFViewer } = await importEmbeddedModule('pdf_viewer.mjs');
@@ -97,9 +105,10 @@ function setContentZoom(zoom, [left, top]) {
 
 async function showImage(blob, name) {
   const image = Object.assign(new Image(), { src: URL.createObjectURL(blob), alt: name });
-  await new Promise((resolve, reject) =>
-    Object.assign(image, { onload: resolve, onerror: reject }),
-  );
+  await new Promise((resolve, reject) => {
+    image.onload = resolve;
+    image.onerror = () => reject(new DOMException(`invalid ${blob.type} data`, 'EncodingError'));
+  });
 
   content.className = 'imageView';
   content.append(image);
@@ -118,8 +127,8 @@ async function showText(blob) {
   return { setZoom: setContentZoom };
 }
 
-function showFile(blob, name, pdfjs) {
-  if (blob.type === 'application/pdf') return showPdf(blob, pdfjs);
+function showFile(blob, name) {
+  if (blob.type === 'application/pdf') return showPdf(blob);
   return blob.type.startsWith('image/') ? showImage(blob, name) : showText(blob);
 }
 
@@ -132,23 +141,27 @@ function zoomBy(factor, origin) {
   view.setZoom(currentZoom, origin);
 }
 
+async function watchPinchGestures() {
+  const { TouchManager } = await pdfjsPromise;
+  return new TouchManager({
+    container: scroller,
+    signal: new AbortController().signal,
+    onPinching: (origin, previousDistance, distance) => zoomBy(distance / previousDistance, origin),
+  });
+}
+
 async function openFile({ name, mimeType, style }) {
   Object.assign(document.body.style, style);
 
   try {
-    const pdfjs = await importEmbeddedModule('pdf.min.mjs');
-    view = await showFile(new Blob(chunks.splice(0), { type: mimeType }), name, pdfjs);
-    view.touchManager = new pdfjs.TouchManager({
-      container: scroller,
-      signal: new AbortController().signal,
-      onPinching: (origin, previousDistance, distance) =>
-        zoomBy(distance / previousDistance, origin),
-    });
-    sendMessage({ type: 'loaded', pageCount: view.pageCount });
+    view = await showFile(new Blob(chunks.splice(0), { type: mimeType }), name);
   } catch (error) {
-    const reason = error.name === 'PasswordException' ? 'encrypted' : 'corrupt';
-    sendMessage({ type: 'failed', reason });
+    sendMessage({ type: 'failed', reason: REASONS_BY_ERROR_NAME[error.name] ?? 'unsupported' });
+    return;
   }
+
+  sendMessage({ type: 'loaded', pageCount: view.pageCount });
+  await watchPinchGestures();
 }
 
 const MESSAGE_HANDLERS = {

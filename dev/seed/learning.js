@@ -9,7 +9,7 @@ const { uploadFile } = require('../lib/sampleFiles');
 // The first people to finish a material leave these.
 const NOTES = [
   'Used this on my last night shift. The read-back caught a missed potassium.',
-  'Clear and short. Could we practise it at morning report?',
+  'Clear and short. Could we practice it at morning report?',
 ];
 
 function listMaterials({ accounts, trainees, faculty, nurses, coordinator }) {

@@ -3,7 +3,8 @@ CREATE TABLE learning_materials (
     program_id uuid NOT NULL REFERENCES programs,
     title text NOT NULL,
     body text NOT NULL,
-    due_at timestamptz NOT NULL
+    due_at timestamptz NOT NULL,
+    revision integer NOT NULL DEFAULT 1
 );
 
 CREATE INDEX learning_materials_by_program ON learning_materials (program_id, due_at, id);

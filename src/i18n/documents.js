@@ -72,6 +72,10 @@ export const documentStrings = {
       title: 'This PDF has a password',
       message: 'Open it in another app to enter the password.',
     },
+    unsupported: {
+      title: 'This file can’t be shown here',
+      message: 'Another app on your phone may be able to open it.',
+    },
     crashed: {
       title: 'The viewer stopped',
       message: 'Your phone may be low on memory. Try again, or share the file to another app.',

@@ -49,10 +49,10 @@ export function createDocumentDownloader({ apiBaseUrl, fileStore, networkStore, 
         signal,
         onProgress: (writtenCount) => onProgress(Math.min(writtenCount / document.byteCount, 1)),
       });
-    } catch ({ status }) {
-      const canReauthenticate = status === HttpStatusCode.Unauthorized && !rejectedToken;
+    } catch (error) {
+      const canReauthenticate = error.status === HttpStatusCode.Unauthorized && !rejectedToken;
       if (canReauthenticate) return downloadDocument(request, accessToken);
-      throw createDownloadError(status);
+      throw createDownloadError(error.status);
     }
 
     // A cut connection or a captive portal's page can look like a successful download.

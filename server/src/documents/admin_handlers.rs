@@ -151,6 +151,8 @@ fn publish_change(transaction: &mut Transaction, admin: &AdminUser, document: &D
         transaction.publish_owned_change(Resource::Documents, owner_id, admin.program_id);
     }
     if document.conference_id.is_some() {
-        transaction.publish_change(Resource::Documents, Audience::Program(admin.program_id));
+        let program = Audience::Program(admin.program_id);
+        transaction.publish_change(Resource::Documents, program);
+        transaction.publish_change(Resource::Conferences, program);
     }
 }

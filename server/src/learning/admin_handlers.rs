@@ -72,7 +72,8 @@ async fn save_learning_material(
     let is_new =
         materials::insert_material(&mut transaction, admin.program_id, *id, &request).await?;
     if !is_new {
-        materials::lock_material(&mut transaction, admin.program_id, *id).await?;
+        let revision = materials::lock_material(&mut transaction, admin.program_id, *id).await?;
+        validate_revision(request.revision, revision)?;
         materials::update_material(&mut transaction, *id, &request).await?;
     }
 
@@ -125,6 +126,20 @@ async fn delete_learning_material(
 
     remove_files(&config, &deleted_document_ids).await;
     Ok(HttpResponse::NoContent().finish())
+}
+
+/// A save replaces the attachments and learners, so a stale form would delete a colleague's work.
+fn validate_revision(edited_revision: Option<i32>, stored_revision: i32) -> ApiResult<()> {
+    if edited_revision.is_none_or(|revision| revision == stored_revision) {
+        return Ok(());
+    }
+
+    let error = ApiError::new(
+        ErrorCode::RevisionConflict,
+        "This assignment changed while you were editing. Save again to replace those changes.",
+        format!("revision is not the stored revision {stored_revision}"),
+    );
+    Err(ApiError { current_revision: Some(stored_revision), ..error })
 }
 
 fn publish_change(transaction: &mut Transaction, program_id: Uuid, learner_ids: &[Uuid]) {

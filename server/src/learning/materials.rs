@@ -51,7 +51,7 @@ pub async fn load_material(
     id: Uuid,
 ) -> ApiResult<LearningMaterial> {
     let material = sqlx::query!(
-        "SELECT title, body, due_at
+        "SELECT revision, title, body, due_at
          FROM learning_materials
          WHERE id = $1 AND program_id = $2",
         id,
@@ -63,6 +63,7 @@ pub async fn load_material(
 
     Ok(LearningMaterial {
         id,
+        revision: material.revision,
         title: material.title,
         body: material.body,
         due_at: material.due_at,
@@ -110,14 +111,14 @@ pub async fn insert_material(
     Ok(result.rows_affected() > 0)
 }
 
-/// Serializes changes to a material. Fails with 404 unless it belongs to `program_id`.
+/// Returns the material's revision. Fails with 404 unless it belongs to `program_id`.
 pub async fn lock_material(
     connection: &mut PgConnection,
     program_id: Uuid,
     id: Uuid,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "SELECT id
+) -> ApiResult<i32> {
+    sqlx::query_scalar!(
+        "SELECT revision
          FROM learning_materials
          WHERE id = $1 AND program_id = $2
          FOR UPDATE",
@@ -126,8 +127,7 @@ pub async fn lock_material(
     )
     .fetch_optional(connection)
     .await?
-    .ok_or_else(|| build_not_found_error(id))?;
-    Ok(())
+    .ok_or_else(|| build_not_found_error(id))
 }
 
 pub async fn update_material(
@@ -137,7 +137,7 @@ pub async fn update_material(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE learning_materials
-         SET title = $2, body = $3, due_at = $4
+         SET title = $2, body = $3, due_at = $4, revision = revision + 1
          WHERE id = $1",
         id,
         request.title.trim(),

@@ -48,6 +48,7 @@ pub struct LearningMaterialSummary {
 #[serde(rename_all = "camelCase")]
 pub struct LearningMaterial {
     pub id: Uuid,
+    pub revision: i32,
     pub title: String,
     pub body: String,
     pub due_at: DateTime<Utc>,
@@ -69,6 +70,9 @@ pub struct LearnerProgress {
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SaveLearningMaterialRequest {
+    /// The revision that was edited. If it is no longer the stored one, the answer is 409.
+    #[garde(skip)]
+    pub revision: Option<i32>,
     #[garde(custom(validate_name))]
     pub title: String,
     #[garde(custom(validate_text))]

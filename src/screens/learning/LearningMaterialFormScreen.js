@@ -62,6 +62,7 @@ function MaterialForm({ material, isNew = false }) {
     },
   });
   const { control } = form;
+  const [openedRevision] = useState(material.revision);
   const hasFinishedLearners = material.learners.some((learner) => learner.completedAt);
 
   const [documents, setDocuments] = useState(material.attachments);
@@ -82,8 +83,11 @@ function MaterialForm({ material, isNew = false }) {
   });
 
   function submitForm(values) {
+    // The user has been told of a conflict, so saving again replaces the other version.
+    const revision = save.error?.currentRevision ?? openedRevision;
+
     if (upload.isUploading) showError(learningStrings.waitForUpload);
-    else save.mutate({ ...values, dueAt: getDueInstant(values.dueAt) });
+    else save.mutate({ ...values, revision, dueAt: getDueInstant(values.dueAt) });
   }
 
   return (

@@ -19,14 +19,17 @@ pub fn list_access_rows() -> Vec<AccessRow> {
             TestRequest::get(&format!("/documents?userId={}", app.trainee.id))
         }),
         AccessRow::new("GET /conferences/{id}/handouts", institution, async |app| {
-            TestRequest::get(&format!("/conferences/{}/handouts", insert_conference(app, 1).await))
+            TestRequest::get(&format!(
+                "/conferences/{}/handouts",
+                schedule_conference(app, 1).await
+            ))
         }),
         AccessRow::without_input("GET /upcoming-handouts", ExpectedStatuses::for_signed_in(200)),
         AccessRow::new(DOWNLOAD_OPERATION, owner_and_admin, async |app| {
             TestRequest::get(get_content_path(&upload_portfolio_document(app).await))
         }),
         AccessRow::new(DOWNLOAD_OPERATION, institution, async |app| {
-            let handout = upload_handout(app, insert_conference(app, 1).await).await;
+            let handout = upload_handout(app, schedule_conference(app, 1).await).await;
             TestRequest::get(get_content_path(&handout))
         }),
         AccessRow::new(DOWNLOAD_OPERATION, owner_and_admin, async |app| {
@@ -37,7 +40,7 @@ pub fn list_access_rows() -> Vec<AccessRow> {
             build_pdf_upload(&get_portfolio_path(&app.trainee))
         }),
         AccessRow::new("POST /admin/conferences/{id}/handouts", own_admin_only, async |app| {
-            build_pdf_upload(&get_handouts_path(insert_conference(app, 1).await))
+            build_pdf_upload(&get_handouts_path(schedule_conference(app, 1).await))
         }),
         AccessRow::new(
             "POST /admin/learning-attachments",
@@ -48,7 +51,7 @@ pub fn list_access_rows() -> Vec<AccessRow> {
             "DELETE /admin/documents/{id}",
             ExpectedStatuses::for_admins(204, 404),
             async |app| {
-                let handout = upload_handout(app, insert_conference(app, 1).await).await;
+                let handout = upload_handout(app, schedule_conference(app, 1).await).await;
                 TestRequest::new(
                     Method::DELETE,
                     &format!("/admin/documents/{}", parse_id(&handout)),

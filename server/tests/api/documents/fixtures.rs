@@ -1,11 +1,12 @@
 use std::path::Path;
 
-use chrono::{TimeDelta, Utc};
+use chrono::TimeDelta;
 use reqwest::Method;
 use reqwest::multipart::{Form, Part};
 use serde_json::Value;
 use uuid::Uuid;
 
+use crate::conferences::fixtures::{build_times, create_conference};
 use crate::support::{TestApp, TestRequest, TestResponse, TestUser};
 
 pub const PDF_CONTENT: &[u8] = b"%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n";
@@ -53,20 +54,8 @@ pub async fn upload_attachment(admin: &TestUser) -> Value {
     admin.send(build_pdf_upload(ATTACHMENTS_PATH)).await.expect_success()
 }
 
-pub async fn insert_conference(app: &TestApp, days_from_now: i64) -> Uuid {
-    sqlx::query_scalar(
-        "INSERT INTO conferences (institution_id, program_id, title, location, start_at, end_at, code, qr_token)
-         SELECT institution_id, id, 'Grand Rounds', 'Auditorium', $2, $2 + interval '1 hour',
-                gen_random_uuid(), gen_random_uuid()
-         FROM programs
-         WHERE id = $1
-         RETURNING id",
-    )
-    .bind(app.program.id)
-    .bind(Utc::now() + TimeDelta::days(days_from_now))
-    .fetch_one(&app.pool)
-    .await
-    .unwrap()
+pub async fn schedule_conference(app: &TestApp, days_from_now: i64) -> Uuid {
+    create_conference(app, build_times(TimeDelta::days(days_from_now).num_minutes())).await.id
 }
 
 /// Counts temporary files too.

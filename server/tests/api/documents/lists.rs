@@ -20,10 +20,10 @@ async fn pages_a_portfolio_newest_first() {
 #[actix_web::test]
 async fn lists_the_handouts_of_one_conference_in_upload_order() {
     let app = TestApp::start().await;
-    let conference_id = insert_conference(&app, 1).await;
+    let conference_id = schedule_conference(&app, 1).await;
     let first = upload_handout(&app, conference_id).await;
     let second = upload_handout(&app, conference_id).await;
-    upload_handout(&app, insert_conference(&app, 2).await).await;
+    upload_handout(&app, schedule_conference(&app, 2).await).await;
 
     let response = app.nurse.get(&format!("/conferences/{conference_id}/handouts")).await;
 
@@ -33,10 +33,10 @@ async fn lists_the_handouts_of_one_conference_in_upload_order() {
 #[actix_web::test]
 async fn lists_upcoming_handouts_for_the_next_week_only() {
     let app = TestApp::start().await;
-    upload_handout(&app, insert_conference(&app, -2).await).await;
-    upload_handout(&app, insert_conference(&app, 8).await).await;
-    let handout = upload_handout(&app, insert_conference(&app, 0).await).await;
-    let id_without_handouts = insert_conference(&app, 6).await;
+    upload_handout(&app, schedule_conference(&app, -2).await).await;
+    upload_handout(&app, schedule_conference(&app, 8).await).await;
+    let handout = upload_handout(&app, schedule_conference(&app, 0).await).await;
+    let id_without_handouts = schedule_conference(&app, 6).await;
 
     let items = app.trainee.get("/upcoming-handouts").await.expect_items();
 

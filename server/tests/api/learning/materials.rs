@@ -38,6 +38,18 @@ async fn shows_an_edit_to_the_learner() {
 }
 
 #[actix_web::test]
+async fn accepts_one_of_two_concurrent_edits_of_a_revision() {
+    let app = TestApp::start().await;
+    let material = create_material(&app, json!({})).await;
+    let save_edit =
+        || save_material(&app, parse_id(&material), json!({ "revision": material["revision"] }));
+
+    let (first, second) = tokio::join!(save_edit(), save_edit());
+
+    assert_eq!((first.status.min(second.status), first.status.max(second.status)), (200, 409));
+}
+
+#[actix_web::test]
 async fn withdraws_the_material_only_from_removed_people_who_have_not_finished() {
     let app = TestApp::start().await;
     let material = create_material(&app, json!({ "userIds": [app.trainee.id, app.peer.id] })).await;

@@ -21,9 +21,11 @@ export function DocumentReader({ document, fileName, onShare, onDownloadAgain })
   const page = useViewerPage(viewerRef, document, fileName);
 
   if (page.failureReason) {
+    const shareAction = { label: documentStrings.openElsewhere, onPress: onShare };
     const actionsByReason = {
       corrupt: { label: documentStrings.downloadAgain, onPress: onDownloadAgain },
-      encrypted: { label: documentStrings.openElsewhere, onPress: onShare },
+      encrypted: shareAction,
+      unsupported: shareAction,
       crashed: { label: commonStrings.retry, onPress: page.resetState },
     };
     return (

@@ -166,6 +166,26 @@ describe('an administrator', () => {
     });
   });
 
+  test('is warned before replacing a concurrent edit', async () => {
+    const material = await assignLearningMaterial(program, { attachmentIds: [] });
+    await renderApp(program.admin, {
+      route: ROUTE_NAMES.learningMaterialForm,
+      params: { id: material.id },
+    });
+    await enterText('Title', 'Septic shock');
+    await program.admin.api.put(`/admin/learning-materials/${material.id}`, {
+      ...material,
+      userIds: [program.trainee.id],
+    });
+
+    await pressButton('Save');
+    await screen.findByText(/changed while you were editing/);
+    await screen.findByRole('button', { name: 'Save', busy: false });
+    await pressButton('Save');
+
+    expect(await screen.findByText('Assignment saved')).toBeOnTheScreen();
+  });
+
   test('deletes a material that nobody has finished', async () => {
     await assignLearningMaterial(program);
     await renderMaterials();

@@ -56,14 +56,14 @@ export function LearningContent({ material, badge }) {
         <>
           <SectionHeader title={learningStrings.links} />
           <RowGroup>
-            {links.map(({ url, host }) => (
+            {links.map(({ url, host, path }) => (
               <ListRow
                 key={url}
                 role="link"
                 icon="link-outline"
                 tone="info"
                 title={host}
-                subtitle={url}
+                subtitle={path}
                 trailing={<Icon name="open-outline" />}
                 onPress={() =>
                   Linking.openURL(url).catch(() => showError(learningStrings.linkFailed))
