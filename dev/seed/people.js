@@ -1,4 +1,5 @@
 const { createAccount, createInstitution, createProgram } = require('../lib/accounts');
+const { runSql } = require('../lib/database');
 const { TEST_INSTITUTION_CODE } = require('../testLogins');
 
 // Username, name, roles and PGY level.
@@ -34,6 +35,23 @@ const ROSTER = [
   ['spatel', 'Sonal Patel', ['staff']],
 ];
 
+/** Adds the two kinds of people who cannot sign in: an invited one and a deactivated one. */
+async function seedAccountsWithoutAccess({ api }) {
+  await api.post('/admin/users', {
+    username: 'lmarino',
+    displayName: 'Lucia Marino',
+    email: 'lmarino@example.org',
+    roles: ['staff'],
+  });
+  const graduate = await api.post('/admin/users', {
+    username: 'tnguyen',
+    displayName: 'Thanh Nguyen',
+    roles: ['trainee'],
+    pgyLevel: 3,
+  });
+  await api.patch(`/admin/users/${graduate.id}`, { isActive: false });
+}
+
 async function seedPeople({ server }) {
   const institutionCode = TEST_INSTITUTION_CODE;
   await createInstitution(server, { code: institutionCode, name: 'Lakeside University Hospital' });
@@ -61,6 +79,8 @@ async function seedPeople({ server }) {
       }),
     ),
   );
+  await seedAccountsWithoutAccess(coordinator);
+  await runSql(server.databaseUrl, "UPDATE users SET created_at = now() - interval '200 days'");
 
   const everyone = [coordinator, emptyProgramAdmin, ...members];
   const filterByRole = (role) => members.filter((account) => account.roles.includes(role));

@@ -2,6 +2,8 @@
 CREATE FUNCTION fold_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE
     RETURN lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g'));
 
+ALTER TABLE users ADD COLUMN graduated_at timestamptz;
+
 CREATE TABLE academic_year_advances (
     -- Chosen by the client, so that a repeated request finds its first result.
     id uuid NOT NULL,

@@ -4,10 +4,11 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{CreatedUser, Member, MemberChanges, MemberFilter, NewUser};
-use super::{members, queries};
+use super::{invitations, members, queries};
 use crate::audit::{self, Action};
-use crate::auth::{AdminUser, setup_codes};
+use crate::auth::AdminUser;
 use crate::changes::Resource;
+use crate::config::Config;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
@@ -40,15 +41,17 @@ async fn list_users(
 async fn create_user(
     admin: AdminUser,
     database: Data<Database>,
+    config: Data<Config>,
     request: ValidJson<NewUser>,
 ) -> ApiResult<Json<CreatedUser>> {
     let mut transaction = members::begin_roster_change(&database, &admin).await?;
     let user = queries::insert_user(&mut transaction, admin.program_id, &request).await?;
-    let setup_code = setup_codes::issue_setup_code(&mut transaction, user.id).await?;
+    let invitation =
+        invitations::invite_users(&mut transaction, &config, &admin, &[user.id]).await?.remove(0);
 
     audit::insert_event(&mut transaction, &admin, Action::CreateUser, user.id).await?;
     transaction.commit().await?;
-    Ok(Json(CreatedUser { user, setup_code }))
+    Ok(Json(CreatedUser { user, invitation }))
 }
 
 /// Returns a person of the caller's program.
@@ -68,6 +71,7 @@ async fn get_user(
 async fn update_user(
     admin: AdminUser,
     database: Data<Database>,
+    config: Data<Config>,
     id: Path<Uuid>,
     changes: ValidJson<MemberChanges>,
 ) -> ApiResult<Json<Member>> {
@@ -85,6 +89,9 @@ async fn update_user(
         members::revoke_access(&mut transaction, &[*id]).await?;
     }
     let member = members::get_member(&mut *transaction, &admin, *id).await?;
+    if member.is_active && member.email != previous.email {
+        invitations::redirect_invitations(&mut transaction, &config, &admin, &[*id]).await?;
+    }
 
     audit::insert_event(&mut transaction, &admin, action, *id).await?;
     transaction.publish_change_to_users(Resource::Users, &[*id]);

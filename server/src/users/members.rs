@@ -72,7 +72,7 @@ pub(super) async fn list_members(
     sqlx::query_as!(
         Member,
         r#"SELECT id, institution_id, program_id, username, display_name, email,
-                  roles AS "roles: Vec<Role>", pgy_level, is_active, activated_at,
+                  roles AS "roles: Vec<Role>", pgy_level, is_active, activated_at, graduated_at,
                   password_hash IS NOT NULL AS "has_password!",
                   (SELECT expires_at FROM setup_codes WHERE user_id = users.id AND expires_at > now())
                       AS setup_code_expires_at

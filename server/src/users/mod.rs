@@ -4,6 +4,7 @@ mod academic_year;
 mod admin_handlers;
 pub mod directory;
 mod handlers;
+pub mod invitations;
 pub mod members;
 mod models;
 pub mod queries;
@@ -14,5 +15,6 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure_routes(config: &mut ServiceConfig) {
     handlers::configure_routes(config);
     admin_handlers::configure_routes(config);
+    invitations::configure_routes(config);
     academic_year::configure_routes(config);
 }

@@ -7,6 +7,7 @@ use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::invitations::IssuedSetupCode;
 use crate::validation::{
     require, validate_email, validate_name, validate_optional_name, validate_range,
 };
@@ -72,7 +73,8 @@ pub struct NewUser {
 pub struct CreatedUser {
     #[serde(flatten)]
     pub user: User,
-    pub setup_code: String,
+    #[serde(flatten)]
+    pub invitation: IssuedSetupCode,
 }
 
 /// A user as the administrators of their program see them.
@@ -90,6 +92,7 @@ pub struct Member {
     pub is_active: bool,
     /// When the user first set a password.
     pub activated_at: Option<DateTime<Utc>>,
+    pub graduated_at: Option<DateTime<Utc>>,
     /// False for a new account, and after a reset.
     pub has_password: bool,
     /// Absent unless the user has an unused, unexpired setup code.

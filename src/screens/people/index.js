@@ -1,1 +1,21 @@
-export const peopleFeature = { routes: [] };
+import { AdvanceYearScreen } from './AdvanceYearScreen';
+import { ChangeEmailScreen } from './ChangeEmailScreen';
+import { IssuedSetupCodeScreen } from './IssuedSetupCodeScreen';
+import { PeopleScreen } from './PeopleScreen';
+import { PersonFormScreen } from './PersonFormScreen';
+import { PersonScreen } from './PersonScreen';
+import { USER_ROLES } from '../../constants/roles';
+import { ROUTE_NAMES } from '../../constants/routeNames';
+
+const requiredRole = USER_ROLES.admin;
+
+export const peopleFeature = {
+  routes: [
+    { name: ROUTE_NAMES.people, component: PeopleScreen, requiredRole },
+    { name: ROUTE_NAMES.person, component: PersonScreen, requiredRole },
+    { name: ROUTE_NAMES.personForm, component: PersonFormScreen, requiredRole },
+    { name: ROUTE_NAMES.issuedSetupCode, component: IssuedSetupCodeScreen, requiredRole },
+    { name: ROUTE_NAMES.advanceYear, component: AdvanceYearScreen, requiredRole },
+    { name: ROUTE_NAMES.changeEmail, component: ChangeEmailScreen },
+  ],
+};

@@ -111,11 +111,11 @@ pub async fn graduate_trainees(
     sqlx::query_scalar!(
         "WITH retained_users AS (
              UPDATE users
-             SET roles = array_remove(roles, 'trainee'), pgy_level = NULL
+             SET roles = array_remove(roles, 'trainee'), pgy_level = NULL, graduated_at = now()
              WHERE id = ANY($1) AND cardinality(roles) > 1
          )
          UPDATE users
-         SET is_active = false
+         SET is_active = false, graduated_at = now()
          WHERE id = ANY($1) AND cardinality(roles) = 1
          RETURNING id",
         user_ids

@@ -2,7 +2,7 @@ use reqwest::Method;
 use serde_json::json;
 use uuid::Uuid;
 
-use super::fixtures::build_user_path;
+use super::fixtures::{build_user_path, create_activated_user};
 use crate::support::TestRequest;
 use crate::support::access::{AccessRow, ExpectedStatuses, assert_access_rows};
 
@@ -26,6 +26,24 @@ pub fn list_access_rows() -> Vec<AccessRow> {
             async |app| {
                 TestRequest::new(Method::PATCH, &build_user_path(app.trainee.id))
                     .with_json(json!({ "pgyLevel": 3 }))
+            },
+        ),
+        AccessRow::new(
+            "POST /admin/users/{id}/invite",
+            ExpectedStatuses::for_admins(200, 404),
+            async |app| {
+                TestRequest::post(&format!("{}/invite", build_user_path(app.trainee.id)), json!({}))
+            },
+        ),
+        AccessRow::new(
+            "POST /admin/users/{id}/reset-password",
+            ExpectedStatuses::for_admins(200, 404),
+            async |app| {
+                let user = create_activated_user(app, json!({ "username": Uuid::new_v4() })).await;
+                TestRequest::post(
+                    &format!("{}/reset-password", build_user_path(user.id)),
+                    json!({}),
+                )
             },
         ),
         // The test users have no password, so each reaches the handler and fails its confirmation.

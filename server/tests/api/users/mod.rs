@@ -4,5 +4,6 @@ mod creation;
 mod directory;
 mod email;
 pub mod fixtures;
+mod invitations;
 mod search;
 mod updates;

@@ -1,0 +1,66 @@
+import { useForm } from 'react-hook-form';
+
+import { EmailField } from './components/EmailField';
+import { LabeledValue } from './components/LabeledValue';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ControlledField } from '../../components/ControlledField';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { PasswordField } from '../../components/TextField';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServerMutation } from '../../hooks/useServerMutation';
+import { useSession } from '../../hooks/useSession';
+import { authStrings } from '../../i18n/auth';
+import { commonStrings } from '../../i18n/common';
+import { changeEmailStrings, peopleStrings } from '../../i18n/people';
+import { settingsStrings } from '../../i18n/settings';
+import { MEMBER_RESOURCES, changeOwnEmail } from '../../services/membersApi';
+import { buildNameRules } from '../../utils/formRules';
+
+export function ChangeEmailScreen() {
+  const { user } = useSession();
+  const form = useForm({ defaultValues: { email: '', currentPassword: '' } });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const change = useServerMutation({
+    sendRequest: changeOwnEmail,
+    resources: MEMBER_RESOURCES,
+    form,
+    successMessage: changeEmailStrings.changed,
+    onSuccess: () => leaveScreen(),
+  });
+  const submitForm = form.handleSubmit((values) => change.mutate(values));
+
+  return (
+    <Screen
+      title={changeEmailStrings.title}
+      footer={<Button label={commonStrings.save} isBusy={change.isPending} onPress={submitForm} />}
+    >
+      <ScrollBody gap="lg">
+        <Card>
+          <LabeledValue
+            label={changeEmailStrings.currentEmail}
+            value={user.email ?? peopleStrings.noEmail}
+          />
+        </Card>
+        <ControlledField
+          control={form.control}
+          name="email"
+          rules={buildNameRules(changeEmailStrings.emailRequired)}
+          component={EmailField}
+          label={changeEmailStrings.newEmail}
+          hint={changeEmailStrings.emailHint}
+          autoComplete="email"
+        />
+        <ControlledField
+          control={form.control}
+          name="currentPassword"
+          rules={{ required: authStrings.passwordRequired }}
+          component={PasswordField}
+          label={settingsStrings.currentPassword}
+          autoComplete="current-password"
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPickedCsv } from '../../../../tests/support/importSteps';
+import { pressTab, renderApp } from '../../../../tests/support/renderApp';
+import { createTestProgram } from '../../../../tests/support/testProgram';
+import { fetchImportSample, importFile } from '../../../services/importsApi';
+
+async function importSample({ api }, kind) {
+  const { csv } = await fetchImportSample(api, kind);
+  await importFile(api, { kind, file: buildPickedCsv([csv]) });
+}
+
+test('counts the setup steps that are done', async () => {
+  const { admin } = await createTestProgram();
+  await importSample(admin, 'roster');
+  await renderApp(admin);
+
+  await pressTab('Admin');
+
+  expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
+});
+
+test('disappears once every step is done', async () => {
+  const { admin } = await createTestProgram();
+  for (const kind of ['roster', 'schedule', 'subcompetencies']) await importSample(admin, kind);
+  await admin.api.post('/admin/procedure-types', { name: 'Paracentesis', requiredCount: 3 });
+  await admin.api.post('/admin/templates', {
+    name: 'End of rotation',
+    kind: 'evaluation',
+    requiresSubjectSignature: false,
+    questions: [{ text: 'Comments', type: 'text', required: false }],
+  });
+  await renderApp(admin);
+
+  await pressTab('Admin');
+
+  await screen.findByText('Program settings');
+  expect(screen.queryByText('Set up your program')).toBeNull();
+});
