@@ -77,9 +77,9 @@ async function createOpenConference({ coordinator, accounts }, template) {
   );
 }
 
-/** Each person misses one conference in every 2 to 9, so that the rates differ. */
+/** Each person misses one conference in every 3 to 13, so that the rates differ. */
 function recordAttendance({ coordinator, trainees, faculty, nurses }, conference, conferenceIndex) {
-  const absenceIntervals = [9, 4, 6, 2, 7, 3, 5];
+  const absenceIntervals = [9, 11, 5, 3, 7, 3, 13];
   const invitees = conference.cmeTemplateId ? [...trainees, ...faculty, ...nurses] : trainees;
   const attendees = invitees.filter(
     (_, index) => (conferenceIndex + index) % absenceIntervals[index % absenceIntervals.length] > 0,

@@ -11,6 +11,9 @@ import { homeStrings } from '../../../i18n/home';
 import { taskStrings } from '../../../i18n/tasks';
 import { getAdminOverviewQuery } from '../../../services/tasksApi';
 import { formatTaskSubtitle, isTaskOverdue } from '../../../utils/tasks';
+import { findOpenCheckIn } from '../../conferences/checkInWindow';
+import { CheckInPanel } from '../../conferences/components/CheckInPanel';
+import { useHomeSchedule } from '../../schedules/hooks/useHomeSchedule';
 
 /** Shows the one most urgent action for the user's roles. */
 export function UrgentAction({ home }) {
@@ -18,7 +21,10 @@ export function UrgentAction({ home }) {
   const overviewQuery = useQuery({ ...getAdminOverviewQuery(), enabled: isAdmin });
   const { openViolationCount, inboxCount } = (isAdmin && overviewQuery.data) || {};
   const { nextTask } = home;
+  const { entries, now } = useHomeSchedule(home);
+  const openCheckIn = findOpenCheckIn(entries, now);
 
+  if (openCheckIn) return <CheckInPanel entry={openCheckIn} now={now} />;
   if (nextTask && isTaskOverdue(nextTask))
     return <TaskPanel task={nextTask} eyebrow={commonStrings.overdue} />;
   if (openViolationCount > 0) {

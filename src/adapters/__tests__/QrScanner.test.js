@@ -1,0 +1,69 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Linking, Text } from 'react-native';
+
+import { CAMERA_PERMISSIONS, getCameraPermission } from '../../../tests/support/mockCamera';
+import { QrScanner } from '../QrScanner';
+
+jest.mock('expo-camera', () => jest.requireActual('../../../tests/support/mockCamera'));
+
+function renderScanner(permission, props) {
+  getCameraPermission.mockResolvedValue(permission);
+  const renderFallback = (status, recoverCamera) => <Text onPress={recoverCamera}>{status}</Text>;
+  render(<QrScanner renderFallback={renderFallback} {...props} />);
+}
+
+test('starts no camera while the permission dialog is open', () => {
+  renderScanner(new Promise(() => {}));
+
+  expect(screen.getByText('requesting')).toBeOnTheScreen();
+  expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+test('reads QR codes only, and reports their text', async () => {
+  const onScan = jest.fn();
+  renderScanner(CAMERA_PERMISSIONS.granted, { onScan });
+  const camera = await screen.findByTestId('camera');
+
+  fireEvent(camera, 'barcodeScanned', { type: 'qr', data: 'session:1:2' });
+
+  expect(camera).toHaveProp('barcodeScannerSettings', { barcodeTypes: ['qr'] });
+  expect(onScan).toHaveBeenCalledWith('session:1:2');
+});
+
+test('asks again after a denial that is not final', async () => {
+  renderScanner(CAMERA_PERMISSIONS.denied);
+  const fallback = await screen.findByText('denied');
+
+  getCameraPermission.mockResolvedValue(CAMERA_PERMISSIONS.granted);
+  fireEvent.press(fallback);
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('opens the settings after a final denial', async () => {
+  renderScanner(CAMERA_PERMISSIONS.blocked);
+
+  fireEvent.press(await screen.findByText('blocked'));
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('starts the camera when the user returns from the settings with it allowed', async () => {
+  renderScanner(CAMERA_PERMISSIONS.blocked);
+  await screen.findByText('blocked');
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  getCameraPermission.mockResolvedValue(CAMERA_PERMISSIONS.granted);
+  act(() => handleAppStateChange('active'));
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('can retry a camera that failed to start', async () => {
+  renderScanner(CAMERA_PERMISSIONS.granted);
+  fireEvent(await screen.findByTestId('camera'), 'mountError', { message: 'camera in use' });
+
+  fireEvent.press(await screen.findByText('failed'));
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});

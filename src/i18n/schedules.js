@@ -1,0 +1,121 @@
+import { formatCount } from '../utils/text';
+
+export const formatPersonCount = (count) => formatCount(count, 'person', 'people');
+
+export const scheduleStrings = {
+  views: { day: 'Day', week: 'Week' },
+  kinds: { rotation: 'Rotation', clinic: 'Clinic', call: 'Call', conference: 'Conference' },
+  today: 'Today',
+  schedule: 'Schedule',
+  wholeWeek: 'Whole week',
+  more: 'More',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  goToDate: 'Go to a date',
+  goToToday: 'Go to today',
+  nothingScheduled: 'Nothing scheduled',
+  nothingBesidesRotation: 'No clinic, call or conference',
+  allDayLines: ['All', 'day'],
+  until: 'Until',
+  formatRotationDay: (dayNumber, dayCount) => `day ${dayNumber} of ${dayCount}`,
+  formatUntil: (duration, end) => `${duration}, until ${end}`,
+  formatSince: (start) => `since ${start}`,
+  formatDuration: (hours, minutes) =>
+    [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' '),
+
+  startDate: 'Start date',
+  startTime: 'Start time',
+  endDate: 'End date',
+  endTime: 'End time',
+  endBeforeStart: 'The end must be after the start',
+  formatLasts: (duration) => `Lasts ${duration}`,
+};
+
+export const programScheduleStrings = {
+  title: 'Program schedule',
+  add: 'Add',
+  import: 'Import',
+  person: 'Person',
+  emptyTitle: 'Nothing on this day',
+  emptyMessage: 'Add rotations, clinic and call here, or import them from a spreadsheet.',
+
+  newTitle: 'Add to the schedule',
+  editTitle: 'Edit entry',
+  kind: 'Type',
+  people: 'People',
+  peopleRequired: 'Choose at least one person',
+  entryTitle: 'Title',
+  titlePlaceholders: { clinic: 'Such as Continuity clinic', call: 'Such as ICU overnight call' },
+  titleRequired: 'Enter a title',
+  location: 'Location (optional)',
+  rotationRequired: 'Choose a rotation',
+  noRotations: 'Add your first rotation with New rotation.',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  lastDayTooEarly: 'The last day can’t be before the first',
+  saved: 'Entry saved',
+  cancelEntry: 'Cancel this entry',
+  cancelTitle: 'Cancel this entry?',
+  confirmCancel: 'Cancel entry',
+  keepEntry: 'Keep it',
+  cancelled: 'Entry cancelled',
+  formatAdded: (count) => `Scheduled for ${formatPersonCount(count)}`,
+  formatCancelMessage: (title, name) => `${title} will be taken off the schedule of ${name}.`,
+};
+
+export const rotationStrings = {
+  title: 'Rotations',
+  newRotation: 'New rotation',
+  editRotation: 'Edit rotation',
+  name: 'Name',
+  namePlaceholder: 'Such as Medical ICU',
+  nameRequired: 'Enter a name',
+  renameHint: 'A new name shows on everyone’s schedule.',
+  save: 'Save rotation',
+  saved: 'Rotation saved',
+  deleteRotation: 'Delete rotation',
+  deleteMessage: 'Only a rotation that is on nobody’s schedule can be deleted.',
+  deleted: 'Rotation deleted',
+  emptyTitle: 'No rotations yet',
+  emptyMessage: 'List the services that people rotate through, then put people on them.',
+  formatDeleteTitle: (name) => `Delete ${name}?`,
+  formatCurrentCount: (count) =>
+    count > 0 ? `${formatPersonCount(count)} on it now` : 'Nobody on it now',
+};
+
+export const calendarFeedStrings = {
+  title: 'Calendar feed',
+  link: 'Add to your calendar',
+  linkHint: 'Apple, Google or Outlook',
+  offTitle: 'Your schedule, in your own calendar',
+  offMessage:
+    'Get a private address that keeps your rotations, clinic, call and conferences up to date in any calendar app. It holds nothing else.',
+  turnOn: 'Turn on',
+  isOn: 'Feed is on',
+  address: 'Your private address',
+  privacyHint: 'Anyone who has this address can see your schedule.',
+  share: 'Share or copy address',
+  subscribe: 'Open in Apple Calendar',
+  instructionsTitle: 'Where to paste it',
+  instructions: [
+    {
+      app: 'Apple Calendar',
+      icon: 'logo-apple',
+      steps: 'Calendars, Add Calendar, Add Subscription Calendar',
+    },
+    {
+      app: 'Google Calendar',
+      icon: 'logo-google',
+      steps: 'On a computer: Other calendars, From URL',
+    },
+    { app: 'Outlook', icon: 'logo-microsoft', steps: 'Add calendar, Subscribe from web' },
+  ],
+  delayHint: 'Calendar apps can take up to a day to show a change.',
+  replace: 'Get a new address',
+  replaceTitle: 'Get a new address?',
+  replaced: 'You have a new address',
+  turnOff: 'Turn off',
+  turnOffTitle: 'Turn off your feed?',
+  turnedOff: 'Feed turned off',
+  revocationMessage: 'The current address stops working, and calendars that use it stop updating.',
+};

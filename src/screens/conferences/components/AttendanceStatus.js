@@ -1,0 +1,95 @@
+// What a conference's detail says about the user's own attendance, and their next step.
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { checkInStrings, conferenceStrings } from '../../../i18n/conferences';
+import { formatDateTime, formatTime } from '../../../utils/dates';
+import { isCompleted, isUnfinished } from '../../../utils/evaluations';
+import { isCheckInOpen } from '../checkInWindow';
+
+function describeCredit({ cmeCreditHours, cmeEvaluationStatus: status }) {
+  if (cmeCreditHours === null) return null;
+
+  const credit = conferenceStrings.formatCredit(cmeCreditHours);
+  if (isUnfinished({ status })) return conferenceStrings.formatCreditPending(credit);
+  return isCompleted({ status }) ? conferenceStrings.formatCreditEarned(credit) : null;
+}
+
+function describeWindow({ checkInWindow: { opensAt, closesAt } }, now) {
+  if (now.isBefore(opensAt)) return checkInStrings.formatOpensAt(formatDateTime(opensAt));
+  if (now.isAfter(closesAt)) return checkInStrings.formatClosedAt(formatDateTime(closesAt));
+  return checkInStrings.formatClosesAt(formatTime(closesAt));
+}
+
+export function CancelledNotice() {
+  return (
+    <Notice
+      icon="lock-closed-outline"
+      title={conferenceStrings.cancelledTitle}
+      message={conferenceStrings.cancelledMessage}
+    />
+  );
+}
+
+export function AttendanceNotice({ conference }) {
+  if (conference.isCancelled) return <CancelledNotice />;
+  if (!conference.attendedAt) return null;
+
+  const recordedAt = conferenceStrings.formatRecordedAt(formatDateTime(conference.attendedAt));
+  return (
+    <Notice
+      tone="success"
+      icon="checkmark-circle"
+      title={conferenceStrings.checkedInTitle}
+      message={[recordedAt, describeCredit(conference)].filter(Boolean).join(' ')}
+    />
+  );
+}
+
+export function AttendanceFooter({ conference, now }) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const isOpen = isCheckInOpen(conference, now);
+  const openScanner = () =>
+    navigation.navigate(ROUTE_NAMES.checkIn, { conferenceId: conference.id });
+
+  if (isUnfinished({ status: conference.cmeEvaluationStatus })) {
+    return (
+      <Button
+        label={conferenceStrings.completeCme}
+        onPress={() =>
+          navigation.navigate(ROUTE_NAMES.evaluation, { id: conference.cmeEvaluationId })
+        }
+      />
+    );
+  }
+  if (conference.attendedAt) {
+    return (
+      <Button
+        variant="outlined"
+        icon="qr-code-outline"
+        label={checkInStrings.scanAnother}
+        onPress={() => navigation.navigate(ROUTE_NAMES.checkIn)}
+      />
+    );
+  }
+
+  // The button works outside the window too, because the phone's clock may be wrong.
+  return (
+    <>
+      <AppText variant="caption" color="textMuted" isCentered>
+        {isOpen && isOffline ? checkInStrings.needsConnection : describeWindow(conference, now)}
+      </AppText>
+      <Button
+        variant={isOpen ? 'filled' : 'outlined'}
+        icon="qr-code-outline"
+        label={checkInStrings.checkIn}
+        onPress={openScanner}
+      />
+    </>
+  );
+}
