@@ -4,6 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#\p{Cc}]|^\.+/gu;
+// In points. iOS ignores the `@page` margins that Android uses.
+const IOS_PAGE_MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
 
 function getShareDirectory() {
   return new Directory(Paths.cache, 'share');
@@ -42,7 +44,7 @@ export const shareSheet = {
 
   /** @param {{ fileName: string, html: string }} page */
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
     await shareNewFile(fileName, 'application/pdf', (file) => new File(uri).move(file));
   },
 
@@ -50,7 +52,7 @@ export const shareSheet = {
   shareText: (text) => Share.share({ message: text }),
 
   /** @param {string} html */
-  printHtml: (html) => printAsync({ html }).catch(ignoreCancelledPrint),
+  printHtml: (html) => printAsync({ html, margins: IOS_PAGE_MARGINS }).catch(ignoreCancelledPrint),
 
   removeSharedFiles,
 };

@@ -4,8 +4,10 @@ mod database_probe;
 mod framework_errors;
 mod request_log;
 pub mod routes;
+mod shutdown;
 
 use std::net::{SocketAddr, TcpListener};
+use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::dev::Server;
@@ -29,6 +31,9 @@ const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 const BACKGROUND_CONNECTION_COUNT: u32 = 4;
 const MAX_DEFAULT_WORKER_COUNT: u32 = 8;
 const LISTEN_BACKLOG: u32 = 2048;
+
+/// Longer than clients and proxies keep an idle connection, so that none reuses one as it closes.
+const KEEP_ALIVE_DURATION: Duration = Duration::from_secs(330);
 
 pub struct RunningServer {
     pub address: SocketAddr,
@@ -60,6 +65,13 @@ pub async fn start_server(
     let token_keys = Data::new(TokenKeys::new(&config.jwt_secret)?);
     let config = Data::new(config);
 
+    let closing_hub = live_hub.clone();
+    let shutdown_signal = async move {
+        shutdown::wait_for_stop_signal().await;
+        // A graceful shutdown waits for open connections, and a socket never ends by itself.
+        closing_hub.mark_interrupted();
+    };
+
     let server = HttpServer::new(move || {
         // A pool per worker keeps each connection's I/O on the thread that uses it.
         let pool = create_pool(database_options.clone(), connections_per_worker);
@@ -82,6 +94,8 @@ pub async fn start_server(
             .wrap(from_fn(request_log::log_request))
     })
     .workers(worker_count as usize)
+    .keep_alive(KEEP_ALIVE_DURATION)
+    .shutdown_signal(shutdown_signal)
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
     .listen(listener)?
     .run();
