@@ -1,15 +1,13 @@
 import { DutyEntryForm } from './components/DutyEntryForm';
-import { RecordLoader } from './components/RecordLoader';
 import { RESOURCES } from '../../constants/resources';
 import { dutyStrings } from '../../i18n/dutyHours';
+import { LogPlaceholder } from '../logs/components/LogPlaceholder';
+import { useLog } from '../logs/hooks/useLog';
 
 export function DutyEntryFormScreen({ route }) {
   const { id, suggestion } = route.params ?? {};
-  if (!id) return <DutyEntryForm suggestion={suggestion} />;
+  const { query, log: entry } = useLog(RESOURCES.dutyEntries, id);
+  if (id && !entry) return <LogPlaceholder isModal title={dutyStrings.editTitle} query={query} />;
 
-  return (
-    <RecordLoader resource={RESOURCES.dutyEntries} id={id} title={dutyStrings.editTitle}>
-      {(entry) => <DutyEntryForm entry={entry} />}
-    </RecordLoader>
-  );
+  return <DutyEntryForm entry={entry} suggestion={suggestion} />;
 }

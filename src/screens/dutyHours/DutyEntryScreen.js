@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { DeleteRecordButton } from './components/DeleteRecordButton';
 import { EntryReviewActions } from './components/EntryReviewActions';
-import { useListedRecord } from './hooks/useDutyRecords';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { QueryPlaceholder, RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
+import { RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Skeleton } from '../../components/Skeleton';
 import { SyncFailureNotice } from '../../components/SyncFailureNotice';
 import { VerificationBadges } from '../../components/VerificationBadges';
 import { RESOURCES } from '../../constants/resources';
@@ -32,12 +30,16 @@ import {
   getShiftHours,
 } from '../../utils/dutyHours';
 import { formatRoles } from '../../utils/people';
+import { LogPlaceholder } from '../logs/components/LogPlaceholder';
+import { useLog } from '../logs/hooks/useLog';
 
 export function DutyEntryScreen({ route }) {
   const { user } = useSession();
-  const { query, record: entry } = useListedRecord(RESOURCES.dutyEntries, route.params.id);
+  const { query, log: entry } = useLog(RESOURCES.dutyEntries, route.params.id);
+  if (!entry) return <LogPlaceholder title={dutyStrings.entryTitle} query={query} />;
+
   // An entry that exists only in the queue has no `userId` yet.
-  const isOwn = (entry?.userId ?? user.id) === user.id;
+  const isOwn = (entry.userId ?? user.id) === user.id;
 
   function renderFooter() {
     if (isOwn)
@@ -46,14 +48,10 @@ export function DutyEntryScreen({ route }) {
   }
 
   return (
-    <Screen title={dutyStrings.entryTitle} footer={entry && renderFooter()}>
+    <Screen title={dutyStrings.entryTitle} footer={renderFooter()}>
       <ScrollBody onRefresh={query.refetch}>
-        {entry ? (
-          <EntryDetail entry={entry} isOwn={isOwn} />
-        ) : (
-          <QueryPlaceholder query={query} skeleton={<Skeleton shape="cards" count={2} />} />
-        )}
-        {Boolean(query.data) && hasRefetchError(query) && <RefetchErrorBanner query={query} />}
+        {hasRefetchError(query) && <RefetchErrorBanner query={query} />}
+        <EntryDetail entry={entry} isOwn={isOwn} />
       </ScrollBody>
     </Screen>
   );

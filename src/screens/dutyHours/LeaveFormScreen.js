@@ -2,12 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { DeleteRecordButton } from './components/DeleteRecordButton';
-import { RecordLoader } from './components/RecordLoader';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { DateField } from '../../components/DateFields';
+import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -20,16 +19,15 @@ import { commonStrings } from '../../i18n/common';
 import { leaveStrings } from '../../i18n/dutyHours';
 import { formatApiDate } from '../../utils/dates';
 import { formatDateRange } from '../../utils/dutyHours';
+import { LogPlaceholder } from '../logs/components/LogPlaceholder';
+import { useLog } from '../logs/hooks/useLog';
 
 export function LeaveFormScreen({ route }) {
   const id = route.params?.id;
-  if (!id) return <LeaveForm />;
+  const { query, log: period } = useLog(RESOURCES.leavePeriods, id);
+  if (id && !period) return <LogPlaceholder isModal title={leaveStrings.editTitle} query={query} />;
 
-  return (
-    <RecordLoader resource={RESOURCES.leavePeriods} id={id} title={leaveStrings.editTitle}>
-      {(period) => <LeaveForm period={period} />}
-    </RecordLoader>
-  );
+  return <LeaveForm period={period} />;
 }
 
 function LeaveForm({ period }) {

@@ -19,12 +19,7 @@ export function ForecastNotice({ warnings = [] }) {
 
   const shownWarnings = isExpanded ? warnings : warnings.slice(0, COLLAPSED_WARNING_COUNT);
   return (
-    <Notice
-      tone="warning"
-      icon="trending-up"
-      title={forecastStrings.formatTitle(warnings.length)}
-      message={forecastStrings.caveat}
-    >
+    <Notice tone="warning" icon="trending-up" title={forecastStrings.formatTitle(warnings.length)}>
       {shownWarnings.map((warning) => (
         <Column key={getWarningKey(warning)} gap="none">
           <AppText variant="label">{formatWarning(warning, user.id)}</AppText>
@@ -44,6 +39,9 @@ export function ForecastNotice({ warnings = [] }) {
           onPress={() => setIsExpanded(true)}
         />
       )}
+      <AppText variant="caption" color="warning">
+        {forecastStrings.caveat}
+      </AppText>
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
-import { Button } from '../../../components/Button';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useServices } from '../../../hooks/useServices';
-import { commonStrings } from '../../../i18n/common';
+import { Button } from './Button';
+import { useFeedback } from '../hooks/useFeedback';
+import { useServices } from '../hooks/useServices';
+import { commonStrings } from '../i18n/common';
 
 /** Confirms, queues the deletion of `record`, and then calls `onDeleted`. */
 export function DeleteRecordButton({
