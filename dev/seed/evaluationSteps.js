@@ -39,12 +39,13 @@ async function assignEvaluation(coordinator, { template, evaluator, subject, due
   return { id: items[0].id, questions: template.questions, evaluator, subject };
 }
 
-function saveAnswers({ id, evaluator }, answers, status) {
+function saveAnswers({ id, evaluator }, answers, status, otherFields) {
   return evaluator.api.put(`/evaluations/${id}`, {
     writeId: randomUUID(),
     revision: 1,
     answers,
     status,
+    ...otherFields,
   });
 }
 

@@ -23,6 +23,7 @@ export const evaluationStrings = {
   waitingToSend: 'Waiting to send',
   returnedTitle: 'Returned for changes',
   administratorsSeeName: 'Program administrators will see your name',
+  administratorsSeeAnswers: 'Rate yourself. Program administrators will see your answers.',
   readOnly: 'Read-only',
   readOnlyReasons: {
     submitted: 'This evaluation has been submitted.',
@@ -33,6 +34,17 @@ export const evaluationStrings = {
   answersHiddenTitle: 'Answers are private until submitted',
   answersHiddenMessage: 'Only the evaluator can read a draft.',
   subjectComment: 'Comment with the signature',
+
+  decline: 'Decline',
+  declineTitle: 'Decline evaluation',
+  declineMessage: 'Program administrators will see your reason. This can’t be undone.',
+  declineReason: 'Reason',
+  declineReasonRequired: 'Give a reason',
+  declined: 'Evaluation declined',
+  deleteDraft: 'Delete draft',
+  deleteDraftTitle: 'Delete this draft?',
+  deleteDraftMessage: 'Nobody else has seen your answers. They can’t be restored.',
+  draftDeleted: 'Draft deleted',
 
   sign: 'Sign',
   signWithComment: 'Add a comment',
@@ -56,6 +68,10 @@ export const evaluationStrings = {
   formatEvaluator: (name) => `by ${name}`,
   formatSubject: (name) => `about ${name}`,
   formatAssignedTo: (name) => `Assigned to ${name}`,
+  formatRequestedFrom: (name) => `Requested from ${name}`,
+  formatStartedBy: (name) => `Started by ${name}`,
+  formatDeclineRequestMessage: (name) =>
+    `${name} and program administrators will see your reason. This can’t be undone.`,
   formatSubmittedBy: (name) => `Submitted and signed by ${name}`,
   formatSignedBy: (name) => `Signed by ${name}`,
   formatAwaitingSignature: (name) => `Waiting for ${name} to sign`,
@@ -137,4 +153,32 @@ export const reviewStrings = {
   formatAcknowledgeCount: (count) => `Acknowledge ${count}`,
   formatAcknowledged: (count) => `${formatCount(count, 'evaluation')} acknowledged`,
   formatAssigned: (count) => `${formatCount(count, 'evaluation')} assigned`,
+};
+
+export const rotationAssignmentStrings = {
+  title: 'Assign by rotation',
+  hint: 'A whole block at once, from the schedule',
+  rotation: 'Rotation',
+  rotationRequired: 'Choose a rotation',
+  noRotations: 'Add rotations under Program schedule first.',
+  blocks: 'Recent blocks',
+  startDate: 'First day',
+  endDate: 'Last day',
+  dateRequired: 'Choose a date',
+  datesReversed: 'Choose a later date',
+  evaluatorGroups: { faculty: 'Faculty', trainees: 'Trainees' },
+  evaluatorHints: {
+    faculty: 'Faculty evaluate the trainees they worked with.',
+    trainees: 'Trainees evaluate their faculty, anonymously.',
+  },
+  pairs: 'Who worked together',
+  alreadyAssigned: 'Assigned',
+  noPairsTitle: 'Nobody overlaps',
+  noPairsMessage:
+    'Put both trainees and faculty on this rotation under Program schedule, or choose other dates.',
+
+  formatSubjectSection: (name) => `About ${name}`,
+  formatPair: (evaluatorName, subjectName) => `${evaluatorName} about ${subjectName}`,
+  formatSharedDays: (count) => `${formatCount(count, 'day')} together`,
+  formatAssignCount: (count) => `Assign ${formatCount(count, 'evaluation')}`,
 };

@@ -1,4 +1,4 @@
-import { definePagedQuery } from './queryDefinitions';
+import { defineFullListQuery, definePagedQuery } from './queryDefinitions';
 import { getSyncedRecordQuery } from './syncApi';
 import { RESOURCES } from '../constants/resources';
 
@@ -37,6 +37,40 @@ export function getOwnEvaluationsQuery(relation) {
  */
 export function getProgramEvaluationsQuery(filter) {
   return definePagedQuery({ path: '/admin/evaluations', params: filter, resources });
+}
+
+/**
+ * Data: the latest {@link import('./apiTypes').RotationBlock} items of a rotation.
+ *
+ * @param {string} rotationId
+ */
+export function getRotationBlocksQuery(rotationId) {
+  return defineFullListQuery({
+    path: '/admin/rotation-blocks',
+    params: { rotationId },
+    resources: [RESOURCES.scheduleEntries],
+  });
+}
+
+/**
+ * Data: every {@link import('./apiTypes').RotationPair} of a block, by subject.
+ *
+ * @param {object} filter `rotationId`, `startDate`, `endDate`, `evaluators` and `templateId`.
+ */
+export function getRotationPairsQuery(filter) {
+  return defineFullListQuery({
+    path: '/admin/rotation-pairs',
+    params: filter,
+    resources: [RESOURCES.evaluations, RESOURCES.scheduleEntries],
+  });
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {import('./apiTypes').RotationAssignmentRequest} request
+ */
+export function assignRotationEvaluations(apiClient, request) {
+  return apiClient.post('/admin/rotation-evaluations', request);
 }
 
 /**

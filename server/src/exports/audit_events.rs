@@ -23,47 +23,49 @@ async fn fetch_audit_events(
 ) -> sqlx::Result<Batch<SortKey>> {
     let (after_time, after_id) = after_key.unwrap_or((scope.bounds.start.unwrap_or_default(), 0));
     let events = sqlx::query!(
-        "SELECT event.id, event.created_at, action, record_id,
-                (SELECT display_name FROM users WHERE id = actor_id) AS actor_name,
-                (SELECT display_name FROM users WHERE id = owner.id) AS owner_name
-         FROM audit_events AS event
-         LEFT JOIN LATERAL (
-             SELECT subject_id AS id FROM evaluations WHERE id = record_id
-             UNION ALL SELECT id FROM users WHERE id = record_id
-             UNION ALL SELECT user_id FROM duty_entries WHERE id = record_id
-             UNION ALL SELECT user_id FROM procedure_logs WHERE id = record_id
-             UNION ALL SELECT user_id FROM patient_logs WHERE id = record_id
-             UNION ALL SELECT user_id FROM schedule_entries WHERE id = record_id
-             UNION ALL SELECT user_id FROM attendance WHERE id = record_id
-             UNION ALL SELECT user_id FROM violations WHERE id = record_id
-             UNION ALL SELECT user_id FROM quiz_attempts WHERE id = record_id
-             UNION ALL SELECT owner_id FROM documents WHERE id = record_id
-             LIMIT 1
-         ) AS owner ON true
-         WHERE event.program_id = $1 AND (event.created_at, event.id) > ($2, $3)
-           AND event.created_at < coalesce($4::timestamptz, 'infinity')
-           AND owner.id IS DISTINCT FROM $5
-           AND NOT (action = 'send_reminder' AND actor_id <> $5 AND EXISTS (
-               SELECT FROM evaluations WHERE evaluator_id = record_id AND subject_id = $5 AND is_anonymous
-           ))
-           AND ($6::uuid IS NULL OR $6 IN (actor_id, owner.id))
-         ORDER BY event.created_at, event.id
-         LIMIT $7",
+        r#"SELECT event.id, event.created_at, action, record_id, actor_id, owner.id AS "owner_id?",
+                  (SELECT display_name FROM users WHERE id = actor_id) AS actor_name,
+                  (SELECT display_name FROM users WHERE id = owner.id) AS owner_name
+           FROM audit_events AS event
+           LEFT JOIN LATERAL (
+               SELECT subject_id AS id FROM evaluations WHERE id = record_id
+               UNION ALL SELECT id FROM users WHERE id = record_id
+               UNION ALL SELECT user_id FROM duty_entries WHERE id = record_id
+               UNION ALL SELECT user_id FROM procedure_logs WHERE id = record_id
+               UNION ALL SELECT user_id FROM patient_logs WHERE id = record_id
+               UNION ALL SELECT user_id FROM schedule_entries WHERE id = record_id
+               UNION ALL SELECT user_id FROM attendance WHERE id = record_id
+               UNION ALL SELECT user_id FROM violations WHERE id = record_id
+               UNION ALL SELECT user_id FROM quiz_attempts WHERE id = record_id
+               UNION ALL SELECT owner_id FROM documents WHERE id = record_id
+               LIMIT 1
+           ) AS owner ON true
+           WHERE event.program_id = $1 AND (event.created_at, event.id) > ($2, $3)
+             AND event.created_at < coalesce($4::timestamptz, 'infinity')
+             AND owner.id IS DISTINCT FROM $5
+             AND NOT (action = 'send_reminder' AND actor_id <> $5 AND EXISTS (
+                 SELECT FROM evaluations WHERE evaluator_id = record_id AND subject_id = $5 AND is_anonymous
+             ))
+           ORDER BY event.created_at, event.id
+           LIMIT $6"#,
         scope.program_id,
         after_time,
         after_id,
         scope.bounds.end,
         scope.excluded_user_id,
-        scope.user_id,
         BATCH_SIZE
     )
     .fetch_all(&scope.pool)
     .await?;
 
-    Ok(Batch::new(
-        events,
-        |event| (event.created_at, event.id),
-        |event| {
+    let next_key = events.get(BATCH_SIZE as usize - 1).map(|event| (event.created_at, event.id));
+    let rows = events
+        .into_iter()
+        // In SQL, this filter could make one query scan the program's whole log.
+        .filter(|event| {
+            scope.user_id.is_none() || [event.actor_id, event.owner_id].contains(&scope.user_id)
+        })
+        .map(|event| {
             vec![
                 format_local_time(event.created_at, scope.time_zone),
                 scope.time_zone.name().to_owned(),
@@ -72,6 +74,6 @@ async fn fetch_audit_events(
                 event.owner_name.unwrap_or_default(),
                 event.record_id.to_string(),
             ]
-        },
-    ))
+        });
+    Ok(Batch { rows: rows.collect(), next_key })
 }

@@ -2,24 +2,27 @@ import { useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { TemplateField } from './components/TemplateField';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { DUE_DAY_OFFSETS, DateChips, DateField } from '../../components/DateFields';
+import { ListRow } from '../../components/ListRow';
 import { PeopleField } from '../../components/PeopleField';
 import { PickerField } from '../../components/PickerField';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RESOURCES } from '../../constants/resources';
+import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useServerMutation } from '../../hooks/useServerMutation';
-import { evaluationStrings, reviewStrings } from '../../i18n/evaluations';
-import { taskStrings } from '../../i18n/tasks';
+import { reviewStrings, rotationAssignmentStrings } from '../../i18n/evaluations';
 import { assignEvaluations } from '../../services/evaluationsApi';
 import { getTemplatesQuery } from '../../services/templatesApi';
 import { formatApiDate, getDueInstant } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 
+const TEMPLATE_KINDS = ['evaluation', 'focused', 'self', 'cme'];
 const NO_SUBJECT_OPTION = {
   value: 'none',
   label: reviewStrings.noSubject,
@@ -27,23 +30,13 @@ const NO_SUBJECT_OPTION = {
   icon: 'business-outline',
 };
 
-function buildTemplateOption({ id, name, kind, questions, isAnonymous }) {
-  const description = joinDetails(
-    evaluationStrings.kinds[kind],
-    taskStrings.formatQuestionCount(questions.length),
-    isAnonymous && evaluationStrings.anonymous,
-  );
-  return { value: id, label: name, description, icon: 'document-text-outline' };
-}
-
-export function AssignEvaluationsScreen() {
-  const templatesQuery = useQuery(getTemplatesQuery());
-  const templates = (templatesQuery.data ?? []).filter((template) => template.kind !== 'quiz');
+export function AssignEvaluationsScreen({ navigation, route }) {
+  const templates = useQuery(getTemplatesQuery()).data ?? [];
   const members = usePeopleOptions();
 
   const form = useForm({
     defaultValues: {
-      templateId: null,
+      templateId: route.params?.templateId ?? null,
       subjectId: null,
       evaluatorIds: [],
       dueAt: formatApiDate(dayjs().add(DUE_DAY_OFFSETS[0], 'day')),
@@ -90,17 +83,16 @@ export function AssignEvaluationsScreen() {
       }
     >
       <ScrollBody gap="lg">
-        <ControlledField
-          control={control}
-          name="templateId"
-          rules={{ required: reviewStrings.formRequired }}
-          component={PickerField}
-          label={reviewStrings.form}
-          icon="document-text-outline"
-          query={templatesQuery}
-          options={templates.map(buildTemplateOption)}
-          emptyMessage={reviewStrings.noForms}
-        />
+        <RowGroup>
+          <ListRow
+            icon="repeat-outline"
+            tone="accent"
+            title={rotationAssignmentStrings.title}
+            subtitle={rotationAssignmentStrings.hint}
+            onPress={() => navigation.replace(ROUTE_NAMES.assignByRotation)}
+          />
+        </RowGroup>
+        <TemplateField control={control} kinds={TEMPLATE_KINDS} />
         {!isSelfAssessment && (
           <ControlledField
             control={control}

@@ -1,3 +1,4 @@
+import { AssignByRotationScreen } from './AssignByRotationScreen';
 import { AssignEvaluationsScreen } from './AssignEvaluationsScreen';
 import { DirectorInboxScreen } from './DirectorInboxScreen';
 import { EvaluationReviewScreen } from './EvaluationReviewScreen';
@@ -10,6 +11,7 @@ const requiredRole = USER_ROLES.admin;
 export const evaluationReviewFeature = {
   routes: [
     { name: ROUTE_NAMES.assignEvaluations, component: AssignEvaluationsScreen, requiredRole },
+    { name: ROUTE_NAMES.assignByRotation, component: AssignByRotationScreen, requiredRole },
     {
       name: ROUTE_NAMES.outstandingEvaluations,
       component: OutstandingEvaluationsScreen,

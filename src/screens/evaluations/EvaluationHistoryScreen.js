@@ -9,33 +9,46 @@ import { useSession } from '../../hooks/useSession';
 import { evaluationStrings } from '../../i18n/evaluations';
 import { getOwnEvaluationsQuery } from '../../services/evaluationsApi';
 import { buildOptions } from '../../utils/collections';
+import { AnonymousSummaryList } from '../feedback/components/AnonymousSummaryList';
 
-const RELATION_OPTIONS = buildOptions(evaluationStrings.relations);
+const SEGMENT_OPTIONS = buildOptions({
+  ...evaluationStrings.relations,
+  anonymous: evaluationStrings.anonymous,
+});
 
 export function EvaluationHistoryScreen() {
   const { isTrainee } = useSession();
-  const [relation, setRelation] = useState(isTrainee ? 'subject' : 'evaluator');
-  const query = useInfiniteQuery(getOwnEvaluationsQuery(relation));
-  const otherPerson = relation === 'subject' ? 'evaluator' : 'subject';
+  const [segment, setSegment] = useState(isTrainee ? 'subject' : 'evaluator');
 
   return (
     <Screen
       title={evaluationStrings.historyTitle}
-      toolbar={
-        <SegmentedControl options={RELATION_OPTIONS} value={relation} onChange={setRelation} />
-      }
+      toolbar={<SegmentedControl options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />}
     >
-      <QueryList
-        query={query}
-        renderItem={(evaluation) => (
-          <EvaluationRow evaluation={evaluation} leadingPerson={otherPerson} />
-        )}
-        empty={{
-          icon: 'document-text-outline',
-          title: evaluationStrings.historyEmptyTitle,
-          message: evaluationStrings.historyEmptyMessages[relation],
-        }}
-      />
+      {segment === 'anonymous' ? (
+        <AnonymousSummaryList />
+      ) : (
+        <OwnEvaluationList relation={segment} />
+      )}
     </Screen>
+  );
+}
+
+function OwnEvaluationList({ relation }) {
+  const query = useInfiniteQuery(getOwnEvaluationsQuery(relation));
+  const otherPerson = relation === 'subject' ? 'evaluator' : 'subject';
+
+  return (
+    <QueryList
+      query={query}
+      renderItem={(evaluation) => (
+        <EvaluationRow evaluation={evaluation} leadingPerson={otherPerson} />
+      )}
+      empty={{
+        icon: 'document-text-outline',
+        title: evaluationStrings.historyEmptyTitle,
+        message: evaluationStrings.historyEmptyMessages[relation],
+      }}
+    />
   );
 }

@@ -1,21 +1,18 @@
 import { EvaluationDetail } from './components/EvaluationDetail';
 import { EvaluationForm } from './components/EvaluationForm';
+import { useEvaluation } from './hooks/useEvaluation';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton } from '../../components/Skeleton';
-import { RESOURCES } from '../../constants/resources';
 import { useSession } from '../../hooks/useSession';
-import { useSyncedRecord } from '../../hooks/useSyncedRecords';
 import { evaluationStrings } from '../../i18n/evaluations';
 import { isUnfinished } from '../../utils/evaluations';
 
 /** Shows the form while the evaluation is the user's to complete, and its detail otherwise. */
 export function EvaluationScreen({ route }) {
   const { user } = useSession();
-  const { query, record: evaluation } = useSyncedRecord(RESOURCES.evaluations, route.params.id, {
-    refetchOnMount: 'always',
-  });
+  const { query, evaluation } = useEvaluation(route.params);
 
   if (!evaluation) {
     return (

@@ -24,6 +24,12 @@ async function chooseTrainees(page) {
   await tapControl(page, 'checkbox', 'Trainees');
 }
 
+async function chooseLatestBlock(page) {
+  await tapButton(page, /^Rotation/);
+  await tapControl(page, 'radio', /ICU/);
+  await tapControl(page, 'radio', / – /);
+}
+
 module.exports = [
   {
     name: 'form-invalid',
@@ -91,5 +97,18 @@ module.exports = [
     username: 'dbrooks',
     route: 'AssignEvaluations',
     prepare: chooseTrainees,
+  },
+  {
+    name: 'rotation-pairs',
+    username: 'dbrooks',
+    route: 'AssignByRotation',
+    height: 1300,
+    prepare: chooseLatestBlock,
+  },
+  {
+    name: 'rotation-invalid',
+    username: 'dbrooks',
+    route: 'AssignByRotation',
+    prepare: (page) => tapButton(page, 'Assign'),
   },
 ];

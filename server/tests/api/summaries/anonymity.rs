@@ -132,6 +132,16 @@ async fn assigning_one_about_oneself_returns_no_evaluation() {
 }
 
 #[actix_web::test]
+async fn the_subjects_reminder_counts_no_anonymous_evaluator() {
+    let survey = AnonymousSurvey::start(Role::Faculty).await;
+    survey.assign(&survey.app.trainee).await;
+
+    let counts = survey.subject.post("/admin/reminders", json!({})).await.expect_success();
+
+    assert_eq!(counts, json!({ "remindedCount": 0, "skippedCount": 0 }));
+}
+
+#[actix_web::test]
 async fn no_change_event_reaches_the_subject_even_when_a_batch_forms() {
     let survey = AnonymousSurvey::start(Role::Faculty).await;
     let mut listener = PgListener::connect_with(&survey.app.pool).await.unwrap();

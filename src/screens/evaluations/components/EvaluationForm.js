@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SubjectCard } from './SubjectCard';
+import { DeclineButton, DeleteDraftButton } from './WithdrawalButtons';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { AnswerProgress } from '../../../components/questions/AnswerProgress';
 import { QuestionList } from '../../../components/questions/QuestionList';
 import { Screen } from '../../../components/Screen';
 import { SyncFailureNotice } from '../../../components/SyncFailureNotice';
+import { MIN_TARGET_SIZE, SPACE } from '../../../constants/designTokens';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -18,7 +21,8 @@ import { formatShortName } from '../../../utils/people';
 import { useEvaluationDraft } from '../hooks/useEvaluationDraft';
 
 function describeVisibility({ subjectId, subjectName, evaluatorId, isAnonymous }) {
-  if (!subjectId || subjectId === evaluatorId) return evaluationStrings.administratorsSeeName;
+  if (subjectId === evaluatorId) return evaluationStrings.administratorsSeeAnswers;
+  if (!subjectId) return evaluationStrings.administratorsSeeName;
 
   const name = formatShortName(subjectName);
   return isAnonymous
@@ -27,13 +31,15 @@ function describeVisibility({ subjectId, subjectName, evaluatorId, isAnonymous }
 }
 
 export function EvaluationForm({ evaluation }) {
-  const { id, title, kind, status, questions, reviewComment, syncFailure } = evaluation;
+  const { id, title, kind, origin, status, questions, reviewComment, syncFailure } = evaluation;
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { showSuccess, showError } = useFeedback();
-  const { answers, setAnswer, saveAnswers, resetDraft } = useEvaluationDraft(evaluation);
+  const { answers, setAnswer, saveAnswers, declineEvaluation, deleteDraft, resetDraft } =
+    useEvaluationDraft(evaluation);
   const questionListRef = useRef(null);
   const kindLabel = evaluationStrings.kinds[kind];
+  const isSelfStarted = origin === 'evaluator' && !reviewComment;
 
   async function saveDraft() {
     await saveAnswers('draft');
@@ -46,7 +52,8 @@ export function EvaluationForm({ evaluation }) {
 
     await saveAnswers('submitted');
     showSuccess(isOffline ? evaluationStrings.submittedOffline : evaluationStrings.submitted);
-    navigation.popTo(ROUTE_NAMES.tasks);
+    if (isSelfStarted) navigation.goBack();
+    else navigation.popTo(ROUTE_NAMES.tasks);
   }
 
   return (
@@ -94,7 +101,17 @@ export function EvaluationForm({ evaluation }) {
               subtitle={describeVisibility(evaluation)}
               badge={kindLabel && <Badge tone="info" label={kindLabel} />}
             >
-              <AnswerProgress questions={questions} answers={answers} />
+              <Row gap="lg" style={styles.progressRow}>
+                <Column fill>
+                  <AnswerProgress questions={questions} answers={answers} />
+                </Column>
+                {isSelfStarted && status === 'draft' && (
+                  <DeleteDraftButton onDelete={deleteDraft} />
+                )}
+                {!isSelfStarted && (
+                  <DeclineButton evaluation={evaluation} onDecline={declineEvaluation} />
+                )}
+              </Row>
             </SubjectCard>
           </>
         }
@@ -102,3 +119,8 @@ export function EvaluationForm({ evaluation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reserves the button's height, so that its appearance does not move the questions.
+  progressRow: { minHeight: MIN_TARGET_SIZE, marginVertical: -SPACE.sm },
+});

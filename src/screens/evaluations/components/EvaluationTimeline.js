@@ -4,7 +4,13 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { evaluationStrings } from '../../../i18n/evaluations';
 import { formatDateTime, formatWeekdayDate } from '../../../utils/dates';
-import { isAwaitingSignature } from '../../../utils/evaluations';
+import { isAwaitingSignature, isUnfinished } from '../../../utils/evaluations';
+
+function describeOrigin({ origin, evaluatorName }) {
+  if (origin === 'evaluator') return evaluationStrings.formatStartedBy(evaluatorName);
+  if (origin === 'request') return evaluationStrings.formatRequestedFrom(evaluatorName);
+  return evaluationStrings.formatAssignedTo(evaluatorName);
+}
 
 /** The signatures and steps that the evaluation has been through. */
 export function EvaluationTimeline({ evaluation }) {
@@ -27,8 +33,10 @@ export function EvaluationTimeline({ evaluation }) {
         />
       ) : (
         <Step
-          title={evaluationStrings.formatAssignedTo(evaluatorName)}
-          caption={evaluationStrings.formatDueOn(formatWeekdayDate(dueAt))}
+          title={describeOrigin(evaluation)}
+          caption={
+            isUnfinished(evaluation) && evaluationStrings.formatDueOn(formatWeekdayDate(dueAt))
+          }
         />
       )}
       {submittedAt && isAwaitingSignature(evaluation) && (

@@ -10,7 +10,7 @@ function getUneditedDraft(evaluation) {
   return { answers: evaluation.answers, baseRevision: evaluation.revision };
 }
 
-function buildChange(evaluation, { answers, baseRevision }, status) {
+function buildChange(evaluation, { answers, baseRevision }, statusFields) {
   // The preview holds the questions, so a queued draft opens even when the cache is gone.
   const {
     answers: _answers,
@@ -22,7 +22,7 @@ function buildChange(evaluation, { answers, baseRevision }, status) {
     resource: RESOURCES.evaluations,
     id: evaluation.id,
     baseRevision,
-    payload: { answers, status },
+    payload: { answers, ...statusFields, ...evaluation.startFields },
     preview,
   };
 }
@@ -52,7 +52,7 @@ export function useEvaluationDraft(evaluation) {
       };
       setEditedDraft(latest.draft);
 
-      const change = buildChange(latest.evaluation, latest.draft, 'draft');
+      const change = buildChange(latest.evaluation, latest.draft, { status: 'draft' });
       syncQueue.saveRecord({ ...change, sendDelayMs: AUTOSAVE_SEND_DELAY_MS }).catch(showError);
     },
     [showError, syncQueue],
@@ -64,7 +64,10 @@ export function useEvaluationDraft(evaluation) {
   return {
     answers: draft.answers,
     setAnswer,
-    saveAnswers: (status) => syncQueue.saveRecord(buildChange(evaluation, draft, status)),
+    saveAnswers: (status) => syncQueue.saveRecord(buildChange(evaluation, draft, { status })),
+    declineEvaluation: (declineReason) =>
+      syncQueue.saveRecord(buildChange(evaluation, draft, { status: 'declined', declineReason })),
+    deleteDraft: () => syncQueue.deleteRecord(buildChange(evaluation, draft)),
     resetDraft: () => setEditedDraft(null),
   };
 }

@@ -1,0 +1,160 @@
+import { useQuery } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { RotationBlockFields } from './components/RotationBlockFields';
+import { TemplateField } from './components/TemplateField';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { ControlledField } from '../../components/ControlledField';
+import { DUE_DAY_OFFSETS, DateChips } from '../../components/DateFields';
+import { Column } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { QueryList } from '../../components/QueryList';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { RESOURCES } from '../../constants/resources';
+import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServerMutation } from '../../hooks/useServerMutation';
+import { commonStrings } from '../../i18n/common';
+import { reviewStrings, rotationAssignmentStrings as strings } from '../../i18n/evaluations';
+import { assignRotationEvaluations, getRotationPairsQuery } from '../../services/evaluationsApi';
+import { buildOptions, toggleValue } from '../../utils/collections';
+import { formatApiDate, getDueInstant } from '../../utils/dates';
+
+const TEMPLATE_KINDS = ['evaluation', 'focused'];
+const EVALUATOR_OPTIONS = buildOptions(strings.evaluatorGroups);
+// Until the block is chosen, there is no list to describe as empty or to refresh.
+const IDLE_LIST_PROPS = { items: [], ListEmptyComponent: null, refreshControl: undefined };
+
+const getPairKey = (pair) => `${pair.evaluatorId}:${pair.subjectId}`;
+
+export function AssignByRotationScreen({ navigation }) {
+  const form = useForm({
+    defaultValues: {
+      rotationId: null,
+      startDate: null,
+      endDate: null,
+      evaluators: 'faculty',
+      templateId: null,
+      dueAt: formatApiDate(dayjs().add(DUE_DAY_OFFSETS[0], 'day')),
+    },
+  });
+  const { control } = form;
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const listRef = useRef(null);
+
+  const { dueAt, ...filter } = useWatch({ control });
+  const hasBlock =
+    Boolean(filter.rotationId && filter.startDate) && filter.startDate <= filter.endDate;
+  const query = useQuery({ ...getRotationPairsQuery(filter), enabled: hasBlock });
+
+  const [excludedKeys, setExcludedKeys] = useState([]);
+  const openPairs = (query.data ?? []).filter((pair) => !pair.isAssigned);
+  const selectedPairs = openPairs.filter((pair) => !excludedKeys.includes(getPairKey(pair)));
+  const selectionAction =
+    selectedPairs.length === openPairs.length
+      ? { label: commonStrings.clear, onPress: () => setExcludedKeys(openPairs.map(getPairKey)) }
+      : { label: commonStrings.selectAll, onPress: () => setExcludedKeys([]) };
+
+  const assign = useServerMutation({
+    sendRequest: assignRotationEvaluations,
+    resources: [RESOURCES.evaluations],
+    successMessage: (_response, { pairs }) => reviewStrings.formatAssigned(pairs.length),
+    onSuccess: () => leaveScreen(() => navigation.popTo(ROUTE_NAMES.outstandingEvaluations)),
+  });
+
+  function submitForm({ rotationId, endDate, templateId }) {
+    const pairs = selectedPairs.map(({ evaluatorId, subjectId }) => ({ evaluatorId, subjectId }));
+    assign.mutate({ rotationId, endDate, templateId, dueAt: getDueInstant(dueAt), pairs });
+  }
+
+  function scrollToFields() {
+    listRef.current.scrollToOffset({ offset: 0 });
+  }
+
+  function renderPair(pair) {
+    const key = getPairKey(pair);
+    const stateProps = pair.isAssigned
+      ? { trailing: <Badge tone="success" label={strings.alreadyAssigned} /> }
+      : {
+          isChecked: !excludedKeys.includes(key),
+          onPress: () => setExcludedKeys((keys) => toggleValue(keys, key)),
+        };
+
+    return (
+      <ListRow
+        aria-label={strings.formatPair(pair.evaluatorName, pair.subjectName)}
+        leading={<Avatar name={pair.evaluatorName} />}
+        title={pair.evaluatorName}
+        subtitle={strings.formatSharedDays(pair.sharedDayCount)}
+        {...stateProps}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isModal
+      title={strings.title}
+      footer={
+        <Button
+          label={
+            selectedPairs.length > 0
+              ? strings.formatAssignCount(selectedPairs.length)
+              : reviewStrings.assign
+          }
+          disabled={hasBlock && selectedPairs.length === 0}
+          isBusy={assign.isPending}
+          onPress={() => form.handleSubmit(submitForm, scrollToFields)()}
+        />
+      }
+    >
+      <QueryList
+        ref={listRef}
+        query={query}
+        getKey={getPairKey}
+        getSectionTitle={(pair) => strings.formatSubjectSection(pair.subjectName)}
+        hasMinorSections
+        renderItem={renderPair}
+        empty={{
+          icon: 'people-outline',
+          title: strings.noPairsTitle,
+          message: strings.noPairsMessage,
+        }}
+        header={
+          <Column gap="lg">
+            <RotationBlockFields form={form} />
+            <ControlledField
+              control={control}
+              name="evaluators"
+              component={ChoiceGroup}
+              label={reviewStrings.evaluators}
+              options={EVALUATOR_OPTIONS}
+              hint={strings.evaluatorHints[filter.evaluators]}
+            />
+            <TemplateField control={control} kinds={TEMPLATE_KINDS} />
+            <ControlledField
+              control={control}
+              name="dueAt"
+              component={DateChips}
+              label={reviewStrings.dueDate}
+              dayOffsets={DUE_DAY_OFFSETS}
+            />
+            {hasBlock && (
+              <SectionHeader
+                title={strings.pairs}
+                action={openPairs.length > 0 && selectionAction}
+              />
+            )}
+          </Column>
+        }
+        {...(!hasBlock && IDLE_LIST_PROPS)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,147 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+
+import { assignEvaluation } from '../../../../tests/support/evaluationFixtures';
+import {
+  addOnDemandTemplate,
+  createFeedbackProgram,
+} from '../../../../tests/support/feedbackFixtures';
+import {
+  confirmDialog,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  waitUntilCached,
+} from '../../../../tests/support/renderApp';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+
+async function rateQuestion(question) {
+  await pressControl('radio', '4', within(await screen.findByTestId(`question-${question.id}`)));
+}
+
+async function submitRatings(template) {
+  for (const question of template.questions) await rateQuestion(question);
+  await pressButton('Submit');
+}
+
+function findReceivedEvaluation({ trainee }) {
+  return waitFor(async () => {
+    const { items } = await trainee.api.get('/evaluations');
+    expect(items).toHaveLength(1);
+    return trainee.api.get(`/evaluations/${items[0].id}`);
+  });
+}
+
+function renderStartScreen({ faculty, trainee }, params) {
+  return renderApp(faculty, {
+    route: ROUTE_NAMES.startFeedback,
+    params: { subjectId: trainee.id, ...params },
+  });
+}
+
+async function openFormOffline(program) {
+  const { device } = await renderStartScreen(program);
+  await waitUntilCached(device, '/on-demand-templates');
+  await waitUntilCached(device, '/people');
+  act(() => device.networkMonitor.setConnected(false));
+  await pressButton(/Central line/);
+  return device;
+}
+
+test('a three-rating evaluation of a recent trainee takes 6 taps from Home', async () => {
+  const program = await createFeedbackProgram();
+  await addOnDemandTemplate(program, 'Handover');
+  await assignEvaluation(program);
+  await renderApp(program.faculty);
+  const taps = [
+    () => pressButton('Give feedback to Ana Rivera'),
+    () => pressButton(/Central line/),
+    ...program.template.questions.map((question) => () => rateQuestion(question)),
+    () => pressButton('Submit'),
+  ];
+
+  for (const performTap of taps) await performTap();
+
+  expect(taps).toHaveLength(6);
+  expect(Object.values((await findReceivedEvaluation(program)).answers)).toEqual([4, 4, 4]);
+});
+
+test('asks for a trainee before opening a form', async () => {
+  const { faculty } = await createFeedbackProgram();
+  await renderApp(faculty);
+  await pressButton(/Give feedback/);
+
+  await pressButton(/Central line/);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Choose a trainee first');
+});
+
+test('opens the form at once when one template fits the topic', async () => {
+  const program = await createFeedbackProgram();
+  await addOnDemandTemplate(program, 'Handover');
+  await renderStartScreen(program, { topic: 'Central line insertion', observedOn: '2026-03-04' });
+
+  await submitRatings(program.template);
+
+  expect(await findReceivedEvaluation(program)).toMatchObject({
+    title: 'Central line',
+    observedOn: '2026-03-04',
+  });
+});
+
+test('adds the topic to the title of a template that does not fit it', async () => {
+  const program = await createFeedbackProgram();
+  const template = await addOnDemandTemplate(program, 'Bedside procedure');
+  await renderStartScreen(program, { topic: 'Paracentesis' });
+
+  await pressButton(/Bedside procedure/);
+  await submitRatings(template);
+
+  expect((await findReceivedEvaluation(program)).title).toBe('Bedside procedure: Paracentesis');
+});
+
+test('an offline evaluation syncs its answers after the template was edited', async () => {
+  const program = await createFeedbackProgram();
+  const { admin, template } = program;
+  const device = await openFormOffline(program);
+  await submitRatings(template);
+  await admin.api.put(`/admin/templates/${template.id}`, {
+    ...template,
+    isOnDemand: false,
+    questions: [{ type: 'yesno', text: 'Ready?', required: true }],
+  });
+
+  act(() => device.networkMonitor.setConnected(true));
+
+  expect(Object.values((await findReceivedEvaluation(program)).answers)).toEqual([4, 4, 4]);
+});
+
+test('a draft that exists only on the phone reopens from Home after a restart', async () => {
+  const program = await createFeedbackProgram();
+  const device = await openFormOffline(program);
+  await rateQuestion(program.template.questions[0]);
+  await screen.findByText('Draft saved');
+
+  await restartApp(device);
+  await pressButton(/Central line · Draft/);
+
+  expect(await screen.findByRole('radio', { name: '4', checked: true })).toBeOnTheScreen();
+});
+
+test('deleting a draft removes it from the server', async () => {
+  const program = await createFeedbackProgram();
+  const waitForTaskCount = (count) =>
+    waitFor(async () =>
+      expect((await program.faculty.api.get('/tasks')).items).toHaveLength(count),
+    );
+  const { openRoute } = await renderStartScreen(program, { topic: 'Central line' });
+  await pressButton('Save draft');
+  await waitForTaskCount(1);
+  openRoute(ROUTE_NAMES.tasks);
+  await pressButton(/Central line/);
+
+  await pressButton('Delete draft');
+  await confirmDialog('Delete');
+
+  await waitForTaskCount(0);
+});

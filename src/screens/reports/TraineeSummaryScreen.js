@@ -1,0 +1,108 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { CommentCard, MilestoneSection, ScoreSections } from './components/EvaluationSections';
+import {
+  AttendanceSection,
+  DutySection,
+  ProcedureSection,
+  QuizSection,
+} from './components/RecordSections';
+import { SummaryOverview } from './components/SummaryOverview';
+import { SummarySection } from './components/SummarySection';
+import { renderSummaryHtml } from './summaryHtml';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChipGroup';
+import { QueryList } from '../../components/QueryList';
+import { QueryPlaceholder } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Skeleton } from '../../components/Skeleton';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useServices';
+import { summaryStrings } from '../../i18n/reports';
+import { getTraineeSummaryQuery } from '../../services/reportsApi';
+import { formatPeriod } from '../milestones/milestoneFigures';
+
+export function TraineeSummaryScreen({ route }) {
+  const [date, setDate] = useState(null);
+  const query = useQuery({
+    ...getTraineeSummaryQuery({ userId: route.params?.userId, date }),
+    // Keeps the period chips on screen while another period loads.
+    placeholderData: keepPreviousData,
+  });
+  const summary = query.isPlaceholderData ? undefined : query.data;
+
+  return (
+    <Screen
+      title={summaryStrings.title}
+      toolbar={
+        query.data && (
+          <ChipGroup
+            isFilter
+            options={query.data.periods.map((period) => ({
+              value: period.startDate,
+              label: formatPeriod(period.startDate),
+            }))}
+            value={date ?? query.data.period.startDate}
+            onChange={setDate}
+          />
+        )
+      }
+      footer={summary && <SharePdfButton summary={summary} />}
+    >
+      {summary ? (
+        <QueryList
+          query={query}
+          hasCardItems
+          header={<SummarySections summary={summary} />}
+          items={summary.comments}
+          getKey={(_comment, index) => String(index)}
+          renderItem={(comment) => <CommentCard comment={comment} />}
+          ListEmptyComponent={null}
+        />
+      ) : (
+        <ScrollBody>
+          <QueryPlaceholder query={query} skeleton={<Skeleton shape="cards" />} />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+function SummarySections({ summary }) {
+  return (
+    <>
+      <SummaryOverview summary={summary} />
+      <MilestoneSection summary={summary} />
+      <ProcedureSection userId={summary.trainee.id} procedures={summary.procedures} />
+      <DutySection dutyTotals={summary.dutyTotals} violations={summary.violations} />
+      <AttendanceSection attendance={summary.attendance} />
+      <QuizSection quizzes={summary.quizzes} />
+      <ScoreSections scores={summary.scores} anonymousSummaries={summary.anonymousSummaries} />
+      <SummarySection
+        title={summaryStrings.comments}
+        emptyMessage={summary.comments.length === 0 && summaryStrings.noComments}
+      />
+    </>
+  );
+}
+
+function SharePdfButton({ summary }) {
+  const { shareSheet } = useServices().adapters;
+  const { showError } = useFeedback();
+  const fileName = `${summary.trainee.displayName} ${formatPeriod(summary.period.startDate)}.pdf`;
+  const share = useMutation({
+    mutationFn: () => shareSheet.sharePdf({ fileName, html: renderSummaryHtml(summary) }),
+    onError: showError,
+  });
+
+  return (
+    <Button
+      icon="share-outline"
+      label={summaryStrings.sharePdf}
+      isBusy={share.isPending}
+      onPress={() => share.mutate()}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import dayjs from 'dayjs';
+import { useWatch } from 'react-hook-form';
+
+import { ChipGroup } from '../../../components/ChipGroup';
+import { ControlledField } from '../../../components/ControlledField';
+import { DateField } from '../../../components/DateFields';
+import { exportStrings } from '../../../i18n/reports';
+import { buildOptions } from '../../../utils/collections';
+import { formatApiDate } from '../../../utils/dates';
+
+const JULY_INDEX = 6;
+const RANGE_OPTIONS = buildOptions(exportStrings.ranges);
+
+export function getDefaultDateRange() {
+  const academicYearStart = dayjs().subtract(JULY_INDEX, 'month').startOf('year').month(JULY_INDEX);
+  return { range: 'academicYear', from: formatApiDate(academicYearStart), to: formatApiDate() };
+}
+
+/** Converts the fields' values to the query parameters of an export. */
+export function resolveDateRange({ range, from, to }) {
+  if (range === 'academicYear') return { from: getDefaultDateRange().from };
+  return range === 'custom' ? { from, to } : {};
+}
+
+/** The form's `range`, and for a custom range its `from` and `to`. */
+export function DateRangeFields({ control }) {
+  const [range, from] = useWatch({ control, name: ['range', 'from'] });
+
+  return (
+    <>
+      <ControlledField
+        control={control}
+        name="range"
+        component={ChipGroup}
+        label={exportStrings.dates}
+        options={RANGE_OPTIONS}
+        wrap
+      />
+      {range === 'custom' && (
+        <>
+          <ControlledField
+            control={control}
+            name="from"
+            component={DateField}
+            label={exportStrings.from}
+          />
+          <ControlledField
+            control={control}
+            name="to"
+            component={DateField}
+            label={exportStrings.to}
+            minDate={from}
+          />
+        </>
+      )}
+    </>
+  );
+}

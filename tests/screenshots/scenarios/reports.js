@@ -1,0 +1,21 @@
+const { tapControl } = require('../../browser/appPage');
+
+module.exports = [
+  {
+    name: 'own-exports',
+    username: 'arivera',
+    route: 'OwnExports',
+    prepare: (page) => tapControl(page, 'radio', 'Other'),
+  },
+  { name: 'program-exports', username: 'dbrooks', route: 'ProgramExports' },
+  { name: 'summary', username: 'arivera', route: 'TraineeSummary', height: 5200 },
+  {
+    name: 'summary-as-admin',
+    username: 'mchen',
+    route: 'TraineeSummary',
+    getParams: async (_account, seed) => ({ userId: seed.accounts.lwen.id }),
+  },
+  { name: 'summary-empty', username: 'pstone', route: 'TraineeSummary' },
+  { name: 'summary-loading', username: 'arivera', route: 'TraineeSummary', network: 'loading' },
+  { name: 'summary-offline', username: 'arivera', route: 'TraineeSummary', network: 'offline' },
+];
