@@ -24,7 +24,12 @@ import { formatApiDate, getWeekStart } from '../../../utils/dates';
 const NEXT_MONDAY = getWeekStart().add(1, 'week');
 const TOMORROW_NOON = dayjs().add(1, 'day').hour(12).startOf('hour');
 
-afterEach(() => jest.useRealTimers());
+// React and the test runner wait on these, so only the clock and its timers are faked.
+const SCHEDULING_FUNCTIONS = ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'];
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 async function openSchedulesTab({ trainee }) {
   await renderApp(trainee);
@@ -44,7 +49,7 @@ async function relaunchOffline({ trainee }, laterTime) {
   screen.unmount();
 
   device.networkMonitor.setConnected(false);
-  jest.useFakeTimers({ now: laterTime.toDate(), advanceTimers: true });
+  jest.useFakeTimers({ now: laterTime.toDate(), doNotFake: SCHEDULING_FUNCTIONS });
   await launchApp(device);
 }
 
