@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, noop } from '@tanstack/react-query';
 
 import { ERROR_CODES } from './errors';
 import { QUERY_SHAPES } from './queryDefinitions';
@@ -58,9 +58,19 @@ export function createQueryClient(apiClient) {
  * @returns {Promise<void>}
  */
 export function invalidateResources(queryClient, resources) {
-  return queryClient.invalidateQueries({
-    predicate: (query) => resources.some((resource) => query.meta?.resources.includes(resource)),
-  });
+  const predicate = (query) =>
+    resources.some((resource) => query.meta?.resources.includes(resource));
+
+  // TanStack does not restart a query's first fetch, whose response may predate the change.
+  queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined)
+    .forEach(({ promise, queryKey }) => {
+      promise.then(() => queryClient.invalidateQueries({ queryKey, exact: true }), noop);
+    });
+
+  return queryClient.invalidateQueries({ predicate });
 }
 
 /**
