@@ -51,6 +51,7 @@ export const templateStrings = {
   restoreDone: 'Form restored',
   preview: 'Preview',
   previewHint: 'Try it out. These answers aren’t saved.',
+  everySubcompetency: 'Every subcompetency',
   selfNoticeTitle: 'Every subcompetency is included',
   selfNoticeMessage:
     'When you assign this form, a rating for each one is added before these questions.',
@@ -118,7 +119,7 @@ export const questionEditorStrings = {
   formatRemoveOption: (label) => `Remove ${label.toLowerCase()}`,
   formatCorrectOption: (number) => `Option ${number} is correct`,
   formatOptionCount: (count) => formatCount(count, 'option'),
-  formatScaleRange: (first, last) => `${first} to ${last}`,
+  formatScaleRange: (first, last) => `“${first}” to “${last}”`,
   formatAnswer: (option) => `answer: ${option}`,
   formatPositionRange: (count) => `Enter a number from 1 to ${count}`,
 };

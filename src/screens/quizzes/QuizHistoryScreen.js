@@ -9,6 +9,12 @@ import { ROUTE_NAMES } from '../../constants/routeNames';
 import { quizStrings } from '../../i18n/quizzes';
 import { getOwnQuizAttemptsQuery } from '../../services/quizzesApi';
 
+/** The API lists the latest due date first; among quizzes still to take, the earliest is urgent. */
+function sortByUrgency(attempts) {
+  const unsubmitted = attempts.filter((attempt) => !attempt.submittedAt);
+  return [...unsubmitted.reverse(), ...attempts.filter((attempt) => attempt.submittedAt)];
+}
+
 export function QuizHistoryScreen() {
   const query = useInfiniteQuery(getOwnQuizAttemptsQuery());
 
@@ -16,6 +22,7 @@ export function QuizHistoryScreen() {
     <Screen title={quizStrings.historyTitle}>
       <QueryList
         query={query}
+        items={query.data && sortByUrgency(query.data)}
         hasMinorSections
         getSectionTitle={(attempt) =>
           attempt.submittedAt ? quizStrings.finished : quizStrings.toTake

@@ -39,8 +39,6 @@ export function QuizResultsScreen({ navigation }) {
         getKey={(totals) => totals.templateId}
         renderItem={(totals) => (
           <LinkRow
-            icon="help-circle-outline"
-            tone={totals.isArchived ? 'neutral' : 'info'}
             title={totals.title}
             subtitle={describeTotals(totals)}
             trailing={

@@ -1,6 +1,6 @@
 import { quizStrings } from '../../i18n/quizzes';
 import { taskStrings } from '../../i18n/tasks';
-import { formatDateTime, formatDueDate } from '../../utils/dates';
+import { formatDate, formatDueDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 /** For the questions of a submitted attempt. */
@@ -10,6 +10,6 @@ export function isScored(question) {
 
 export function describeAttempt({ submittedAt, questionCount, dueAt }) {
   return submittedAt
-    ? quizStrings.formatSubmittedAt(formatDateTime(submittedAt))
+    ? quizStrings.formatSubmittedAt(formatDate(submittedAt))
     : joinDetails(taskStrings.formatQuestionCount(questionCount), formatDueDate(dueAt));
 }

@@ -1,12 +1,18 @@
 import { questionStrings } from '../../i18n/questions';
 import { taskStrings } from '../../i18n/tasks';
-import { questionEditorStrings, templateStrings } from '../../i18n/templates';
-import { DEFAULT_SCALE_POINT_COUNT } from '../../utils/answers';
+import { SCALE_PRESETS, questionEditorStrings, templateStrings } from '../../i18n/templates';
 import { joinDetails } from '../../utils/text';
 
-export function describeTemplate({ questions, requiresSubjectSignature, isOnDemand, isAnonymous }) {
+export function describeTemplate({
+  kind,
+  questions,
+  requiresSubjectSignature,
+  isOnDemand,
+  isAnonymous,
+}) {
   return joinDetails(
-    taskStrings.formatQuestionCount(questions.length),
+    kind === 'self' && templateStrings.everySubcompetency,
+    questions.length > 0 && taskStrings.formatQuestionCount(questions.length),
     requiresSubjectSignature && templateStrings.requiresSubjectSignature,
     isOnDemand && templateStrings.isOnDemand,
     isAnonymous && templateStrings.isAnonymous,
@@ -16,10 +22,9 @@ export function describeTemplate({ questions, requiresSubjectSignature, isOnDema
 function describeAnswers({ type, options, correctOption, subcompetency }, kind) {
   switch (type) {
     case 'scale':
-      return questionEditorStrings.formatScaleRange(
-        options?.[0] ?? 1,
-        options?.at(-1) ?? DEFAULT_SCALE_POINT_COUNT,
-      );
+      return options
+        ? questionEditorStrings.formatScaleRange(options[0], options.at(-1))
+        : SCALE_PRESETS.numbers.name;
     case 'choice':
       return options[correctOption]
         ? questionEditorStrings.formatAnswer(options[correctOption])

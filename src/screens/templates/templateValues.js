@@ -15,11 +15,12 @@ export function copyQuestion(question) {
   return { ...question, id: randomUUID() };
 }
 
-/** A new question has the type and scale labels of the last one, since forms repeat them. */
+/** Forms repeat a format, so a new question follows the last one that is not free text. */
 export function buildNewQuestion(kind, questions) {
-  const type = questions.at(-1)?.type ?? listQuestionTypes(kind)[0];
-  const options = type === 'scale' ? questions.at(-1)?.options : undefined;
-  return copyQuestion({ type, text: '', required: type !== 'text', options });
+  const previous = questions.filter((question) => question.type !== 'text').at(-1);
+  const type = previous?.type ?? listQuestionTypes(kind)[0];
+  const options = type === 'scale' ? previous?.options : undefined;
+  return copyQuestion({ type, text: '', required: true, options });
 }
 
 /** Returns `questions` with `question` at `index`, in place of any earlier version of it. */

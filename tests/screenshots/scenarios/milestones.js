@@ -39,7 +39,7 @@ module.exports = [
     getParams: (_account, seed) => ({ userId: seed.accounts.awhitfield.id }),
   },
   buildTrendScenario('trend', 'PC3'),
-  buildTrendScenario('trend-without-faculty', 'MK2'),
+  buildTrendScenario('trend-equal-levels', 'MK2'),
   { name: 'trainees', username: 'dbrooks', route: 'TraineeMilestones' },
   { name: 'trainees-empty', username: 'pstone', route: 'TraineeMilestones' },
   { name: 'subcompetencies', username: 'dbrooks', route: 'Subcompetencies' },

@@ -2,10 +2,18 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::fixtures::*;
+use crate::evaluations::fixtures::build_assignment_body;
 use crate::support::{TestApp, parse_id};
+use crate::templates::fixtures::create_template;
 
 async fn start_self_assessment(app: &TestApp) -> Uuid {
     parse_id(&app.trainee.post("/self-assessments", json!({})).await.expect_success())
+}
+
+async fn assign_self_template(app: &TestApp, questions: Value) -> Uuid {
+    let template = create_template(app, json!({ "kind": "self", "questions": questions })).await;
+    let body = build_assignment_body(&template, &app.trainee, &app.trainee);
+    parse_id(&app.admin.post("/admin/evaluations", body).await.expect_items()[0])
 }
 
 async fn list_question_texts(app: &TestApp, evaluation_id: Uuid) -> Vec<Value> {
@@ -61,4 +69,25 @@ async fn refuses_to_start_in_a_program_without_subcompetencies() {
     let app = TestApp::start().await;
 
     app.trainee.post("/self-assessments", json!({})).await.assert_error(409, "invalid_transition");
+}
+
+#[actix_web::test]
+async fn an_assigned_template_gains_the_subcompetencies_that_it_leaves_out() {
+    let (app, history) = start_with_subcompetency().await;
+    create_subcompetency(&app.admin, json!({ "title": "Examination" })).await;
+    let questions =
+        json!([build_milestone_question(&history), { "type": "text", "text": "Goals" }]);
+
+    let id = assign_self_template(&app, questions).await;
+
+    assert_eq!(list_question_texts(&app, id).await, ["Examination", "Level", "Goals"]);
+}
+
+#[actix_web::test]
+async fn a_template_without_questions_lists_every_subcompetency() {
+    let (app, _) = start_with_subcompetency().await;
+
+    let id = assign_self_template(&app, json!([])).await;
+
+    assert_eq!(list_question_texts(&app, id).await, ["History"]);
 }

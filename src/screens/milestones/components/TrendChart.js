@@ -5,7 +5,11 @@ import { milestoneStrings } from '../../../i18n/milestones';
 import { useLevelChartProps } from '../hooks/useLevelChartProps';
 import { formatPeriod, formatPeriodStart } from '../milestoneFigures';
 
-const DOT_STYLE = { radius: 5, fill: 'series' };
+// The faculty line is drawn last. Dashes and smaller dots keep an equal own level visible below it.
+const LINE_STYLES = {
+  selfLevel: { dot: { radius: 6.5, fill: 'series', strokeWidth: 0 } },
+  facultyLevel: { dot: { radius: 4, fill: 'series', strokeWidth: 0 }, strokeDasharray: [5, 8] },
+};
 
 /** `points` are the result of `listTrendPoints`. */
 export function TrendChart({ points, selfLabel }) {
@@ -15,12 +19,13 @@ export function TrendChart({ points, selfLabel }) {
     abbreviation: formatPeriodStart(point.startDate),
   }));
   const chartProps = useLevelChartProps(labelledPoints, selfLabel);
+  const series = chartProps.series.map((line) => ({ ...line, ...LINE_STYLES[line.yKey] }));
 
   return (
     <ChartCard
       title={milestoneStrings.trend}
       chartProps={chartProps}
-      chart={<LineChart {...chartProps} connectNulls={false} dots={DOT_STYLE} initialIndex="end" />}
+      chart={<LineChart {...chartProps} series={series} connectNulls={false} initialIndex="end" />}
     />
   );
 }

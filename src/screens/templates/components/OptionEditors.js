@@ -1,4 +1,5 @@
-import { useController, useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -8,6 +9,7 @@ import { FieldFrame } from '../../../components/FieldFrame';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { TextField } from '../../../components/TextField';
+import { CONTROL_HEIGHT } from '../../../constants/designTokens';
 import { SCALE_PRESETS, questionEditorStrings } from '../../../i18n/templates';
 import { buildNameRules } from '../../../utils/formRules';
 import { buildOptionItems } from '../questionValues';
@@ -55,24 +57,38 @@ export function ScaleLabelsEditor({ control }) {
 }
 
 export function ChoiceOptionsEditor({ control, isScored }) {
+  const validateCorrectOption = (index) =>
+    !isScored || index !== null || questionEditorStrings.correctOptionRequired;
+
+  return (
+    <ControlledField
+      control={control}
+      name="correctOption"
+      rules={{ validate: validateCorrectOption }}
+      component={ChoiceOptions}
+      formControl={control}
+      isScored={isScored}
+    />
+  );
+}
+
+function ChoiceOptions({
+  formControl: control,
+  isScored,
+  value: correctIndex,
+  onChange: setCorrectIndex,
+  error,
+}) {
   const { fields, append, remove } = useFieldArray({ control, name: 'choices' });
-  const { field: correctOption, fieldState } = useController({
-    control,
-    name: 'correctOption',
-    rules: {
-      validate: (index) =>
-        !isScored || index !== null || questionEditorStrings.correctOptionRequired,
-    },
-  });
 
   function removeOption(index) {
     remove(index);
-    if (index === correctOption.value) correctOption.onChange(null);
-    else if (index < correctOption.value) correctOption.onChange(correctOption.value - 1);
+    if (index === correctIndex) setCorrectIndex(null);
+    else if (index < correctIndex) setCorrectIndex(correctIndex - 1);
   }
 
   function renderCorrectMarker(index) {
-    const isCorrect = index === correctOption.value;
+    const isCorrect = index === correctIndex;
     return (
       <IconButton
         isPlain
@@ -81,7 +97,7 @@ export function ChoiceOptionsEditor({ control, isScored }) {
         icon={isCorrect ? 'checkmark-circle' : 'ellipse-outline'}
         color={isCorrect ? 'success' : 'controlBorder'}
         label={questionEditorStrings.formatCorrectOption(index + 1)}
-        onPress={() => correctOption.onChange(index)}
+        onPress={() => setCorrectIndex(index)}
       />
     );
   }
@@ -90,7 +106,7 @@ export function ChoiceOptionsEditor({ control, isScored }) {
     <FieldFrame
       label={questionEditorStrings.options}
       hint={isScored && questionEditorStrings.correctOptionHint}
-      error={fieldState.error?.message}
+      error={error}
     >
       <OptionRows
         control={control}
@@ -121,8 +137,8 @@ function OptionRows({
       {fields.map((field, index) => {
         const label = formatLabel(index + 1);
         return (
-          <Row key={field.id}>
-            {renderLeading?.(index)}
+          <Row key={field.id} align="flex-start">
+            {renderLeading && <Row style={styles.leading}>{renderLeading(index)}</Row>}
             <Column fill>
               <ControlledField
                 control={control}
@@ -159,3 +175,7 @@ function OptionRows({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  leading: { minHeight: CONTROL_HEIGHT },
+});

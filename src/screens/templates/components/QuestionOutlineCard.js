@@ -1,7 +1,7 @@
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldFrame';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { SPACE } from '../../../constants/designTokens';
 import { useStyles } from '../../../hooks/useStyles';
@@ -34,7 +34,11 @@ export function QuestionOutlineCard({
         subtitle={describeQuestion(question, kind)}
         onPress={onEdit}
       >
-        <FieldError message={error} />
+        {error && (
+          <Column style={styles.error}>
+            <FieldError message={error} />
+          </Column>
+        )}
       </ListRow>
       <Row gap="none" style={styles.actions}>
         <Row gap="none" fill>
@@ -73,6 +77,7 @@ function ActionButton(buttonProps) {
 const createStyles = ({ colors, tones }) => ({
   card: { paddingVertical: 0 },
   invalidCard: { borderColor: tones.danger.text },
+  error: { paddingTop: SPACE.sm },
   actions: {
     marginHorizontal: -SPACE.lg,
     paddingHorizontal: SPACE.xs,
