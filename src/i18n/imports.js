@@ -8,7 +8,7 @@ export const importStrings = {
   kinds: {
     roster: {
       title: 'Roster',
-      hint: 'Adds people, and updates those you already have.',
+      hint: 'Adds new people and updates the rest.',
       columns: [
         { name: 'Username', hint: 'Without one, the email is used' },
         { name: 'Name', hint: 'One column, or first and last name' },

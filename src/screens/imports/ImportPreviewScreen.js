@@ -12,6 +12,7 @@ import { ItemList } from '../../components/ItemList';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
+import { commonStrings } from '../../i18n/common';
 import { importStrings } from '../../i18n/imports';
 import { getImportPreviewQuery } from '../../services/importsApi';
 
@@ -77,6 +78,17 @@ export function ImportPreviewScreen({ kind, file, onChooseFile, onImported }) {
 }
 
 function PreviewPlaceholder({ query }) {
+  if (query.error?.isOffline) {
+    return (
+      <EmptyState
+        tone="warning"
+        icon="cloud-offline-outline"
+        title={commonStrings.offlineTitle}
+        message={commonStrings.needsConnection}
+        action={{ label: commonStrings.retry, onPress: () => query.refetch() }}
+      />
+    );
+  }
   if (!query.error?.isRefusal) return <QueryPlaceholder query={query} />;
 
   return (

@@ -6,6 +6,8 @@ import { PersonFormScreen } from './PersonFormScreen';
 import { PersonScreen } from './PersonScreen';
 import { USER_ROLES } from '../../constants/roles';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { getMembersQuery } from '../../services/membersApi';
+import { holdsRole } from '../../utils/people';
 
 const requiredRole = USER_ROLES.admin;
 
@@ -18,4 +20,10 @@ export const peopleFeature = {
     { name: ROUTE_NAMES.advanceYear, component: AdvanceYearScreen, requiredRole },
     { name: ROUTE_NAMES.changeEmail, component: ChangeEmailScreen },
   ],
+
+  async prefetchData({ queryClient }, user) {
+    if (holdsRole(user, requiredRole)) {
+      await queryClient.prefetchInfiniteQuery(getMembersQuery({ isActive: true }));
+    }
+  },
 };

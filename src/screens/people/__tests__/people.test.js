@@ -6,6 +6,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  waitUntilCached,
 } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
@@ -42,6 +43,16 @@ describe('the list', () => {
 
     await waitFor(() => expect(screen.queryByText('Dana Brooks')).not.toBeOnTheScreen());
     expect(screen.getByText('José Muñoz')).toBeOnTheScreen();
+  });
+
+  test('opens offline from the cache', async () => {
+    const { device, openRoute } = await renderApp(program.admin);
+    await waitUntilCached(device, '/admin/users');
+    act(() => device.networkMonitor.setConnected(false));
+
+    openRoute(ROUTE_NAMES.people);
+
+    expect(await screen.findByText('Administrator · dbrooks')).toBeOnTheScreen();
   });
 
   test('clears a filter that hides everyone', async () => {
@@ -114,7 +125,7 @@ describe('one person', () => {
 
     await pressButton('Save');
 
-    await screen.findByText('Trainee summary');
+    await screen.findByText('Training summary');
     expect(await screen.findByText('PGY-3')).toBeOnTheScreen();
   });
 
