@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { ConfirmationModal } from './src/components/ConfirmationModal';
+import { CrashBoundary } from './src/components/CrashBoundary';
 import { Snackbar } from './src/components/Snackbar';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { createServices } from './src/createServices';
@@ -30,7 +31,9 @@ export function App({ adapters, navigationRef }) {
       <QueryClientProvider client={services.queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
-            <AppNavigator navigationRef={navigationRef} />
+            <CrashBoundary>
+              <AppNavigator navigationRef={navigationRef} />
+            </CrashBoundary>
             <Snackbar />
             <ConfirmationModal />
           </ThemeProvider>

@@ -15,6 +15,7 @@ const {
 const { buildServer } = require('../scripts/runCargo');
 const { runScript } = require('../scripts/runScript');
 const { DATABASE_URL, checkDatabaseServer, runSql } = require('./lib/database');
+const { startMailServer } = require('./lib/mailServer');
 const { runServerCommand, startServer } = require('./lib/server');
 const { seedDatabase } = require('./seed');
 const { TEST_INSTITUTION_CODE, TEST_LOGINS, TEST_PASSWORD } = require('./testLogins');
@@ -35,7 +36,11 @@ async function checkPortIsFree(port, variableName) {
   await once(listener.close(), 'close');
 }
 
-async function startDevelopmentServer() {
+function printMail({ to, subject, text }) {
+  console.log(`\nMail to ${to.text}: ${subject}\n\n${text}`);
+}
+
+async function startDevelopmentServer(smtpUrl) {
   const installation = { executablePath: buildServer(), databaseUrl: DATABASE_URL };
   await runServerCommand(installation, ['migrate']);
 
@@ -49,6 +54,8 @@ async function startDevelopmentServer() {
       PUBLIC_URL: process.env.PUBLIC_URL ?? `http://localhost:${API_PORT}`,
       JWT_SECRET: randomBytes(32).toString('hex'),
       DOCUMENTS_DIRECTORY: path.join(LOCAL_DIRECTORY, 'documents'),
+      SMTP_URL: smtpUrl,
+      MAIL_FROM: 'Precepta <precepta@example.org>',
       CORS_ALLOWED_ORIGINS: `http://localhost:${EXPO_PORT},http://127.0.0.1:${EXPO_PORT}`,
     },
   });
@@ -95,10 +102,12 @@ runScript(async () => {
   await checkPortIsFree(API_PORT, 'API_PORT');
   await checkPortIsFree(EXPO_PORT, 'EXPO_PORT');
 
-  const server = await startDevelopmentServer();
+  const mailServer = await startMailServer(printMail);
+  const server = await startDevelopmentServer(mailServer.smtpUrl);
   await seedEmptyDatabase(server);
   printSummary();
 
   process.exitCode = await runExpoServer();
   await server.stopServer();
+  await mailServer.stopMailServer();
 });

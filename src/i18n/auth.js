@@ -21,4 +21,16 @@ export const authStrings = {
   newPasswordHint: 'At least 10 characters. A few words work well.',
   newPasswordLength: 'Use 10 to 128 characters',
   setPassword: 'Set password and sign in',
+
+  forgotTitle: 'Forgot password',
+  forgotIntroduction:
+    'We’ll email you a setup code. Your current password works until you choose a new one.',
+  sendCode: 'Email me a code',
+  codeSentTitle: 'Check your email',
+  codeSentMessage:
+    'If this account has an email address, a setup code is on its way. If nothing arrives, your program coordinator can give you one.',
+  noMailTitle: 'Ask your coordinator',
+  noMailMessage:
+    'Precepta doesn’t send email at your institution. Your program coordinator can give you a setup code.',
+  enterCode: 'Enter setup code',
 };

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useLiveUpdates } from './useLiveUpdates';
+import { useNotificationTaps } from './useNotificationTaps';
 import { usePrefetch } from './usePrefetch';
 import { useServices } from '../hooks/useServices';
 import { getCurrentUserQuery } from '../services/authApi';
@@ -9,6 +11,8 @@ import { getCurrentUserQuery } from '../services/authApi';
 export function SessionEffects() {
   useCurrentUserUpdates();
   usePrefetch();
+  useLiveUpdates();
+  useNotificationTaps();
   return null;
 }
 

@@ -24,8 +24,6 @@ const QUERY_TIMEOUT: Duration = Duration::from_secs(10);
 pub fn start_hub(database_options: PgConnectOptions) -> Arc<Hub> {
     let hub = Arc::new(Hub::default());
     tokio::spawn(run_listener(hub.clone(), database_options));
-    #[cfg(unix)]
-    tokio::spawn(close_sockets_on_termination(hub.clone()));
     hub
 }
 
@@ -36,16 +34,6 @@ async fn run_listener(hub: Arc<Hub>, database_options: PgConnectOptions) {
         hub.mark_interrupted();
         sleep(RECONNECT_DELAY).await;
     }
-}
-
-/// A graceful shutdown waits for open connections, and a socket never completes by itself.
-#[cfg(unix)]
-async fn close_sockets_on_termination(hub: Arc<Hub>) -> std::io::Result<()> {
-    use tokio::signal::unix::{SignalKind, signal};
-
-    signal(SignalKind::terminate())?.recv().await;
-    hub.mark_interrupted();
-    Ok(())
 }
 
 async fn forward_events(

@@ -1,0 +1,76 @@
+import * as Notifications from 'expo-notifications';
+
+import { createPushService } from '../pushService';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getPermissionsAsync: async () => ({ granted: false }),
+  scheduleNotificationAsync: jest.fn(),
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+
+const NOTIFICATION = { id: 'first', title: 'Quiz due today', body: 'ECG basics' };
+const SYSTEM_NOTIFICATION = { request: { content: { data: NOTIFICATION } } };
+
+const pushService = createPushService();
+const handler = jest.fn();
+
+beforeEach(() => jest.clearAllMocks());
+
+test('asks for permission once, and keeps one token per install', async () => {
+  const token = await pushService.register();
+
+  expect(await createPushService().register()).toBe(token);
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('reports a denied permission', async () => {
+  expect(await pushService.hasPermission()).toBe(false);
+});
+
+test('presents a notification at once, with its record as data', async () => {
+  await pushService.presentNotification(NOTIFICATION);
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'first',
+    content: { title: 'Quiz due today', body: 'ECG basics', data: NOTIFICATION },
+    trigger: { channelId: 'default' },
+  });
+});
+
+test('reports a received notification', () => {
+  pushService.onReceive(handler);
+
+  Notifications.addNotificationReceivedListener.mock.lastCall[0](SYSTEM_NOTIFICATION);
+
+  expect(handler).toHaveBeenCalledWith(NOTIFICATION);
+});
+
+test('reports a tap', () => {
+  pushService.onOpen(handler);
+
+  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  listener({ notification: SYSTEM_NOTIFICATION });
+
+  expect(handler).toHaveBeenCalledWith(NOTIFICATION);
+});
+
+test('reports and consumes the tap that started the app', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: SYSTEM_NOTIFICATION,
+  });
+
+  pushService.onOpen(handler);
+
+  expect(handler).toHaveBeenCalledWith(NOTIFICATION);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});

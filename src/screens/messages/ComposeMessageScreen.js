@@ -1,0 +1,74 @@
+import { useForm } from 'react-hook-form';
+
+import { useSendMessage } from './hooks/useSendMessage';
+import { Button } from '../../components/Button';
+import { ControlledField } from '../../components/ControlledField';
+import { PeopleField } from '../../components/PeopleField';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { TextField } from '../../components/TextField';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSession } from '../../hooks/useSession';
+import { messageStrings } from '../../i18n/messages';
+import { createThread } from '../../services/messagesApi';
+import { buildNameRules, buildTextRules } from '../../utils/formRules';
+
+export function ComposeMessageScreen({ route }) {
+  const { user } = useSession();
+  const form = useForm({
+    defaultValues: { toIds: route.params?.toIds ?? [], subject: '', body: '' },
+  });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const send = useSendMessage({
+    sendRequest: createThread,
+    form,
+    successMessage: messageStrings.sent,
+    onSuccess: () => leaveScreen(),
+  });
+
+  return (
+    <Screen
+      isModal
+      title={messageStrings.composeTitle}
+      footer={
+        <Button
+          icon="paper-plane-outline"
+          label={messageStrings.send}
+          isBusy={send.isPending}
+          onPress={form.handleSubmit((values) => send.mutate(values))}
+        />
+      }
+    >
+      <ScrollBody gap="lg">
+        <ControlledField
+          control={form.control}
+          name="toIds"
+          rules={{ required: messageStrings.recipientsRequired }}
+          component={PeopleField}
+          label={messageStrings.recipients}
+          placeholder={messageStrings.recipientsPlaceholder}
+          hint={messageStrings.recipientsHint}
+          isMultiple
+          includesInstitution
+          excludedId={user.id}
+        />
+        <ControlledField
+          control={form.control}
+          name="subject"
+          rules={buildNameRules(messageStrings.subjectRequired)}
+          component={TextField}
+          label={messageStrings.subject}
+          hint={messageStrings.subjectHint}
+        />
+        <ControlledField
+          control={form.control}
+          name="body"
+          rules={buildTextRules(messageStrings.bodyRequired)}
+          component={TextField}
+          label={messageStrings.body}
+          multiline
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

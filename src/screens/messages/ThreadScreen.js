@@ -1,0 +1,98 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { MessageBubble } from './components/MessageBubble';
+import { MessageList } from './components/MessageList';
+import { ReadReceiptsSheet } from './components/ReadReceiptsSheet';
+import { ReplyForm } from './components/ReplyForm';
+import { useMarkThreadRead } from './hooks/useMarkThreadRead';
+import { Notice } from '../../components/Notice';
+import { QueryPlaceholder, RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Skeleton } from '../../components/Skeleton';
+import { useSession } from '../../hooks/useSession';
+import { messageStrings } from '../../i18n/messages';
+import { getMessagesQuery, getThreadQuery } from '../../services/messagesApi';
+
+export function ThreadScreen({ route }) {
+  const threadQuery = useQuery(getThreadQuery(route.params.id));
+  const messagesQuery = useInfiniteQuery(getMessagesQuery(route.params.id));
+
+  const unloadedQuery = [threadQuery, messagesQuery].find((query) => !query.data);
+  if (!unloadedQuery) {
+    return (
+      <Conversation key={route.params.id} thread={threadQuery.data} messagesQuery={messagesQuery} />
+    );
+  }
+
+  const refetch = () => Promise.all([threadQuery.refetch(), messagesQuery.refetch()]);
+  return (
+    <Screen title={messageStrings.threadTitle}>
+      <ScrollBody>
+        <QueryPlaceholder
+          query={{ ...unloadedQuery, refetch }}
+          skeleton={<Skeleton shape="cards" count={2} />}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** A private exchange stays private unless the author chooses otherwise. Null is everyone. */
+function getDefaultRecipientId({ isToEveryone, fromId, toIds }, userId) {
+  if (fromId !== userId) return fromId;
+  return isToEveryone ? null : toIds[0];
+}
+
+function Conversation({ thread, messagesQuery }) {
+  const { user } = useSession();
+  const { correspondents } = thread;
+  const messages = messagesQuery.data;
+  const [recipientId, setRecipientId] = useState(getDefaultRecipientId(messages[0], user.id));
+  const [receiptsMessageId, setReceiptsMessageId] = useState(null);
+  const receiptsMessage = messages.find((message) => message.id === receiptsMessageId);
+  useMarkThreadRead(messages);
+
+  const footer = correspondents.some((person) => person.isActive) ? (
+    <ReplyForm thread={thread} recipientId={recipientId} onRecipientChange={setRecipientId} />
+  ) : (
+    <Notice
+      icon="lock-closed"
+      title={messageStrings.closedTitle}
+      message={messageStrings.closedMessage}
+    />
+  );
+
+  return (
+    <Screen
+      title={thread.subject}
+      eyebrow={
+        correspondents.length > 1
+          ? messageStrings.formatGroupSize(correspondents.length)
+          : correspondents[0].displayName
+      }
+      toolbar={hasRefetchError(messagesQuery) && <RefetchErrorBanner query={messagesQuery} />}
+      footer={footer}
+    >
+      <MessageList
+        query={messagesQuery}
+        renderMessage={(message) => (
+          <MessageBubble
+            thread={thread}
+            message={message}
+            onReply={() => setRecipientId(message.fromId)}
+            onShowReceipts={() => setReceiptsMessageId(message.id)}
+          />
+        )}
+      />
+      {receiptsMessage && (
+        <ReadReceiptsSheet
+          thread={thread}
+          message={receiptsMessage}
+          onClose={() => setReceiptsMessageId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createMessageProgram,
+  listMessageBodies,
+  postReply,
+  startThread,
+} from '../../../../tests/support/messageFixtures';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  waitUntilCached,
+} from '../../../../tests/support/renderApp';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+
+let admin, trainee, intern, thread;
+
+beforeEach(async () => {
+  ({ admin, trainee, intern } = await createMessageProgram());
+  thread = await startThread(admin, [trainee, intern]);
+});
+
+function renderThread(account) {
+  return renderApp(account, { route: ROUTE_NAMES.thread, params: { id: thread.id } });
+}
+
+async function sendReply(text) {
+  await enterText('Reply', text);
+  await pressButton('Send');
+  await screen.findByText(text);
+}
+
+test('clears the unread count of a thread that was opened', async () => {
+  await renderApp(trainee, { route: ROUTE_NAMES.threads });
+  await screen.findByText('1 new');
+
+  await pressButton(/Retreat/);
+  await screen.findByLabelText('Reply');
+  await pressButton('Back');
+
+  await screen.findByRole('tab', { name: 'Unread' });
+  await waitFor(() => expect(screen.queryByText('1 new')).not.toBeOnTheScreen());
+});
+
+test('offers no new message to a user without the admin role', async () => {
+  await renderApp(trainee, { route: ROUTE_NAMES.threads });
+
+  await screen.findByText('Retreat');
+
+  expect(screen.queryByRole('button', { name: 'New' })).not.toBeOnTheScreen();
+});
+
+test('sends a reply and clears the input', async () => {
+  await renderThread(trainee);
+
+  await sendReply('Count me in');
+
+  await waitFor(() => expect(screen.getByLabelText('Reply')).toHaveDisplayValue(''));
+  expect(await listMessageBodies(admin, thread)).toContain('Count me in');
+});
+
+test('answers only the person who wrote last, by default', async () => {
+  await postReply(trainee, thread, 'May I skip it?');
+  await renderThread(admin);
+
+  await sendReply('Of course');
+
+  expect(await listMessageBodies(trainee, thread)).toContain('Of course');
+  expect(await listMessageBodies(intern, thread)).not.toContain('Of course');
+});
+
+test('lets the author answer everyone', async () => {
+  await postReply(trainee, thread, 'Is there parking?');
+  await renderThread(admin);
+  await pressButton('Ana Rivera');
+  await pressControl('radio', 'Everyone');
+
+  await sendReply('Parking is free');
+
+  expect(await listMessageBodies(intern, thread)).toContain('Parking is free');
+});
+
+test('shows the author how many recipients have read a message', async () => {
+  const { items } = await trainee.api.get(`/threads/${thread.id}/messages`);
+  await renderThread(admin);
+
+  await trainee.api.post(`/threads/${thread.id}/read`, { lastMessageId: items[0].id });
+
+  expect(await screen.findByRole('button', { name: 'Read by 1 of 2' })).toBeOnTheScreen();
+});
+
+test('asks before an unsent reply is discarded', async () => {
+  await renderThread(trainee);
+  await enterText('Reply', 'Count me');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('opens a recent thread offline', async () => {
+  const { device, openRoute } = await renderApp(trainee);
+  await waitUntilCached(device, `/threads/${thread.id}`);
+  await waitUntilCached(device, `/threads/${thread.id}/messages`);
+  device.networkMonitor.setConnected(false);
+
+  openRoute(ROUTE_NAMES.thread, { id: thread.id });
+
+  expect(await screen.findByText('We leave at eight')).toBeOnTheScreen();
+});
+
+test('makes a thread read-only once its only recipient is deactivated', async () => {
+  thread = await startThread(admin, [intern]);
+  await admin.api.patch(`/admin/users/${intern.id}`, { isActive: false });
+
+  await renderThread(admin);
+
+  expect(await screen.findByText('You can’t reply here')).toBeOnTheScreen();
+});
