@@ -1,5 +1,6 @@
 // The page inside the document viewer's WebView. It exchanges JSON messages with the app:
-//   from the app: chunk { base64 }, open { name, mimeType, style }, zoom { factor }, goToPage { pageNumber }
+//   from the app: chunk { base64 }, open { name, mimeType }, setStyle { style },
+//                 zoom { factor }, goToPage { pageNumber }
 //   to the app:   ready, loaded { pageCount? }, pageChanged { pageNumber }, failed { reason }
 
 const MAX_ZOOM = 6;
@@ -150,9 +151,7 @@ async function watchPinchGestures() {
   });
 }
 
-async function openFile({ name, mimeType, style }) {
-  Object.assign(document.body.style, style);
-
+async function openFile({ name, mimeType }) {
   try {
     view = await showFile(new Blob(chunks.splice(0), { type: mimeType }), name);
   } catch (error) {
@@ -167,6 +166,7 @@ async function openFile({ name, mimeType, style }) {
 const MESSAGE_HANDLERS = {
   chunk: ({ base64 }) => chunks.push(decodeBase64(base64)),
   open: openFile,
+  setStyle: ({ style }) => Object.assign(document.body.style, style),
   zoom: ({ factor }) => zoomBy(factor, [scroller.clientWidth / 2, 0]),
   goToPage: ({ pageNumber }) => view.goToPage(pageNumber),
 };

@@ -17,6 +17,7 @@ export const learningStrings = {
   formatCompleted: (date) => `Completed ${date}`,
 
   materialsTitle: 'Learning assignments',
+  materialTitle: 'Assignment',
   newAssignment: 'New assignment',
   editAssignment: 'Edit assignment',
   emptyTitle: 'No learning assignments yet',

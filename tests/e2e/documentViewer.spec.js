@@ -48,7 +48,7 @@ async function openFile(page, mimeType, bytes) {
     const base64 = bytes.subarray(offset, offset + CHUNK_BYTES).toString('base64');
     await sendMessage(page, { type: 'chunk', base64 });
   }
-  await sendMessage(page, { type: 'open', name: 'Sample', mimeType, style: {} });
+  await sendMessage(page, { type: 'open', name: 'Sample', mimeType });
   return { messages, requestedUrls };
 }
 

@@ -30,7 +30,7 @@ export function LearningMaterialScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={learningStrings.assignmentTitle}
+      title={learningStrings.materialTitle}
       headerRight={
         material && (
           <IconButton

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { learningStrings } from '../../i18n/learning';
 import { getLearningMaterialsQuery } from '../../services/learningApi';
-import { formatWeekdayDate, isPast } from '../../utils/dates';
+import { formatDate, isPast } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 export function LearningMaterialsScreen({ navigation }) {
@@ -58,7 +58,7 @@ function MaterialRow({ material: { id, title, dueAt, assignedCount, completedCou
       <Column gap="xs">
         <AppText variant="caption" color={isOverdue ? 'danger' : 'textMuted'}>
           {joinDetails(
-            learningStrings.formatDue(formatWeekdayDate(dueAt)),
+            learningStrings.formatDue(formatDate(dueAt)),
             isOverdue && learningStrings.formatOverdueCount(unfinishedCount),
           )}
         </AppText>

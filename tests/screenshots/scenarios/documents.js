@@ -9,6 +9,13 @@ const managedPortfolio = {
   route: 'Portfolio',
   getParams: async (_account, { accounts }) => ({ userId: accounts.awhitfield.id }),
 };
+const handouts = {
+  route: 'Conference',
+  async getParams(account) {
+    const { items } = await account.api.get('/conferences');
+    return { id: items.find((conference) => conference.handoutIds.length > 0).id };
+  },
+};
 const viewer = { username: 'arivera', route: 'Document' };
 
 function buildPortfolioParamsGetter(extension) {
@@ -52,6 +59,8 @@ function buildAlteredDownload(convertBody, expectedTitle) {
 }
 
 module.exports = [
+  { name: 'handouts-offline', ...handouts, username: 'arivera', network: 'offline', height: 900 },
+  { name: 'handouts-managed', ...handouts, username: 'dbrooks', height: 1100 },
   { name: 'portfolio', ...ownPortfolio },
   { name: 'portfolio-empty', ...ownPortfolio, username: 'pstone' },
   { name: 'portfolio-loading', ...ownPortfolio, network: 'loading' },

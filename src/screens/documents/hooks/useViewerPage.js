@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { TEXT_VARIANTS } from '../../../constants/designTokens';
@@ -8,7 +8,13 @@ import { useServices } from '../../../hooks/useServices';
 // A multiple of 4, so that each chunk is valid base64 by itself.
 const CHUNK_LENGTH = 512 * 1024;
 
-const INITIAL_STATE = { isLoaded: false, failureReason: null, pageNumber: 1, pageCount: null };
+const INITIAL_STATE = {
+  isReady: false,
+  isLoaded: false,
+  failureReason: null,
+  pageNumber: 1,
+  pageCount: null,
+};
 
 /**
  * The app's side of the message protocol in assets/documentViewer/viewer.js.
@@ -23,23 +29,30 @@ export function useViewerPage(viewerRef, { name, mimeType }, fileName) {
   const updateState = (changes) => setState((previous) => ({ ...previous, ...changes }));
   const sendMessage = (message) => viewerRef.current?.postMessage(JSON.stringify(message));
 
+  const sendStyle = useEffectEvent((style) => sendMessage({ type: 'setStyle', style }));
+  useEffect(() => {
+    if (!state.isReady) return;
+    sendStyle({
+      backgroundColor: mimeType === 'text/plain' ? colors.card : colors.divider,
+      color: colors.textPrimary,
+      fontSize: `${TEXT_VARIANTS.input.fontSize * fontScale}px`,
+    });
+  }, [state.isReady, colors, fontScale, mimeType]);
+
   async function sendFile() {
     const base64 = await fileStore.readBase64(fileName);
     for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {
       sendMessage({ type: 'chunk', base64: base64.slice(offset, offset + CHUNK_LENGTH) });
     }
-
-    const style = {
-      backgroundColor: mimeType === 'text/plain' ? colors.card : colors.divider,
-      color: colors.textPrimary,
-      fontSize: `${TEXT_VARIANTS.input.fontSize * fontScale}px`,
-    };
-    sendMessage({ type: 'open', name, mimeType, style });
+    sendMessage({ type: 'open', name, mimeType });
   }
 
   function handleMessage(json) {
     const { type, pageCount, pageNumber, reason } = JSON.parse(json);
-    if (type === 'ready') sendFile().catch(() => updateState({ failureReason: 'corrupt' }));
+    if (type === 'ready') {
+      updateState({ isReady: true });
+      sendFile().catch(() => updateState({ failureReason: 'corrupt' }));
+    }
     if (type === 'loaded') updateState({ isLoaded: true, pageCount });
     if (type === 'pageChanged') updateState({ pageNumber });
     if (type === 'failed') updateState({ failureReason: reason });
