@@ -11,6 +11,7 @@ export const competencyStrings = {
   notMet: 'Not met',
   allProcedures: 'All procedures',
   otherProcedures: 'Other procedures',
+  viewLogs: 'View logs',
   progress: 'Competency progress',
   noPersonTitle: 'Check anyone’s procedures',
   noPersonMessage: 'Choose a person to see which procedure thresholds they have met.',

@@ -81,7 +81,6 @@ export const logStrings = {
   unsentMessage: 'It will be sent as soon as the server can be reached.',
   importedTitle: 'Imported as verified',
   lockedMessage: 'A verified log is locked.',
-  editAndResend: 'Edit and resend',
 
   formatShowAll: (label) => `${label}: All`,
   formatAge: (ageBand) => `Age ${ageBand.toLowerCase()}`,

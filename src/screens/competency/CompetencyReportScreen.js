@@ -5,11 +5,13 @@ import { PickerRow } from './components/PickerRow';
 import { ThresholdCard } from './components/ThresholdCard';
 import { ThresholdRow } from './components/ThresholdRow';
 import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { ROUTE_NAMES } from '../../constants/routeNames';
 import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useSession } from '../../hooks/useSession';
 import { competencyStrings } from '../../i18n/competency';
@@ -17,13 +19,28 @@ import { getCompetencyReportsQuery } from '../../services/competencyApi';
 import { formatRoles } from '../../utils/people';
 import { joinDetails } from '../../utils/text';
 
-export function CompetencyReportScreen({ route }) {
-  const { user, isTrainee } = useSession();
+export function CompetencyReportScreen({ navigation, route }) {
+  const { user, isAdmin, isTrainee } = useSession();
   const [userId, setUserId] = useState(route.params?.userId ?? (isTrainee ? user.id : null));
-  const personRow = <PersonRow userId={userId} onChange={setUserId} />;
+  const { people, options, query } = usePeopleOptions({ includesInstitution: true });
+  const person = people.find(({ id }) => id === userId);
+
+  const personRow = (
+    <PersonRow person={person} picker={{ options, query, value: userId, onChange: setUserId }} />
+  );
+  const canReadLogs = isAdmin && person?.programId === user.programId;
+  const openLogs = () =>
+    navigation.navigate(ROUTE_NAMES.personLogs, { userId, displayName: person.displayName });
 
   return (
-    <Screen title={competencyStrings.title}>
+    <Screen
+      title={competencyStrings.title}
+      headerRight={
+        canReadLogs && (
+          <Button variant="text" label={competencyStrings.viewLogs} onPress={openLogs} />
+        )
+      }
+    >
       {userId ? (
         <ReportList
           userId={userId}
@@ -44,10 +61,8 @@ export function CompetencyReportScreen({ route }) {
   );
 }
 
-function PersonRow({ userId, onChange }) {
-  const { people, options, query } = usePeopleOptions({ includesInstitution: true });
-  const person = people.find(({ id }) => id === userId);
-  const placeholder = userId ? competencyStrings.person : competencyStrings.choosePerson;
+function PersonRow({ person, picker }) {
+  const placeholder = picker.value ? competencyStrings.person : competencyStrings.choosePerson;
 
   return (
     <PickerRow
@@ -55,7 +70,7 @@ function PersonRow({ userId, onChange }) {
       leading={person && <Avatar name={person.displayName} />}
       title={person?.displayName ?? placeholder}
       subtitle={person && joinDetails(person.programName, formatRoles(person))}
-      picker={{ title: competencyStrings.person, options, query, value: userId, onChange }}
+      picker={{ title: competencyStrings.person, ...picker }}
     />
   );
 }

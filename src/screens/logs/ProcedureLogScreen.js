@@ -6,7 +6,6 @@ import { LogPlaceholder } from './components/LogPlaceholder';
 import { useLog } from './hooks/useLog';
 import { useLogPermissions } from './hooks/useLogPermissions';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { PROCEDURE_LOG } from '../../constants/logTypes';
 import { USER_ROLES } from '../../constants/roles';
@@ -72,15 +71,13 @@ function ProcedureLogDetail({ log, query }) {
       }
     >
       {canReview && (
-        <Card>
-          <ChoiceGroup
-            label={logReviewStrings.verifiedRole}
-            hint={logReviewStrings.verifiedRoleHint}
-            options={buildOptions(logStrings.roles)}
-            value={verifiedRole}
-            onChange={setCorrectedRole}
-          />
-        </Card>
+        <ChoiceGroup
+          label={logReviewStrings.verifiedRole}
+          hint={logReviewStrings.verifiedRoleHint}
+          options={buildOptions(logStrings.roles)}
+          value={verifiedRole}
+          onChange={setCorrectedRole}
+        />
       )}
       <CompetencySummary userId={log.userId} procedureTypeId={log.procedureTypeId} />
     </LogDetail>

@@ -145,6 +145,12 @@ module.exports = [
     network: 'offline',
     prepare: (page) => tapButton(page, /Lumbar puncture/),
   },
+  {
+    ...ownReport,
+    name: 'competency-administrator',
+    username: 'dbrooks',
+    getParams: (_, { accounts }) => ({ userId: accounts.awhitfield.id }),
+  },
   { ...ownReport, name: 'competency-no-person', username: 'koneill' },
   { ...ownReport, name: 'competency-error', network: 'error' },
 

@@ -61,13 +61,11 @@ test('Clear shows the logs that a search has hidden', async () => {
   expect(screen.getByText('Central line')).toBeOnTheScreen();
 });
 
-test('an administrator reads a trainee’s logs', async () => {
-  const { id: userId, displayName } = program.trainee;
+test('an administrator opens a trainee’s logs from the competency report', async () => {
+  const params = { userId: program.trainee.id };
+  await renderApp(program.admin, { route: ROUTE_NAMES.competencyReport, params });
 
-  await renderApp(program.admin, {
-    route: ROUTE_NAMES.personLogs,
-    params: { userId, displayName },
-  });
+  await pressButton('View logs');
 
-  expect(await screen.findByText('Paracentesis')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Pending/ })).toHaveTextContent(/Paracentesis/);
 });

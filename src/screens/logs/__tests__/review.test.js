@@ -99,3 +99,19 @@ test('an administrator undoes a verification', async () => {
 
   await waitUntilServerHasProcedures(program.trainee, [{ status: 'pending' }]);
 });
+
+test('after verifying, one tap opens the procedure’s feedback form about the trainee', async () => {
+  await program.admin.api.post('/admin/templates', {
+    name: 'Central line',
+    kind: 'focused',
+    isOnDemand: true,
+    questions: [{ type: 'text', text: 'Comments', required: true }],
+  });
+  await openProcedureAs(program.faculty);
+  await pressButton('Verify');
+
+  await pressButton('Give feedback');
+
+  expect(await screen.findByLabelText('Comments')).toBeOnTheScreen();
+  expect(screen.getByText('Ana Rivera · PGY-2')).toBeOnTheScreen();
+});

@@ -1,17 +1,10 @@
-import { StyleSheet } from 'react-native';
-
-import { AppText } from '../../../components/AppText';
-import { Column } from '../../../components/Layout';
 import { LinkRow } from '../../../components/LinkRow';
-import { VerificationBadges } from '../../../components/VerificationBadges';
-import { SPACE } from '../../../constants/designTokens';
+import { RecordStatus } from '../../../components/RecordStatus';
 import { formatRelativeDate } from '../../../utils/dates';
 import { getLogTitle } from '../../../utils/logs';
 import { joinDetails } from '../../../utils/text';
 
 export function LogRow({ logType, log, details }) {
-  const reason = log.syncFailure?.message ?? log.rejectionReason;
-
   return (
     <LinkRow
       icon={logType.icon}
@@ -21,16 +14,7 @@ export function LogRow({ logType, log, details }) {
       routeName={logType.routeName}
       params={{ id: log.id }}
     >
-      <Column gap="xs" style={styles.status}>
-        <VerificationBadges record={log} />
-        {Boolean(reason) && (
-          <AppText variant="caption" color="danger" numberOfLines={2}>
-            {reason}
-          </AppText>
-        )}
-      </Column>
+      <RecordStatus record={log} />
     </LinkRow>
   );
 }
-
-const styles = StyleSheet.create({ status: { paddingTop: SPACE.xs } });

@@ -11,9 +11,10 @@ import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { logStrings } from '../../../i18n/logs';
 
-function buildFieldErrors(syncFailure) {
+/** An error on a field that the form lacks could never be cleared, and would block every save. */
+function buildFieldErrors(syncFailure, formValues) {
   const { field, code, message } = syncFailure ?? {};
-  return field ? { [field]: { type: code, message } } : undefined;
+  return field in formValues ? { [field]: { type: code, message } } : undefined;
 }
 
 /**
@@ -26,7 +27,7 @@ export function useLogForm(resource, editedLog, defaultValues) {
   const { showSuccess, showError } = useFeedback();
   const supervisors = useSupervisorOptions().people;
   const [baseLog] = useState(() => editedLog ?? { id: randomUUID(), revision: 0 });
-  const [errors] = useState(() => buildFieldErrors(baseLog.syncFailure));
+  const [errors] = useState(() => buildFieldErrors(baseLog.syncFailure, defaultValues));
 
   const form = useForm({ defaultValues, errors });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
