@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { evaluationStrings, reviewStrings } from '../../i18n/evaluations';
 import { getProgramEvaluationsQuery } from '../../services/evaluationsApi';
+import { SendReminderButton } from '../notifications/components/SendReminderButton';
 
 export function OutstandingEvaluationsScreen({ navigation }) {
   const query = useInfiniteQuery(getProgramEvaluationsQuery({ queue: 'outstanding' }));
@@ -24,6 +25,7 @@ export function OutstandingEvaluationsScreen({ navigation }) {
           onPress={openAssignForm}
         />
       }
+      footer={query.data?.length > 0 && <SendReminderButton />}
     >
       <QueryList
         query={query}

@@ -5,6 +5,7 @@ import {
   addOnDemandTemplate,
   createFeedbackProgram,
 } from '../../../../tests/support/feedbackFixtures';
+import { createLogProgram, logProcedure } from '../../../../tests/support/logFixtures';
 import {
   confirmDialog,
   pressButton,
@@ -87,6 +88,18 @@ test('opens the form at once when one template fits the topic', async () => {
     title: 'Central line',
     observedOn: '2026-03-04',
   });
+});
+
+test('one tap after verifying a procedure opens its feedback form', async () => {
+  const program = await createLogProgram();
+  await addOnDemandTemplate(program, 'Central line');
+  const { id } = await logProcedure(program);
+  await renderApp(program.faculty, { route: ROUTE_NAMES.procedureLog, params: { id } });
+  await pressButton('Verify');
+
+  await pressButton(/Give feedback/);
+
+  expect(await screen.findByRole('button', { name: 'Submit' })).toBeOnTheScreen();
 });
 
 test('adds the topic to the title of a template that does not fit it', async () => {
