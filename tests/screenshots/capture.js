@@ -1,7 +1,8 @@
 // `npm run screenshots`: captures and audits the scenarios in scenarios/ against the seeded program.
 //   --only TEXT (part of a file or scenario name)   --theme light|dark   --width 390|320
-// Each flag can be repeated.
+// Each of those can be repeated. --scale 2 doubles the resolution.
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
 
@@ -18,12 +19,14 @@ const { startWebApp } = require('../browser/webApp');
 const OUTPUT_DIRECTORY = path.join(LOCAL_DIRECTORY, 'screenshots');
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const HEIGHTS_BY_WIDTH = { 390: 844, 320: 640 };
+const PARALLEL_PAGE_COUNT = Math.min(os.availableParallelism(), 4);
 
 const { values: options } = parseArgs({
   options: {
     only: { type: 'string', multiple: true },
     theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
     width: { type: 'string', multiple: true, default: ['390', '320'] },
+    scale: { type: 'string', default: '1' },
   },
 });
 
@@ -66,7 +69,7 @@ async function captureVariants(page, scenario) {
 async function captureScenario(browser, webApp, seed, scenario) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(options.scale),
   });
   const page = await context.newPage();
   const problems = [];
@@ -99,8 +102,14 @@ runScript(async () => {
 
   try {
     const seed = await seedDatabase(webApp.server);
-    for (const scenario of scenarios)
-      problems.push(...(await captureScenario(browser, webApp, seed, scenario)));
+    const remainingScenarios = scenarios.values();
+    const captureRemaining = async () => {
+      for (const scenario of remainingScenarios) {
+        problems.push(...(await captureScenario(browser, webApp, seed, scenario)));
+      }
+    };
+    await Promise.all(Array.from({ length: PARALLEL_PAGE_COUNT }, captureRemaining));
+
     if (!options.only)
       problems.push(...(await listUncoveredRoutes(browser, webApp, seed, scenarios)));
   } finally {
