@@ -22,7 +22,7 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
   }
 
   async function runRound() {
-    await waitForInitialLoads(queryClient);
+    if (hasGap) await waitForInitialLoads(queryClient);
     if (!isStopped && !syncQueueStore.getState().isSending) await refetchQueries();
 
     timeoutId = null;
@@ -60,7 +60,7 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
   };
 }
 
-/** Invalidation does not restart a query's first fetch, whose response may predate the change. */
+/** Invalidation does not restart a query's first fetch, whose response may date from the gap. */
 function waitForInitialLoads(queryClient) {
   const loadingQueries = queryClient
     .getQueryCache()

@@ -99,6 +99,13 @@ module.exports = [
     network: 'error',
   },
 
+  {
+    name: 'reminder',
+    username: 'dbrooks',
+    route: 'OutstandingEvaluations',
+    prepare: (page) => tapButton(page, 'Send reminder'),
+  },
+
   { ...forgotPasswordForm, name: 'forgot-password' },
   { ...forgotPasswordForm, name: 'forgot-password-sent', prepare: requestCodeWithMail },
   {

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  assignEvaluation,
+  createEvaluationProgram,
+} from '../../../../tests/support/evaluationFixtures';
+import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+
+let device;
+
+beforeEach(async () => {
+  const program = await createEvaluationProgram();
+  await assignEvaluation(program);
+  ({ device } = await renderApp(program.admin, { route: ROUTE_NAMES.outstandingEvaluations }));
+  await pressButton('Send reminder');
+});
+
+test('reminds everyone with an outstanding evaluation', async () => {
+  await pressButton('Send');
+
+  expect(await screen.findByText('Reminder sent to 1 person')).toBeOnTheScreen();
+});
+
+test('says so when nobody is overdue', async () => {
+  await pressControl('radio', 'Only those who are overdue');
+
+  await pressButton('Send');
+
+  expect(await screen.findByText('Nothing is overdue.')).toBeOnTheScreen();
+});
+
+test('says that a reminder needs a connection', async () => {
+  device.networkMonitor.setConnected(false);
+
+  await pressButton('Send');
+
+  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+});
