@@ -3,7 +3,8 @@ import { formatCount } from '../utils/text';
 const formatShiftCount = (count) => formatCount(count, 'shift');
 const formatLimit = (limit) => `limit ${limit}`;
 const formatMinimum = (limit) => `minimum ${limit}`;
-const formatHours = (hours) => `${hours} h`;
+// The no-break space keeps the unit on the line of its number.
+const formatHours = (hours) => `${hours}\u00a0h`;
 
 export const dutyStrings = {
   shiftTypes: { regular: 'Regular', call: 'Call', moonlighting: 'Moonlighting' },
@@ -41,14 +42,13 @@ export const dutyStrings = {
   end: 'End',
   endDay: 'Ends',
   endDayOffsets: ['Same day', 'Next day', 'In 2 days'],
-  repeat: 'Same shift on other days',
+  days: 'Days with this shift',
   weekdays: 'Mon–Fri',
-  formatRepeatHint: (week) => `In the week of ${week}`,
-  formatSpan: (start, end) => `${start} to ${end}`,
+  formatDaysHint: (week) => `In the week of ${week}`,
   endBeforeStart: 'The end must be after the start',
   formatTooLong: (hours) => `A shift can’t be longer than ${hours} h`,
   overlap: 'Overlaps an existing entry',
-  formatRepeatOverlap: (date) => `The shift on ${date} overlaps another one`,
+  formatDayOverlap: (date) => `The shift on ${date} overlaps another one`,
   saved: 'Hours saved',
 
   entryTitle: 'Duty hours',

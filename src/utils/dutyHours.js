@@ -28,6 +28,11 @@ export function formatShiftTimes({ start, end }) {
   return `${formatTime(start)} – ${dayjs(end).format('ddd')} ${formatTime(end)}`;
 }
 
+/** "Fri, Jan 8, 19:00 – Sat 07:00" */
+export function formatShiftSpan(shift) {
+  return `${formatWeekdayDate(shift.start)}, ${formatShiftTimes(shift)}`;
+}
+
 /** "Thu, Jan 7 · 16 h" */
 export function formatShiftTitle(shift) {
   return joinDetails(formatWeekdayDate(shift.start), formatHours(getShiftHours(shift)));

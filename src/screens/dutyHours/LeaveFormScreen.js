@@ -35,13 +35,18 @@ function LeaveForm({ period }) {
   const { showSuccess, showError } = useFeedback();
 
   const [baseRevision] = useState(period?.revision ?? 0);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, getValues, setValue, handleSubmit } = useForm({
     defaultValues: {
       startDate: formatApiDate(period?.startDate),
       endDate: formatApiDate(period?.endDate),
     },
   });
   const leaveScreen = useLeaveGuard(formState.isDirty);
+
+  function keepEndAfterStart() {
+    const { startDate, endDate } = getValues();
+    if (endDate < startDate) setValue('endDate', startDate);
+  }
 
   async function savePeriod(payload) {
     const id = period?.id ?? randomUUID();
@@ -85,7 +90,7 @@ function LeaveForm({ period }) {
         <ControlledField
           control={control}
           name="startDate"
-          rules={{ deps: ['endDate'] }}
+          rules={{ deps: ['endDate'], onChange: keepEndAfterStart }}
           component={DateField}
           label={leaveStrings.firstDay}
         />

@@ -37,8 +37,6 @@ export function LeavePeriodsScreen({ navigation }) {
         }
         renderItem={(period) => (
           <LinkRow
-            icon="airplane-outline"
-            tone="info"
             title={formatDateRange(period.startDate, period.endDate)}
             subtitle={period.syncFailure?.message ?? formatLength(period)}
             trailing={<SyncBadge syncState={period.syncState} />}

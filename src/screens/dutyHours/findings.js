@@ -3,13 +3,8 @@ import dayjs from 'dayjs';
 
 import { commonStrings } from '../../i18n/common';
 import { forecastStrings, violationStrings } from '../../i18n/dutyHours';
-import {
-  DAYS_PER_WEEK,
-  countDaysFromToday,
-  formatDate,
-  formatWeekdayDate,
-} from '../../utils/dates';
-import { formatDateRange, formatShiftTimes } from '../../utils/dutyHours';
+import { DAYS_PER_WEEK, countDaysFromToday, formatDate } from '../../utils/dates';
+import { formatDateRange, formatShiftSpan } from '../../utils/dutyHours';
 
 const WINDOW_RULES = ['weekly_average', 'days_off', 'call_frequency'];
 const TENTHS_PER_UNIT = 10;
@@ -24,7 +19,7 @@ export function formatMeasuredValue({ rule, measuredValue, limitValue }) {
 
 export function formatFindingPeriod({ rule, periodStart, periodEnd, start, end }) {
   if (WINDOW_RULES.includes(rule)) return formatDateRange(periodStart, periodEnd);
-  return `${formatWeekdayDate(start)}, ${formatShiftTimes({ start, end })}`;
+  return formatShiftSpan({ start, end });
 }
 
 function formatScheduledShift({ kind, start }) {

@@ -121,5 +121,5 @@ export function findUnloggedUsualShift(entries, leavePeriods, now = dayjs()) {
   )
     .filter((date) => !isOnLeave(date))
     .map((date) => buildShift(date, pattern))
-    .find((shift) => !now.isBefore(shift.start) && !hasOverlap(shift, countedEntries));
+    .find((shift) => !now.isBefore(shift.start) && !hasOverlap(shift, entries));
 }

@@ -41,11 +41,11 @@ test('moves an end before the start to the next day, and says so', async () => {
   expect(await waitForStoredShifts(trainee, 1)).toMatchObject([{ end: getInstant(1, '06:00') }]);
 });
 
-test('logs a week of equal shifts in one form', async () => {
+test('logs a week of equal shifts in one form, without the Sunday on which it is entered', async () => {
   const { trainee } = await createDutyProgram();
   await renderApp(trainee, { route: ROUTE_NAMES.dutyEntryForm });
   await pressButton('Other');
-  await pickDateOrTime('2026-08-05');
+  await pickDateOrTime('2026-08-09');
 
   await pressControl('checkbox', 'Mon–Fri');
   await pressButton('Save');
@@ -156,6 +156,16 @@ test('edits leave that exists only in the queue', async () => {
       { startDate: getDate(0), endDate: getDate(6) },
     ]),
   );
+});
+
+test('moves the last day of leave along with a later first day', async () => {
+  const { trainee } = await createDutyProgram();
+  await renderApp(trainee, { route: ROUTE_NAMES.leaveForm });
+
+  await pickFieldValue('First day', getDate(10));
+
+  const expectedDate = dayjs(getDate(10)).format('ddd, MMM D');
+  expect(screen.getByRole('button', { name: `Last day: ${expectedDate}` })).toBeOnTheScreen();
 });
 
 test('refuses leave that ends before it starts', async () => {

@@ -28,7 +28,7 @@ export function AtRiskList({ query, filter: { userId, rule }, onClearFilter }) {
         <FindingCard
           finding={warning}
           tone="warning"
-          actions={<ViewHoursButton userId={warning.userId} fill />}
+          actions={<ViewHoursButton userId={warning.userId} />}
         >
           <AppText color="textSecondary">{formatWarning(warning)}</AppText>
         </FindingCard>

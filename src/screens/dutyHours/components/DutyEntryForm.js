@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { RepeatDaysField } from './RepeatDaysField';
+import { ShiftDaysField } from './ShiftDaysField';
 import { ShiftTimesField } from './ShiftTimesField';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -19,7 +19,7 @@ import { commonStrings } from '../../../i18n/common';
 import { dutyStrings } from '../../../i18n/dutyHours';
 import { buildOptions } from '../../../utils/collections';
 import { formatApiDate, formatWeekdayDate } from '../../../utils/dates';
-import { formatHours, formatShiftInstant, getShiftHours } from '../../../utils/dutyHours';
+import { formatHours, formatShiftSpan, getShiftHours } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
 import { useDutyEntries } from '../hooks/useDutyRecords';
 import { useShiftLogging } from '../hooks/useShiftLogging';
@@ -38,31 +38,35 @@ const SHIFT_TYPE_OPTIONS = buildOptions(dutyStrings.shiftTypes);
 
 function buildDefaultValues(initialShift, entries) {
   const pattern = initialShift ? getShiftPattern(initialShift) : findUsualPattern(entries);
-  return { date: formatApiDate(initialShift?.start), ...pattern, repeatDayIndexes: [] };
+  return { date: formatApiDate(initialShift?.start), ...pattern, dayIndexes: [] };
 }
 
-function buildShifts(values) {
-  return listWeekDates(values.date)
-    .filter((date, index) => date === values.date || values.repeatDayIndexes.includes(index))
-    .map((date) => buildShift(date, values));
+function buildShifts({ date, dayIndexes, ...pattern }) {
+  if (dayIndexes.length === 0) return [buildShift(date, pattern)];
+
+  return listWeekDates(date)
+    .filter((_weekDate, index) => dayIndexes.includes(index))
+    .map((weekDate) => buildShift(weekDate, pattern));
+}
+
+function findOverlappingShift(values, otherEntries) {
+  return buildShifts(values).find((shift, index, shifts) =>
+    hasOverlap(shift, [...otherEntries, ...shifts.slice(0, index)]),
+  );
 }
 
 function findTimesError(values, otherEntries) {
-  const shift = buildShift(values.date, values);
-  return (
-    findDurationError(shift) ?? (hasOverlap(shift, otherEntries) ? dutyStrings.overlap : undefined)
-  );
+  const durationError = buildShifts(values).map(findDurationError).find(Boolean);
+  if (durationError || values.dayIndexes.length > 0) return durationError;
+
+  return findOverlappingShift(values, otherEntries) && dutyStrings.overlap;
 }
 
-function findRepeatError(values, otherEntries) {
-  if (findTimesError(values, otherEntries)) return undefined;
+function findDaysError(values, otherEntries) {
+  if (values.dayIndexes.length === 0) return undefined;
 
-  const overlappingShift = buildShifts(values).find((shift, index, shifts) =>
-    hasOverlap(shift, [...otherEntries, ...shifts.slice(0, index)]),
-  );
-  return (
-    overlappingShift && dutyStrings.formatRepeatOverlap(formatWeekdayDate(overlappingShift.start))
-  );
+  const shift = findOverlappingShift(values, otherEntries);
+  return shift && dutyStrings.formatDayOverlap(formatWeekdayDate(shift.start));
 }
 
 /** Edits `entry`, or logs new entries that start as `suggestion` or else as the usual shift. */
@@ -117,7 +121,7 @@ export function DutyEntryForm({ entry, suggestion }) {
         <ControlledField
           control={control}
           name="date"
-          rules={{ deps: ['times', 'repeatDayIndexes'] }}
+          rules={{ deps: ['times', 'dayIndexes'] }}
           component={DateChips}
           label={dutyStrings.date}
         />
@@ -125,7 +129,7 @@ export function DutyEntryForm({ entry, suggestion }) {
           control={control}
           name="times"
           rules={{
-            deps: ['repeatDayIndexes'],
+            deps: ['dayIndexes'],
             validate: (_times, formValues) => findTimesError(formValues, otherEntries),
           }}
           component={ShiftTimesField}
@@ -140,11 +144,11 @@ export function DutyEntryForm({ entry, suggestion }) {
         {!entry && (
           <ControlledField
             control={control}
-            name="repeatDayIndexes"
+            name="dayIndexes"
             rules={{
-              validate: (_dayIndexes, formValues) => findRepeatError(formValues, otherEntries),
+              validate: (_dayIndexes, formValues) => findDaysError(formValues, otherEntries),
             }}
-            component={RepeatDaysField}
+            component={ShiftDaysField}
             date={values.date}
           />
         )}
@@ -158,12 +162,7 @@ function ShiftsPreview({ shifts }) {
   if (getShiftHours(firstShift) <= 0) return null;
 
   const description =
-    shifts.length === 1
-      ? dutyStrings.formatSpan(
-          formatShiftInstant(firstShift.start),
-          formatShiftInstant(firstShift.end),
-        )
-      : dutyStrings.formatShiftCount(shifts.length);
+    shifts.length === 1 ? formatShiftSpan(firstShift) : dutyStrings.formatShiftCount(shifts.length);
 
   return (
     <AppText variant="captionStrong" color="textSecondary" isCentered aria-live="polite">

@@ -7,9 +7,7 @@ import { ForecastBanner } from './ForecastBanner';
 import { SuggestionsLink } from './SuggestionsLink';
 import { UsualShiftCard } from './UsualShiftCard';
 import { WeekChart } from './WeekChart';
-import { Button } from '../../../components/Button';
-import { ChipRow } from '../../../components/ChipGroup';
-import { Row } from '../../../components/Layout';
+import { Chip, ChipRow } from '../../../components/ChipGroup';
 import { PickerChip } from '../../../components/PickerField';
 import { QueryList } from '../../../components/QueryList';
 import { RESOURCES } from '../../../constants/resources';
@@ -72,25 +70,19 @@ export function DutyHoursSegment() {
       )}
       {hasEntries && <UsualShiftCard entries={allEntries} />}
       <SuggestionsLink />
-      <DutyLinks />
-      {hasEntries && (
-        <ChipRow>
-          <PickerChip
-            title={dutyStrings.status}
-            allLabel={dutyStrings.allStatuses}
-            options={STATUS_OPTIONS}
-            value={filter.status}
-            onChange={(status) => setFilter({ ...filter, status })}
-          />
-          <PickerChip
-            title={dutyStrings.shiftType}
-            allLabel={dutyStrings.allShiftTypes}
-            options={SHIFT_TYPE_OPTIONS}
-            value={filter.shiftType}
-            onChange={(shiftType) => setFilter({ ...filter, shiftType })}
-          />
-        </ChipRow>
-      )}
+      <ChipRow>
+        <Chip
+          icon="warning-outline"
+          label={violationStrings.link}
+          onPress={() => navigation.navigate(ROUTE_NAMES.ownViolations)}
+        />
+        <Chip
+          icon="airplane-outline"
+          label={leaveStrings.title}
+          onPress={() => navigation.navigate(ROUTE_NAMES.leavePeriods)}
+        />
+        {hasEntries && <FilterChips filter={filter} onChange={setFilter} />}
+      </ChipRow>
     </>
   );
 
@@ -116,27 +108,23 @@ export function DutyHoursSegment() {
   );
 }
 
-function DutyLinks() {
-  const { navigate } = useNavigation();
-
+function FilterChips({ filter, onChange }) {
   return (
-    <Row wrap>
-      <Button
-        variant="outlined"
-        isSmall
-        fill
-        icon="warning-outline"
-        label={violationStrings.link}
-        onPress={() => navigate(ROUTE_NAMES.ownViolations)}
+    <>
+      <PickerChip
+        title={dutyStrings.status}
+        allLabel={dutyStrings.allStatuses}
+        options={STATUS_OPTIONS}
+        value={filter.status}
+        onChange={(status) => onChange({ ...filter, status })}
       />
-      <Button
-        variant="outlined"
-        isSmall
-        fill
-        icon="airplane-outline"
-        label={leaveStrings.title}
-        onPress={() => navigate(ROUTE_NAMES.leavePeriods)}
+      <PickerChip
+        title={dutyStrings.shiftType}
+        allLabel={dutyStrings.allShiftTypes}
+        options={SHIFT_TYPE_OPTIONS}
+        value={filter.shiftType}
+        onChange={(shiftType) => onChange({ ...filter, shiftType })}
       />
-    </Row>
+    </>
   );
 }

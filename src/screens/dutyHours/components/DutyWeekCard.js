@@ -45,7 +45,7 @@ export function DutyWeekCard({ week, showsPerson = false }) {
 
   const actions = (showsPerson || hasPendingEntries) && (
     <>
-      {showsPerson && <ViewHoursButton userId={week.userId} fill={!hasPendingEntries} />}
+      {showsPerson && <ViewHoursButton userId={week.userId} />}
       {hasPendingEntries && (
         <Button
           variant="tonal"

@@ -5,6 +5,7 @@ import { dutyStrings } from '../../../i18n/dutyHours';
 import { formatRelativeDate } from '../../../utils/dates';
 import { formatShiftTimes } from '../../../utils/dutyHours';
 import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useLeavePeriods } from '../hooks/useDutyRecords';
 import { useShiftLogging } from '../hooks/useShiftLogging';
 import { findUnloggedUsualShift } from '../shifts';
@@ -13,6 +14,8 @@ export function UsualShiftCard({ entries }) {
   const { records: leavePeriods = [] } = useLeavePeriods();
   const logShifts = useShiftLogging();
   const shift = findUnloggedUsualShift(entries, leavePeriods, useCurrentTime());
+  // The card offers an earlier day next, which a double tap must not log too.
+  const addShift = useDoubleTapGuard(() => logShifts([shift]));
   if (!shift) return null;
 
   return (
@@ -28,7 +31,7 @@ export function UsualShiftCard({ entries }) {
             isSmall
             label={dutyStrings.add}
             aria-label={dutyStrings.addUsualShift}
-            onPress={() => logShifts([shift])}
+            onPress={addShift}
           />
         }
       />

@@ -4,14 +4,14 @@ import { Button } from '../../../components/Button';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { hourVerificationStrings } from '../../../i18n/dutyHours';
 
-export function ViewHoursButton({ userId, until, fill }) {
+export function ViewHoursButton({ userId, until }) {
   const navigation = useNavigation();
 
   return (
     <Button
       variant="outlined"
       isSmall
-      fill={fill}
+      fill
       label={hourVerificationStrings.viewHours}
       onPress={() => navigation.navigate(ROUTE_NAMES.personHours, { userId, until })}
     />

@@ -81,11 +81,7 @@ function ReviewableViolationCard({ violation, tone }) {
 
   const actions = (
     <>
-      <ViewHoursButton
-        userId={violation.userId}
-        until={violation.periodEnd}
-        fill={violation.reviewed}
-      />
+      <ViewHoursButton userId={violation.userId} until={violation.periodEnd} />
       {!violation.reviewed && (
         <Button
           variant="tonal"
