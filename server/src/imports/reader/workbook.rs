@@ -112,7 +112,9 @@ fn group_cells<'strings>(
     // Any number of cells can refer to one long shared string, so their text is measured too.
     let mut byte_count = 0;
 
+    // calamine fails if it is asked for a cell after the last one.
     cells
+        .fuse()
         .filter_ok(|cell| *cell.get_value() != DataRef::Empty)
         .map(move |cell| {
             let cell = cell?;
