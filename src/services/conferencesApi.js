@@ -26,7 +26,7 @@ export function getConferenceQuery(id) {
 }
 
 /**
- * Caches the detail of the program's next conferences, with one request.
+ * Caches the detail of the program's conferences from yesterday onward, with one request.
  *
  * @param {import('@tanstack/react-query').QueryClient} queryClient
  * @returns {Promise<Conference[]>} Empty if the request fails.

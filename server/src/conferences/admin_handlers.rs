@@ -47,7 +47,7 @@ async fn list_managed_conferences(
     let (pool, program_id) = (&database.pool, admin.program_id);
     let sort_keys = match filter.period {
         Some(ConferencePeriod::Upcoming) => {
-            queries::list_upcoming_keys(pool, program_id, &page).await?
+            queries::list_upcoming_keys(pool, program_id, Utc::now(), &page).await?
         }
         Some(ConferencePeriod::Held) => {
             let max_start = Utc::now() + CHECK_IN_DURATION_BEFORE_START;

@@ -1,5 +1,6 @@
 use actix_web::get;
 use actix_web::web::{Data, Json, Path, Query};
+use chrono::{TimeDelta, Utc};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -10,11 +11,14 @@ use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
 
+/// The app caches this list, and Home also shows the conferences that ended earlier today.
+const RECENT_DURATION: TimeDelta = TimeDelta::days(1);
+
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(list_upcoming_conferences).service(get_conference);
 }
 
-/// Lists the upcoming conferences of the caller's program, earliest first.
+/// Lists the conferences of the caller's program from 24 hours ago onward, earliest first.
 #[utoipa::path(
     tag = "conferences",
     params(PageQuery),
@@ -27,7 +31,9 @@ async fn list_upcoming_conferences(
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<Conference>>> {
     let page = page.parse()?;
-    let sort_keys = queries::list_upcoming_keys(&database.pool, user.program_id, &page).await?;
+    let min_end = Utc::now() - RECENT_DURATION;
+    let sort_keys =
+        queries::list_upcoming_keys(&database.pool, user.program_id, min_end, &page).await?;
 
     let ids = page.build_page(sort_keys, |key| *key).map(|(_, id)| id);
     let items = queries::find_conferences(&database.pool, &user, &ids.items).await?;

@@ -173,22 +173,24 @@ pub async fn load_managed_conference(
         .ok_or_else(|| ApiError::not_found("conference", conference_id))
 }
 
-/// Lists the conferences that are not over or are still open for check-in, earliest first.
+/// Lists the conferences that are not over at `instant` or still open for check-in, earliest first.
 pub async fn list_upcoming_keys(
     executor: impl PgExecutor<'_>,
     program_id: Uuid,
+    instant: DateTime<Utc>,
     page: &PageRequest<SortKey>,
 ) -> sqlx::Result<Vec<SortKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
         "SELECT start_at, id
          FROM conferences
-         WHERE program_id = $1 AND (end_at > now() OR start_at >= $2)
-           AND ($3::timestamptz IS NULL OR (start_at, id) > ($3, $4))
+         WHERE program_id = $1 AND (end_at > $2 OR start_at >= $3)
+           AND ($4::timestamptz IS NULL OR (start_at, id) > ($4, $5))
          ORDER BY start_at, id
-         LIMIT $5",
+         LIMIT $6",
         program_id,
-        Utc::now() - CHECK_IN_DURATION_AFTER_START,
+        instant,
+        instant - CHECK_IN_DURATION_AFTER_START,
         cursor_at,
         cursor_id,
         page.row_limit

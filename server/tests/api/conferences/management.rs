@@ -136,6 +136,15 @@ async fn lists_an_open_conference_as_both_upcoming_and_held() {
 }
 
 #[actix_web::test]
+async fn lists_conferences_for_members_from_a_day_ago() {
+    let app = TestApp::start().await;
+    create_conference(&app, build_times(-26 * 60)).await;
+    let recent_id = create_conference(&app, build_times(-23 * 60)).await.id;
+
+    assert_eq!(list_values(&app.trainee, "/conferences", "id").await, [json!(recent_id)]);
+}
+
+#[actix_web::test]
 async fn names_the_invalid_field_of_a_conference() {
     let app = TestApp::start().await;
     let template_id = parse_id(&create_template(&app, json!({})).await);

@@ -1,7 +1,12 @@
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::fixtures::*;
-use crate::support::{TestApp, TestRequest, TestResponse};
+use crate::conferences::fixtures::build_times;
+use crate::support::{TestApp, TestRequest, TestResponse, merge_json};
+
+async fn create_upcoming_call(app: &TestApp, overrides: Value) {
+    create_call(app, merge_json(build_times(60), overrides)).await;
+}
 
 async fn download_feed(app: &TestApp, path: &str) -> TestResponse {
     app.send_signed_out(TestRequest::get(path)).await
@@ -17,8 +22,8 @@ async fn is_off_until_the_user_turns_it_on() {
 #[actix_web::test]
 async fn holds_only_the_owners_entries() {
     let app = TestApp::start().await;
-    create_call(&app, json!({})).await;
-    create_call(&app, json!({ "userIds": [app.peer.id], "title": "Backup call" })).await;
+    create_upcoming_call(&app, json!({})).await;
+    create_upcoming_call(&app, json!({ "userIds": [app.peer.id], "title": "Backup call" })).await;
 
     let response = download_feed(&app, &create_feed_path(&app).await).await;
 
@@ -30,7 +35,7 @@ async fn holds_only_the_owners_entries() {
 #[actix_web::test]
 async fn starts_no_line_from_a_line_break_in_a_title() {
     let app = TestApp::start().await;
-    create_call(&app, json!({ "title": "Call\rURL:a\nURL:b\r\nURL:c" })).await;
+    create_upcoming_call(&app, json!({ "title": "Call\rURL:a\nURL:b\r\nURL:c" })).await;
 
     let response = download_feed(&app, &create_feed_path(&app).await).await;
 

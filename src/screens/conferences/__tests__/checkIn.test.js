@@ -38,7 +38,7 @@ test('checks in from the panel on Home, and then shows the conference', async ()
   expect(screen.getByText('Dr. Priya Nair')).toBeOnTheScreen();
 });
 
-test('treats a code that the camera reports many times as one scan', async () => {
+test('shows success when the camera reports the same code many times', async () => {
   const { conference } = await openScanner({ adapters: { QrScanner } });
   const camera = await screen.findByTestId('camera');
 
