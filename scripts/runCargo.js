@@ -1,4 +1,4 @@
-// Runs cargo in server/ against the committed query data, so that a build needs no database.
+// Runs cargo in server/, with the variables of the project's `.env`.
 const { spawnSync } = require('node:child_process');
 const path = require('node:path');
 
@@ -8,7 +8,6 @@ const { runScript } = require('./runScript');
 function runCargo(cargoArguments, { capturesOutput = false } = {}) {
   const { status, stdout, error } = spawnSync('cargo', cargoArguments, {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
-    env: { SQLX_OFFLINE: 'true', ...process.env },
     stdio: ['ignore', capturesOutput ? 'pipe' : 'inherit', 'inherit'],
     encoding: 'utf8',
     maxBuffer: Infinity,

@@ -12,10 +12,16 @@ function printServerError(entry) {
 }
 
 /** Starts the real server on a free port and a new database. `removeServer` removes both. */
-async function startTemporaryServer({ executablePath = buildServer(), variables } = {}) {
+async function startTemporaryServer({
+  executablePath = buildServer(),
+  variables,
+  onLogEntry = printServerError,
+  prepareDatabase,
+} = {}) {
   await checkDatabaseServer();
   const databaseUrl = buildDatabaseUrl(`precepta_test_${randomBytes(8).toString('hex')}`);
   const documentsDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'precepta-documents-'));
+  await prepareDatabase?.(databaseUrl);
   await runServerCommand({ executablePath, databaseUrl }, ['migrate']);
 
   const serverVariables = {
@@ -30,7 +36,7 @@ async function startTemporaryServer({ executablePath = buildServer(), variables 
     startServer({
       executablePath,
       databaseUrl,
-      onLogEntry: printServerError,
+      onLogEntry,
       variables: { ...serverVariables, ...changedVariables },
     });
   let server = await startProcess();

@@ -7,7 +7,7 @@ use std::ops::{Deref, RangeInclusive};
 use actix_web::dev::Payload;
 use actix_web::web::Json;
 use actix_web::{FromRequest, HttpRequest};
-use chrono::{DateTime, Datelike, Months, NaiveDate, Utc};
+use chrono::{DateTime, Datelike, Months, NaiveDate, Timelike, Utc};
 use futures_util::future::LocalBoxFuture;
 use garde::Validate;
 use heck::ToLowerCamelCase;
@@ -19,6 +19,7 @@ use crate::error::{ApiError, ApiResult};
 pub const MAX_NAME_LENGTH: usize = 200;
 pub const MAX_TEXT_LENGTH: usize = 10_000;
 pub const MAX_ID_COUNT: usize = 1_000;
+const NANOSECONDS_PER_SECOND: u32 = 1_000_000_000;
 const MIN_YEAR: i32 = 2000;
 const MAX_MONTHS_AHEAD: Months = Months::new(120);
 
@@ -126,6 +127,8 @@ pub fn validate_date(value: &NaiveDate, _: &()) -> garde::Result {
 }
 
 pub fn validate_instant(value: &DateTime<Utc>, context: &()) -> garde::Result {
+    // PostgreSQL stores second 60 as the next minute, which can put a start at or after its end.
+    require(value.nanosecond() < NANOSECONDS_PER_SECOND, "Choose a time with 0 to 59 seconds")?;
     validate_date(&value.date_naive(), context)
 }
 

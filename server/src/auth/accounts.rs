@@ -81,7 +81,8 @@ pub async fn confirm_current_password(
     }
 }
 
-/// Locks the account against a password change. Returns false if one came after it was read.
+/// Locks the account against a password change or deactivation. Returns false if one came after
+/// `account` was read.
 pub async fn lock_unchanged_account(
     connection: &mut PgConnection,
     account: &Account,
@@ -89,7 +90,7 @@ pub async fn lock_unchanged_account(
     let locked_id = sqlx::query_scalar!(
         "SELECT id
          FROM users
-         WHERE id = $1 AND password_hash = $2
+         WHERE id = $1 AND password_hash = $2 AND is_active
          FOR SHARE",
         account.id,
         account.password_hash

@@ -83,6 +83,15 @@ pub async fn rotate_refresh_token(
     .await?;
     let Some(session) = session else { return Ok(None) };
 
+    // A concurrent rotation can delete the token while the UPDATE waits for the session's lock.
+    let stored_token =
+        sqlx::query!("SELECT session_id FROM refresh_tokens WHERE token_hash = $1", token_hash)
+            .fetch_optional(&mut *connection)
+            .await?;
+    if stored_token.is_none() {
+        return Ok(None);
+    }
+
     sqlx::query!(
         "DELETE FROM refresh_tokens
          WHERE session_id = $1 AND token_hash <> $2 AND predecessor_hash IS DISTINCT FROM $2",

@@ -13,7 +13,7 @@ use crate::auth::AdminUser;
 use crate::changes::{Audience, Resource};
 use crate::config::Config;
 use crate::database::{Database, Transaction};
-use crate::error::{ApiError, ApiResult};
+use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::users::directory::authorize_record_owner;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -136,11 +136,13 @@ async fn store_upload(
     audit::insert_event(&mut transaction, admin, Action::UploadDocument, id).await?;
     publish_change(&mut transaction, admin, &document);
 
-    let path = storage::get_file_path(config, id);
-    storage::run_blocking(|| Ok(file.temporary_path.persist(path)?)).await?;
-    if let Err(error) = transaction.commit().await {
-        storage::remove_files(config, &[id]).await;
-        return Err(error.into());
+    storage::persist_file(config, file.temporary_path, id).await?;
+    if let Err(error) = transaction.commit().await.map_err(ApiError::from) {
+        // If the connection was lost, the row may have been committed.
+        if error.code != ErrorCode::ServiceUnavailable {
+            storage::remove_files(config, &[id]).await;
+        }
+        return Err(error);
     }
     Ok(Json(document))
 }

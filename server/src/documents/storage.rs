@@ -4,7 +4,7 @@ use std::io::{self, ErrorKind};
 use std::path::{Path, PathBuf};
 use std::time::Duration;
 
-use tempfile::NamedTempFile;
+use tempfile::{NamedTempFile, TempPath};
 use uuid::Uuid;
 
 use crate::config::Config;
@@ -43,6 +43,25 @@ fn remove_expired_files(directory: &Path) -> io::Result<()> {
     Ok(())
 }
 
+/// Gives a received file its final name.
+pub async fn persist_file(
+    config: &Config,
+    temporary_path: TempPath,
+    document_id: Uuid,
+) -> ApiResult<()> {
+    let path = get_file_path(config, document_id);
+    let directory = config.documents_directory.clone();
+    run_blocking(move || {
+        temporary_path.persist(path)?;
+        // The rename survives a power loss only once its directory is synced.
+        if cfg!(unix) {
+            std::fs::File::open(directory)?.sync_all()?;
+        }
+        Ok(())
+    })
+    .await
+}
+
 /// Call it once the rows are gone. A file that remains is unreachable, so a failure is only logged.
 pub async fn remove_files(config: &Config, document_ids: &[Uuid]) {
     for document_id in document_ids {
@@ -60,7 +79,10 @@ pub async fn run_blocking<T: Send + 'static>(
 }
 
 pub fn convert_io_error(error: io::Error) -> ApiError {
-    if !matches!(error.kind(), ErrorKind::StorageFull | ErrorKind::QuotaExceeded) {
+    if !matches!(
+        error.kind(),
+        ErrorKind::StorageFull | ErrorKind::QuotaExceeded | ErrorKind::FileTooLarge
+    ) {
         return ApiError::service_unavailable("document storage", error);
     }
 

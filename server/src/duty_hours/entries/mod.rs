@@ -6,7 +6,7 @@ mod queries;
 mod review_handlers;
 mod weeks;
 
-pub use models::{MAX_ENTRY_DURATION, validate_end_after_start};
+pub use models::MAX_ENTRY_DURATION;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

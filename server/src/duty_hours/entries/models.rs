@@ -48,7 +48,7 @@ impl SaveDutyEntryRequest {
 }
 
 /// Compares milliseconds, because instants that differ by nanoseconds are equal once stored.
-pub fn validate_end_after_start(start: DateTime<Utc>, end: DateTime<Utc>) -> garde::Result {
+fn validate_end_after_start(start: DateTime<Utc>, end: DateTime<Utc>) -> garde::Result {
     require(end.timestamp_millis() > start.timestamp_millis(), "The end must be after the start")
 }
 

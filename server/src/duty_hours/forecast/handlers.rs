@@ -7,11 +7,11 @@ use super::models::{ForecastPreviewRequest, ForecastWarning, ScheduledShift};
 use super::{forecast_proposed_shifts, forecast_schedule, queries};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Database;
-use crate::duty_hours::entries::validate_end_after_start;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::Page;
+use crate::schedules::validate_time_range;
 use crate::users::directory::resolve_people;
-use crate::validation::{ValidJson, check_field};
+use crate::validation::ValidJson;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -56,7 +56,7 @@ async fn preview_duty_forecast(
     request: ValidJson<ForecastPreviewRequest>,
 ) -> ApiResult<Json<Page<ForecastWarning>>> {
     let ForecastPreviewRequest { kind, start, end, excluded_entry_id, .. } = *request;
-    check_field("end", validate_end_after_start(start, end))?;
+    validate_time_range(start, end)?;
 
     let mut connection = database.pool.acquire().await?;
     let people = resolve_people(&mut *connection, &admin, "userIds", &request.user_ids).await?;
