@@ -1,6 +1,6 @@
 // Builds small, valid files of the types that the server accepts, for the seed and the tests.
 const { Buffer, File } = require('node:buffer');
-const { crc32, deflateSync } = require('node:zlib');
+const { crc32, deflateRawSync, deflateSync } = require('node:zlib');
 
 const PAGE_LAYOUTS = {
   letter: { width: 612, height: 792, margin: 64, titleSize: 26, bodySize: 16 },
@@ -89,21 +89,22 @@ function buildPng(width, height, getPixel) {
   ]);
 }
 
-/** Builds an uncompressed ZIP archive from ASCII names and contents. */
+/** Builds a ZIP archive from ASCII names and contents. */
 function buildZip(contentsByName) {
   const localRecords = [];
   const directoryRecords = [];
 
   for (const [name, content] of Object.entries(contentsByName)) {
     const offset = Buffer.concat(localRecords).length;
-    // Version 2.0, no flags, no compression, 1980-01-01; then the checksum, sizes and name length.
+    const compressed = deflateRawSync(content);
+    // Version 2.0, no flags, Deflate, 1980-01-01; then the checksum, sizes and name length.
     const header = Buffer.concat([
-      Buffer.from('14000000000000002100', 'hex'),
-      encodeLittleEndian(crc32(content), content.length, content.length, name.length),
+      Buffer.from('14000000080000002100', 'hex'),
+      encodeLittleEndian(crc32(content), compressed.length, content.length, name.length),
     ]);
     const unusedFields = Buffer.from('00000000000000000000', 'hex');
 
-    localRecords.push(Buffer.from('PK\x03\x04'), header, Buffer.from(name + content));
+    localRecords.push(Buffer.from('PK\x03\x04'), header, Buffer.from(name), compressed);
     directoryRecords.push(Buffer.from('PK\x01\x02\x14\0'), header, unusedFields);
     directoryRecords.push(encodeLittleEndian(offset), Buffer.from(name));
   }
@@ -144,4 +145,4 @@ function uploadFile(account, path, name, content) {
   return account.api.post(path, form, { params: { name } });
 }
 
-module.exports = { buildPdf, buildPng, buildWordDocument, uploadFile };
+module.exports = { buildPdf, buildPng, buildWordDocument, buildZip, uploadFile };

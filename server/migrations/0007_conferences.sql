@@ -34,7 +34,7 @@ CREATE TABLE attendance (
     UNIQUE (conference_id, user_id)
 );
 
-CREATE INDEX attendance_by_user ON attendance (user_id, recorded_at, id);
+CREATE INDEX attendance_by_user ON attendance (user_id, recorded_at, id) INCLUDE (conference_id);
 
 -- The denominator of attendance rates: each member of the program who attended a conference, or
 -- who is active and had an account when it was held or entered.

@@ -1,11 +1,22 @@
 //! Loads the input of the rules, and locks it against concurrent changes.
 
+use std::cmp::Reverse;
+use std::ops::RangeInclusive;
+
+use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use itertools::Itertools;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::rules::{DutyHistory, DutyRules, Shift, ShiftType};
 use crate::auth::CurrentUser;
+
+#[derive(Clone, Copy)]
+pub enum HistorySpan {
+    Full,
+    /// Only the shifts that can share an averaging window with today, and one window before those.
+    Recent,
+}
 
 /// Serializes the changes to one user's entries, leave and violations until the transaction ends.
 pub async fn lock_user_history(
@@ -62,9 +73,9 @@ pub async fn load_histories(
     connection: &mut PgConnection,
     caller: &CurrentUser,
     user_ids: &[Uuid],
+    span: HistorySpan,
 ) -> sqlx::Result<Vec<DutyHistory>> {
     let rules = load_rules(connection, caller.program_id).await?;
-    let mut shifts_by_user = list_shifts(connection, user_ids).await?.into_iter().into_group_map();
     let mut leave_by_user = sqlx::query!(
         "SELECT user_id, start_date, end_date
          FROM leave_periods
@@ -72,10 +83,20 @@ pub async fn load_histories(
         user_ids
     )
     .map(|row| (row.user_id, row.start_date..=row.end_date))
-    .fetch_all(connection)
+    .fetch_all(&mut *connection)
     .await?
     .into_iter()
     .into_group_map();
+
+    let cutoffs = user_ids.iter().map(|user_id| match span {
+        HistorySpan::Full => None,
+        HistorySpan::Recent => {
+            let leave_periods = leave_by_user.get(user_id).map(Vec::as_slice).unwrap_or_default();
+            Some(get_recent_cutoff(rules.get_window_length(), leave_periods, Utc::now()))
+        }
+    });
+    let shifts = list_shifts(connection, user_ids, &cutoffs.collect_vec()).await?;
+    let mut shifts_by_user = shifts.into_iter().into_group_map();
 
     let histories = user_ids.iter().map(|user_id| DutyHistory {
         shifts: shifts_by_user.remove(user_id).unwrap_or_default(),
@@ -86,24 +107,46 @@ pub async fn load_histories(
     Ok(histories.collect())
 }
 
-/// Like `load_histories`, for one id.
+/// Like `load_histories`, for the full history of one id.
 pub async fn load_history(
     connection: &mut PgConnection,
     caller: &CurrentUser,
     user_id: Uuid,
 ) -> sqlx::Result<DutyHistory> {
-    Ok(load_histories(connection, caller, &[user_id]).await?.remove(0))
+    Ok(load_histories(connection, caller, &[user_id], HistorySpan::Full).await?.remove(0))
 }
 
+/// Goes back two windows from `now`. Leave does not count, because a window can skip it.
+fn get_recent_cutoff(
+    window_length: usize,
+    leave_periods: &[RangeInclusive<NaiveDate>],
+    now: DateTime<Utc>,
+) -> DateTime<Utc> {
+    let mut cutoff = now - TimeDelta::days(2 * window_length as i64);
+    let mut last_uncounted_date = now.date_naive();
+    for period in leave_periods.iter().sorted_by_key(|period| Reverse(*period.end())) {
+        let end_date = last_uncounted_date.min(*period.end());
+        if end_date >= cutoff.date_naive().max(*period.start()) {
+            last_uncounted_date = *period.start() - TimeDelta::days(1);
+            cutoff -= end_date - last_uncounted_date;
+        }
+    }
+    cutoff
+}
+
+/// Leaves out the shifts of `user_ids[index]` that start before `cutoffs[index]`.
 async fn list_shifts(
     connection: &mut PgConnection,
     user_ids: &[Uuid],
+    cutoffs: &[Option<DateTime<Utc>>],
 ) -> sqlx::Result<Vec<(Uuid, Shift)>> {
     sqlx::query!(
         r#"SELECT user_id, start_at, end_at, shift_type AS "shift_type: ShiftType", pgy_level
-           FROM duty_entries
-           WHERE user_id = ANY($1) AND status <> 'rejected'"#,
-        user_ids
+           FROM unnest($1::uuid[], $2::timestamptz[]) AS owner (id, cutoff)
+           JOIN duty_entries ON user_id = owner.id AND start_at >= coalesce(cutoff, '-infinity')
+           WHERE status <> 'rejected'"#,
+        user_ids,
+        cutoffs as _
     )
     .map(|row| {
         let shift = Shift {
@@ -116,4 +159,30 @@ async fn list_shifts(
     })
     .fetch_all(connection)
     .await
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn get_cutoff_date(leave_dates: &[(&str, &str)]) -> String {
+        let periods =
+            leave_dates.iter().map(|(start, end)| start.parse().unwrap()..=end.parse().unwrap());
+        let now = "2027-03-29T12:00:00Z".parse().unwrap();
+        get_recent_cutoff(7, &periods.collect_vec(), now).date_naive().to_string()
+    }
+
+    #[test]
+    fn ignores_leave_before_the_cutoff_and_after_today() {
+        let leave_dates = [("2027-01-01", "2027-01-31"), ("2027-04-01", "2027-04-30")];
+
+        assert_eq!(get_cutoff_date(&leave_dates), "2027-03-15");
+    }
+
+    #[test]
+    fn moves_the_cutoff_back_by_all_leave_that_it_reaches() {
+        let leave_dates = [("2027-03-03", "2027-03-09"), ("2027-03-20", "2027-03-26")];
+
+        assert_eq!(get_cutoff_date(&leave_dates), "2027-03-01");
+    }
 }

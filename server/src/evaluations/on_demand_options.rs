@@ -88,8 +88,7 @@ async fn list_feedback_contacts(
     database: Data<Database>,
 ) -> ApiResult<Json<Page<Person>>> {
     let contact_ids = sqlx::query_scalar!(
-        "SELECT users.id
-         FROM (
+        "WITH shared_record AS (
              SELECT subject_id AS user_id, created_at
              FROM evaluations
              WHERE evaluator_id = $1 AND NOT is_anonymous
@@ -106,11 +105,14 @@ async fn list_feedback_contacts(
              SELECT supervisor_id, created_at
              FROM procedure_logs
              WHERE user_id = $1 AND NOT is_imported
-         ) AS shared_record
-         JOIN users ON users.id = shared_record.user_id
-         WHERE users.is_active AND ('trainee' = ANY(users.roles)) <> $2
-         GROUP BY users.id
-         ORDER BY max(shared_record.created_at) DESC, users.display_name
+         ), contact AS (
+             SELECT user_id, max(created_at) AS shared_at FROM shared_record GROUP BY user_id
+         )
+         SELECT users.id
+         FROM users
+         WHERE id = ANY(ARRAY(SELECT user_id FROM contact))
+           AND is_active AND ('trainee' = ANY(roles)) <> $2
+         ORDER BY (SELECT shared_at FROM contact WHERE user_id = users.id) DESC, display_name
          LIMIT $3",
         user.id,
         user.has_role(Role::Trainee),

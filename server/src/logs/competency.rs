@@ -94,21 +94,30 @@ async fn load_reports(
                SELECT procedure_type_id, verified_role, coalesce(verified_role, role) AS role
                FROM procedure_logs
                WHERE user_id = $1 AND status <> 'rejected'
+           ), counts AS MATERIALIZED (
+               SELECT procedure_type_id,
+                      count(*) FILTER (WHERE role = 'performed') AS performed,
+                      count(*) FILTER (WHERE role = 'assisted') AS assisted,
+                      count(*) FILTER (WHERE role = 'observed') AS observed,
+                      count(*) FILTER (WHERE verified_role = 'performed') AS verified_performed,
+                      count(*) FILTER (WHERE verified_role = 'assisted') AS verified_assisted,
+                      count(*) FILTER (WHERE verified_role = 'observed') AS verified_observed
+               FROM log
+               GROUP BY procedure_type_id
            )
            SELECT id, name, is_archived, required_count,
-                  count(*) FILTER (WHERE role = 'performed') AS "performed!",
-                  count(*) FILTER (WHERE role = 'assisted') AS "assisted!",
-                  count(*) FILTER (WHERE role = 'observed') AS "observed!",
-                  count(*) FILTER (WHERE verified_role = 'performed') AS "verified_performed!",
-                  count(*) FILTER (WHERE verified_role = 'assisted') AS "verified_assisted!",
-                  count(*) FILTER (WHERE verified_role = 'observed') AS "verified_observed!"
+                  coalesce(performed, 0) AS "performed!",
+                  coalesce(assisted, 0) AS "assisted!",
+                  coalesce(observed, 0) AS "observed!",
+                  coalesce(verified_performed, 0) AS "verified_performed!",
+                  coalesce(verified_assisted, 0) AS "verified_assisted!",
+                  coalesce(verified_observed, 0) AS "verified_observed!"
            FROM procedure_types
-           LEFT JOIN log ON log.procedure_type_id = id
+           LEFT JOIN counts ON procedure_type_id = id
            WHERE program_id = (SELECT program_id FROM users WHERE id = $1)
              AND ($2::uuid IS NULL OR id = $2)
              AND (name, id) > ($3, $4)
-           GROUP BY id
-           HAVING NOT is_archived OR count(role) > 0 OR id = $2
+             AND (NOT is_archived OR procedure_type_id IS NOT NULL OR id = $2)
            ORDER BY name, id
            LIMIT $5"#,
         filter.user_id,

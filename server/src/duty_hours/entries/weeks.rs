@@ -108,6 +108,7 @@ fn build_week(row: WeekRow, entries_by_id: &mut HashMap<Uuid, DutyEntry>) -> Dut
     }
 }
 
+/// Sorts the users first, so that only the histories that fill the page are read.
 async fn list_week_rows(
     pool: &PgPool,
     admin: &AdminUser,
@@ -121,16 +122,19 @@ async fn list_week_rows(
                SELECT users.id AS user_id, users.display_name, users.pgy_level, week.local_start,
                       week.local_start AT TIME ZONE $3 AS start_at,
                       (week.local_start + interval '7 days') AT TIME ZONE $3 AS end_at
-               FROM users
+               FROM (
+                   SELECT id, display_name, pgy_level
+                   FROM users
+                   WHERE program_id = $1 AND id <> $2 AND ($5::uuid IS NULL OR id = $5)
+                     AND (display_name, id) >= ($7, $8)
+                   ORDER BY display_name, id
+               ) AS users
                CROSS JOIN LATERAL (
                    SELECT DISTINCT date_trunc('week', start_at AT TIME ZONE $3) AS local_start
                    FROM duty_entries
                    WHERE user_id = users.id AND ($4::verification_status IS NULL OR status = $4)
                ) AS week
-               WHERE users.program_id = $1 AND users.id <> $2
-                 AND ($5::uuid IS NULL OR users.id = $5)
-                 AND ($6::date IS NULL OR week.local_start <= $6)
-                 AND (users.display_name, users.id) >= ($7, $8)
+               WHERE ($6::date IS NULL OR week.local_start <= $6)
                  AND (users.id <> $8 OR week.local_start < $9::date)
                ORDER BY users.display_name, users.id, week.local_start DESC
                LIMIT $10

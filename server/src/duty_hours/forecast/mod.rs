@@ -12,7 +12,8 @@ pub use models::{ForecastWarning, ScheduledShift, ScheduledShiftKind};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::history::load_histories;
+use super::history::{HistorySpan, load_histories, load_history};
+use super::rules::find_violations;
 use crate::auth::CurrentUser;
 use crate::users::Role;
 use crate::users::directory::find_people;
@@ -62,7 +63,7 @@ async fn build_warnings(
         return Ok(Vec::new());
     }
 
-    let mut baseline_by_user = baseline_shifts.into_iter().into_group_map_by(|shift| shift.user_id);
+    let baseline_by_user = baseline_shifts.into_iter().into_group_map_by(|shift| shift.user_id);
     let added_by_user = added_shifts.into_iter().into_group_map_by(|shift| shift.user_id);
 
     let user_ids = added_by_user.keys().copied().collect_vec();
@@ -70,14 +71,24 @@ async fn build_warnings(
     trainees
         .retain(|person| person.program_id == caller.program_id && person.has_role(Role::Trainee));
     let trainee_ids = trainees.iter().map(|trainee| trainee.id).collect_vec();
-    let histories = load_histories(connection, caller, &trainee_ids).await?;
+    let recent_histories =
+        load_histories(connection, caller, &trainee_ids, HistorySpan::Recent).await?;
 
     let mut warnings = Vec::new();
-    for (trainee, mut history) in trainees.iter().zip(histories) {
-        let baseline = baseline_by_user.remove(&trainee.id).unwrap_or_default();
-        projection::add_shifts(&mut history, &baseline);
+    for (trainee, mut recent_history) in trainees.iter().zip(recent_histories) {
+        let baseline = baseline_by_user.get(&trainee.id).map(Vec::as_slice).unwrap_or_default();
+        let added = &added_by_user[&trainee.id];
 
-        for (finding, shift) in projection::project_findings(history, &added_by_user[&trainee.id]) {
+        projection::add_shifts(&mut recent_history, baseline);
+        projection::add_shifts(&mut recent_history, added);
+        if find_violations(&recent_history).is_empty() {
+            continue;
+        }
+
+        // Which of several overlapping windows is reported can depend on any earlier window.
+        let mut history = load_history(connection, caller, trainee.id).await?;
+        projection::add_shifts(&mut history, baseline);
+        for (finding, shift) in projection::project_findings(history, added) {
             warnings.push(ForecastWarning::new(trainee, finding, shift));
         }
     }
