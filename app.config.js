@@ -1,47 +1,47 @@
 const { version } = require('./package.json');
+const { BLOCKED_PERMISSIONS } = require('./scripts/blockedPermissions');
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, hasCrashlytics } = require('./scripts/firebaseFiles');
 
-const BRAND_COLOR = '#E85D27';
+// The stores refuse an upload unless this is higher than that of the last one.
+const BUILD_NUMBER = 1;
 const PANEL_COLOR = '#1A1A1A';
 const APPLICATION_ID = process.env.PRECEPTA_APPLICATION_ID ?? 'app.precepta.mobile';
-const API_BASE_URL = process.env.PRECEPTA_API_BASE_URL ?? 'http://localhost:8080';
-
-// Crashlytics is built in only when both Firebase configuration files are given.
-const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
-const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
-const hasCrashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 const CRASHLYTICS_PLUGINS = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
 
-module.exports = {
-  name: 'Precepta',
-  slug: 'precepta',
-  scheme: 'precepta',
+// There is no default, so that no release points at localhost. Releases also block plain HTTP.
+function readApiBaseUrl() {
+  const url = process.env.PRECEPTA_API_BASE_URL ?? '';
+  if (!url.startsWith('https://')) {
+    throw new Error(`PRECEPTA_API_BASE_URL must be the server's https:// address, and is "${url}". See docs/phone-builds.md.`);
+  }
+  return url.replace(/\/$/, '');
+}
+
+/** `config` is the content of app.json. */
+module.exports = ({ config }) => ({
+  ...config,
   version,
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: BRAND_COLOR,
+      backgroundColor: config.primaryColor,
     },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
     [
@@ -57,9 +57,9 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: config.primaryColor }],
     './scripts/withAsyncStorageSize.js',
     ...(hasCrashlytics ? CRASHLYTICS_PLUGINS : []),
   ],
-  extra: { apiBaseUrl: API_BASE_URL, hasCrashlytics },
-};
+  extra: { apiBaseUrl: readApiBaseUrl(), hasCrashlytics },
+});

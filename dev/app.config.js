@@ -1,10 +1,5 @@
-const rootConfig = require('../app.config');
+const { expo: identity } = require('../app.json');
+const { version } = require('../package.json');
 
-// Plugins and icons concern native builds, which are made from the repository root.
-module.exports = {
-  ...rootConfig,
-  platforms: ['ios', 'android', 'web'],
-  plugins: [],
-  icon: undefined,
-  android: { package: rootConfig.android.package },
-};
+// Plugins, icons and the API address concern native builds, which are made from the repository root.
+module.exports = { ...identity, version, platforms: ['ios', 'android', 'web'], icon: undefined };

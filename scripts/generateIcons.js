@@ -3,13 +3,13 @@ const path = require('node:path');
 
 const { chromium } = require('@playwright/test');
 
-const appConfig = require('../app.config');
+const { expo: appConfig } = require('../app.json');
 const { getChromiumLaunchOptions } = require('./chromium');
 const { ROOT_DIRECTORY } = require('./environment');
 const { runScript } = require('./runScript');
 const logo = require('../src/constants/logo.json');
 
-const brandColor = appConfig.android.adaptiveIcon.backgroundColor;
+const brandColor = appConfig.primaryColor;
 
 const IMAGES = [
   { fileName: 'icon.png', size: 1024, background: brandColor },

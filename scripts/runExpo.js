@@ -2,6 +2,13 @@ const { spawnSync } = require('node:child_process');
 
 const { EXPO_CLI_PATH, EXPO_VARIABLES, ROOT_DIRECTORY } = require('./environment');
 
+const BUILD_VARIABLES = {
+  CI: '1',
+  NODE_ENV: 'production',
+  // These builds are checked and measured, and never installed.
+  PRECEPTA_API_BASE_URL: 'https://api.invalid',
+};
+
 /** Runs a non-interactive Expo command and returns its standard output. */
 function runExpo(expoArguments, variables = {}) {
   const { status, stdout, stderr } = spawnSync(
@@ -9,7 +16,7 @@ function runExpo(expoArguments, variables = {}) {
     [EXPO_CLI_PATH, ...expoArguments],
     {
       cwd: ROOT_DIRECTORY,
-      env: { ...process.env, ...EXPO_VARIABLES, CI: '1', NODE_ENV: 'production', ...variables },
+      env: { ...process.env, ...EXPO_VARIABLES, ...BUILD_VARIABLES, ...variables },
       encoding: 'utf8',
       maxBuffer: Infinity,
     },

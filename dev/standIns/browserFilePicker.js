@@ -6,4 +6,5 @@ export const browserFilePicker = {
     const file = assets?.[0].file;
     return file ? { name: file.name, byteCount: file.size, formDataPart: file } : null;
   },
+  removePickedFiles() {},
 };

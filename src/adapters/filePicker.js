@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 
 /**
  * @typedef {object} PickedFile
@@ -23,5 +24,11 @@ export const filePicker = {
       byteCount: size,
       formDataPart: { uri, name, type: mimeType ?? 'application/octet-stream' },
     };
+  },
+
+  /** expo-document-picker copies each picked file to this directory, and never removes it. */
+  removePickedFiles() {
+    const directory = new Directory(Paths.cache, 'DocumentPicker');
+    if (directory.exists) directory.delete();
   },
 };

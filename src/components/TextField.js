@@ -38,6 +38,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           multiline={multiline}
+          // iOS keeps the caret above the keyboard only if the page scrolls and the field does not.
+          scrollEnabled={!multiline}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { MAX_ID_COUNT } from '../constants/limits';
@@ -9,6 +10,10 @@ export function useSelection(items = []) {
   const [chosenIds, setChosenIds] = useState(null);
   const chosenIdSet = new Set(chosenIds);
   const isSelecting = chosenIds !== null && items.length > 0;
+  const stopSelecting = () => setChosenIds(null);
+
+  // Back, by button, swipe or Android's key, leaves selection mode before it leaves the screen.
+  usePreventRemove(isSelecting, stopSelecting);
 
   /** Returns the props that turn the item's `ListRow` into a checkbox in selection mode. */
   function getRowProps(item) {
@@ -24,6 +29,6 @@ export function useSelection(items = []) {
     getRowProps,
     startSelecting: () => setChosenIds([]),
     selectAll: () => setChosenIds(items.slice(0, MAX_ID_COUNT).map((item) => item.id)),
-    stopSelecting: () => setChosenIds(null),
+    stopSelecting,
   };
 }

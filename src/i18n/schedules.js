@@ -73,11 +73,11 @@ export const rotationStrings = {
   renameHint: 'A new name shows on everyone’s schedule.',
   save: 'Save rotation',
   saved: 'Rotation saved',
-  deleteRotation: 'Delete rotation',
   deleteMessage: 'Only a rotation that is on nobody’s schedule can be deleted.',
   deleted: 'Rotation deleted',
   emptyTitle: 'No rotations yet',
   emptyMessage: 'List the services that people rotate through, then put people on them.',
+  formatDelete: (name) => `Delete ${name}`,
   formatDeleteTitle: (name) => `Delete ${name}?`,
   formatCurrentCount: (count) =>
     count > 0 ? `${formatPersonCount(count)} on it now` : 'Nobody on it now',

@@ -31,12 +31,12 @@ function createUserCache(userId) {
  * only when it is whole, so the directory listing is the cache's index.
  *
  * @param {object} dependencies
- * @param {{ fileStore: object, keyValueStore: object, shareSheet: object, crashReporter: object }} dependencies.adapters
+ * @param {{ filePicker: object, fileStore: object, keyValueStore: object, shareSheet: object, crashReporter: object }} dependencies.adapters
  * @param {import('zustand').StoreApi<object>} dependencies.documentStore
  * @param {ReturnType<import('./documentDownloader').createDocumentDownloader>} dependencies.downloader
  */
 export function createDocumentCache({ adapters, documentStore, downloader }) {
-  const { fileStore, keyValueStore, shareSheet, crashReporter } = adapters;
+  const { filePicker, fileStore, keyValueStore, shareSheet, crashReporter } = adapters;
   const runExclusively = createMutex();
   // Replaced with the session, so a late download can tell that its user has left.
   let activeCache = null;
@@ -51,6 +51,7 @@ export function createDocumentCache({ adapters, documentStore, downloader }) {
       if (!keptCache || !name.startsWith(keptCache.filePrefix)) await fileStore.removeFile(name);
     }
     shareSheet.removeSharedFiles();
+    filePicker.removePickedFiles();
 
     const keys = await listStorageKeys(keyValueStore, getAreaPrefix(STORAGE_AREAS.documents));
     await keyValueStore.multiRemove(keys.filter((key) => key !== keptCache?.storageKey));

@@ -47,7 +47,7 @@ export function createTestDevice(account, adapterOverrides) {
     networkMonitor: createManualNetworkMonitor(),
     pushService: createFakePush(),
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
-    filePicker: { pickFile: jest.fn() },
+    filePicker: { pickFile: jest.fn(), removePickedFiles: jest.fn() },
     shareSheet: {
       shareContent: jest.fn().mockResolvedValue(),
       shareFile: jest.fn().mockResolvedValue(),

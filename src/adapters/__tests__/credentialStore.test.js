@@ -3,18 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { credentialStore } from '../credentialStore';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'whenUnlockedThisDeviceOnly',
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => keychain.set(key, value)),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => jest.requireActual('../../../tests/support/mockSecureStore'));
 
 const CREDENTIALS = { username: 'ana', password: 'secret' };
 

@@ -2,9 +2,6 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { createNetworkMonitor } from '../networkMonitor';
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 
 test('probes our own health endpoint', () => {
   createNetworkMonitor('https://precepta.example.org');

@@ -2,21 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 import { createPushService } from '../pushService';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  getPermissionsAsync: async () => ({ granted: false }),
-  scheduleNotificationAsync: jest.fn(),
-  addNotificationReceivedListener: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('../../../tests/support/mockNotifications'));
 
 const NOTIFICATION = { id: 'first', title: 'Quiz due today', body: 'ECG basics' };
 const SYSTEM_NOTIFICATION = { request: { content: { data: NOTIFICATION } } };

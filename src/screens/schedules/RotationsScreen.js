@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { RotationSheet } from './components/RotationSheet';
 import { KIND_COLORS } from './scheduleEntries';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -27,7 +29,6 @@ export function RotationsScreen() {
   });
 
   async function confirmDeletion({ id, name }) {
-    setEditedRotation(null);
     const isConfirmed = await requestConfirmation({
       title: rotationStrings.formatDeleteTitle(name),
       message: rotationStrings.deleteMessage,
@@ -56,20 +57,20 @@ export function RotationsScreen() {
           message: rotationStrings.emptyMessage,
         }}
         renderItem={(rotation) => (
-          <ListRow
+          <Row gap="xs"><Column fill><ListRow
             icon="sync-outline"
             tone={KIND_COLORS.rotation}
             title={rotation.name}
             subtitle={rotationStrings.formatCurrentCount(rotation.currentPersonCount)}
             onPress={() => setEditedRotation(rotation)}
-          />
+          /></Column>
+<IconButton isPlain icon="trash-outline" color="textSecondary" label={rotationStrings.formatDelete(rotation.name)} onPress={() => confirmDeletion(rotation)} /></Row>
         )}
       />
       {isCreating && <RotationSheet onClose={() => setIsCreating(false)} />}
       {editedRotation && (
         <RotationSheet
           rotation={editedRotation}
-          onDelete={() => confirmDeletion(editedRotation)}
           onClose={() => setEditedRotation(null)}
         />
       )}

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -62,7 +61,6 @@ export function TaskListScreen({ navigation, route }) {
     enabled: isFaculty,
   });
   const selection = useSelection(pendingLogsQuery.data);
-  usePreventRemove(selection.isSelecting, selection.stopSelecting);
 
   if (selection.isSelecting) {
     return (

@@ -43,6 +43,7 @@ beforeEach(async () => {
   const adapters = {
     ...createDocumentAdapters(),
     keyValueStore: createMemoryKeyValueStore(),
+    filePicker: { removePickedFiles: jest.fn() },
     shareSheet: { removeSharedFiles: jest.fn() },
     crashReporter: { recordError: (error) => Promise.reject(error) },
   };

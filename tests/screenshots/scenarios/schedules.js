@@ -81,5 +81,5 @@ module.exports = [
   { ...entryForm, name: 'entry-edit', getParams: getCallParams },
   { ...rotations, name: 'rotations' },
   { ...rotations, name: 'rotations-empty', username: 'pstone' },
-  { ...rotations, name: 'rotation-edit', prepare: (page) => tapButton(page, /Cardiology/) },
+  { ...rotations, name: 'rotation-edit', prepare: (page) => tapButton(page, /^Cardiology/) },
 ];

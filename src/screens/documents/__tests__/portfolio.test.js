@@ -56,16 +56,18 @@ describe('for its owner', () => {
     expect(await screen.findByText('Dear Ana')).toBeOnTheScreen();
   });
 
-  test('erases downloaded and shared files on sign-out', async () => {
+  test('erases downloaded, shared and picked files on sign-out', async () => {
     const { device } = await renderOwnPortfolio();
     await readLetter();
     await screen.findByText('On this phone');
     await pressButton('Back');
     device.shareSheet.removeSharedFiles.mockClear();
+    device.filePicker.removePickedFiles.mockClear();
 
     await signOutFromHome();
 
     await waitFor(() => expect(device.shareSheet.removeSharedFiles).toHaveBeenCalled());
+    expect(device.filePicker.removePickedFiles).toHaveBeenCalled();
     expect(device.fileStore.files.size).toBe(0);
   });
 });

@@ -45,6 +45,7 @@ export function ReplyForm({ thread, recipientId, onRecipientChange }) {
       <ReplyRecipient thread={thread} value={recipientId} onChange={onRecipientChange} />
       <TextField
         multiline
+        scrollEnabled
         aria-label={messageStrings.reply}
         placeholder={messageStrings.replyPlaceholder}
         value={field.value}

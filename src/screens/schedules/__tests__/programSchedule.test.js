@@ -154,8 +154,7 @@ test('says why a scheduled rotation cannot be deleted', async () => {
   await scheduleRotation(program, formatApiDate(), formatApiDate());
   await renderApp(program.admin, { route: ROUTE_NAMES.rotations });
 
-  await pressButton(/Medical ICU/);
-  await pressButton('Delete rotation');
+  await pressButton('Delete Medical ICU');
   await confirmDialog('Delete');
 
   expect(await screen.findByText(/is on someone’s schedule/)).toBeOnTheScreen();

@@ -14,7 +14,7 @@ import { saveRotation } from '../../../services/schedulesApi';
 import { buildNameRules } from '../../../utils/formRules';
 
 /** Renames `rotation`, or without one creates a rotation and passes it to `onSaved`. */
-export function RotationSheet({ rotation, onSaved, onDelete, onClose }) {
+export function RotationSheet({ rotation, onSaved, onClose }) {
   const form = useForm({ defaultValues: { name: rotation?.name ?? '' } });
   const save = useServerMutation({
     sendRequest: saveRotation,
@@ -47,9 +47,6 @@ export function RotationSheet({ rotation, onSaved, onDelete, onClose }) {
           autoFocus={!rotation}
         />
         {save.error && !save.error.field && <FieldError message={getErrorMessage(save.error)} />}
-        {rotation && (
-          <Button variant="dangerText" label={rotationStrings.deleteRotation} onPress={onDelete} />
-        )}
       </ScrollBody>
     </BottomSheet>
   );
