@@ -2,6 +2,8 @@ const { randomUUID } = require('node:crypto');
 
 const dayjs = require('dayjs');
 
+const { getDate, getInstant } = require('../lib/relativeDates');
+
 const DAYS_PER_WEEK = 7;
 const LAST_DAY_OFF = -6;
 const LAST_VERIFIED_DAY = -4;
@@ -33,12 +35,8 @@ const PLANS_BY_USERNAME = {
   gmensah: { firstDay: -14, lastDay: -11, leave: { firstDay: -9, lastDay: 4 } },
 };
 
-function formatDate(day) {
-  return dayjs().add(day, 'day').format('YYYY-MM-DD');
-}
-
 function buildShift(day, startTime, hours, shiftType) {
-  const start = dayjs(`${formatDate(day)}T${startTime}`);
+  const start = dayjs(getInstant(day, startTime));
   return { start: start.toISOString(), end: start.add(hours, 'hour').toISOString(), shiftType };
 }
 
@@ -50,7 +48,7 @@ function createRecord({ api }, path, fields) {
 function buildPlannedShifts(plan, scheduledShifts) {
   const isCallDay = (day) =>
     scheduledShifts.some(
-      ({ shiftType, start }) => shiftType === 'call' && dayjs(start).isSame(formatDate(day), 'day'),
+      ({ shiftType, start }) => shiftType === 'call' && dayjs(start).isSame(getDate(day), 'day'),
     );
 
   const shifts = [];
@@ -73,7 +71,7 @@ async function logHistory(trainee) {
   }
 
   if (leave) {
-    const dates = { startDate: formatDate(leave.firstDay), endDate: formatDate(leave.lastDay) };
+    const dates = { startDate: getDate(leave.firstDay), endDate: getDate(leave.lastDay) };
     await createRecord(trainee, '/leave-periods', dates);
   }
   if (explanation) {
@@ -100,7 +98,7 @@ async function seedDutyHours({ coordinator, trainees, accounts: { arivera } }) {
   const entries = (await Promise.all(trainees.map(logHistory))).flat();
   await api.post('/admin/duty-entries/verify', {
     entries: entries.filter(
-      ({ start }) => !dayjs(start).isAfter(formatDate(LAST_VERIFIED_DAY), 'day'),
+      ({ start }) => !dayjs(start).isAfter(getDate(LAST_VERIFIED_DAY), 'day'),
     ),
   });
 

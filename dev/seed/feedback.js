@@ -1,13 +1,12 @@
 const { randomUUID } = require('node:crypto');
 
-const dayjs = require('dayjs');
-
 const {
   backdateEvaluations,
   buildAnswers,
   saveAnswers,
   submitEvaluation,
 } = require('./evaluationSteps');
+const { getDate } = require('../lib/relativeDates');
 
 const READINESS_LABELS = ['Not yet', 'With help', 'With prompts', 'On their own', 'Could teach it'];
 
@@ -30,8 +29,6 @@ const PEER_COMMENTS = [
   'Sign-outs are clear and complete.',
   'Could hand off more instead of doing everything alone.',
 ];
-
-const formatPastDate = (daysAgo) => dayjs().subtract(daysAgo, 'day').format('YYYY-MM-DD');
 
 function createOnDemandTemplates({ coordinator }) {
   return Promise.all(
@@ -62,7 +59,7 @@ async function seedRequests({ accounts }, [procedure, familyMeeting, handover]) 
       id: randomUUID(),
       templateId: template.id,
       evaluatorId: evaluator.id,
-      observedOn: formatPastDate(daysAgo),
+      observedOn: getDate(-daysAgo),
     });
     return { id, evaluator };
   }

@@ -1,8 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
-const dayjs = require('dayjs');
-
 const { runSql } = require('../lib/database');
+const { getDate } = require('../lib/relativeDates');
 
 // Name, required count and a typical note.
 const PROCEDURE_TYPES = [
@@ -55,7 +54,7 @@ function saveLog(trainee, path, daysAgo, fields) {
     id: randomUUID(),
     writeId: randomUUID(),
     revision: 1,
-    date: dayjs().subtract(daysAgo, 'day').format('YYYY-MM-DD'),
+    date: getDate(-daysAgo),
     ageBand: getCyclicItem(AGE_BANDS, daysAgo + 1),
     ...fields,
   });

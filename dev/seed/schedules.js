@@ -1,6 +1,7 @@
 const dayjs = require('dayjs');
 
 const { seedConferences } = require('./conferences');
+const { getInstant } = require('../lib/relativeDates');
 
 const ROTATIONS = [
   { name: 'Medical ICU', location: 'Tower 6', callTitle: 'ICU overnight call' },
@@ -18,10 +19,6 @@ const TUESDAY = 2;
 
 function formatDate(date) {
   return date.format('YYYY-MM-DD');
-}
-
-function getInstant(dayOffset, time) {
-  return dayjs(`${formatDate(dayjs().add(dayOffset, 'day'))}T${time}`).toISOString();
 }
 
 /** People are divided among as many teams as there are rotations. */

@@ -39,7 +39,11 @@ export function ConfirmationModal() {
       aria-label={title}
       onRequestClose={() => closeDialog(false)}
     >
-      <ScrollView bounces={false} contentContainerStyle={styles.backdrop}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.backdrop}
+      >
         <Card testID="confirmation" gap="xl" style={styles.dialog}>
           <Column gap="sm">
             <AppText role="heading" variant="stackTitle">

@@ -6,25 +6,34 @@ import { FieldButton } from './FieldButton';
 import { MIN_DATE } from '../constants/limits';
 import { useServices } from '../hooks/useServices';
 import { commonStrings } from '../i18n/common';
-import { formatApiDate, formatRelativeDate, formatTime, formatWeekdayDate } from '../utils/dates';
+import {
+  combineDateAndTime,
+  formatApiDate,
+  formatFieldTime,
+  formatRelativeDate,
+  formatTime,
+  formatWeekdayDate,
+} from '../utils/dates';
 
-export const RECENT_DAY_OFFSETS = [0, -1];
-export const DUE_DAY_OFFSETS = [7, 14];
+const RECENT_DAY_OFFSETS = [0, -1];
 
 /** The platform's date picker for YYYY-MM-DD values. It is open while it is mounted. */
 export function DatePicker({ title, value, minDate = MIN_DATE, maxDate, onChange, onClose }) {
   const { DateTimePicker } = useServices().adapters;
+  // iOS shows a value before `minDate` as `minDate` without a change event, so Done would keep it.
+  const date = value ?? formatApiDate();
+  const initialDate = date < minDate ? minDate : date;
 
-  function confirmDate(date) {
+  function confirmDate(pickedDate) {
     onClose();
-    onChange(formatApiDate(date));
+    onChange(formatApiDate(pickedDate));
   }
 
   return (
     <DateTimePicker
       mode="date"
       title={title}
-      value={dayjs(value ?? undefined).toDate()}
+      value={dayjs(initialDate).toDate()}
       minimumDate={dayjs(minDate).toDate()}
       maximumDate={maxDate && dayjs(maxDate).endOf('day').toDate()}
       onConfirm={confirmDate}
@@ -107,11 +116,11 @@ export function TimeField({ value, onChange, ...buttonProps }) {
   const { DateTimePicker } = useServices().adapters;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // On a fixed date, because today may lack the hour that a clock change skips.
-  const time = dayjs(`${MIN_DATE}T${value}`);
+  const time = combineDateAndTime(MIN_DATE, value);
 
   function confirmTime(date) {
     setIsPickerOpen(false);
-    onChange(dayjs(date).format('HH:mm'));
+    onChange(formatFieldTime(date));
   }
 
   return (

@@ -15,7 +15,6 @@ export const documentStrings = {
     byteCount < BYTES_PER_MIB
       ? `${Math.ceil(byteCount / BYTES_PER_KIB)} KB`
       : `${(byteCount / BYTES_PER_MIB).toFixed(1)} MB`,
-  formatPercentage: (fraction) => `${Math.round(fraction * 100)}%`,
 
   handouts: 'Handouts',
   addHandout: 'Add handout',

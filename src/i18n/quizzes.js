@@ -1,4 +1,4 @@
-import { formatCount } from '../utils/text';
+import { formatCount, formatPercentage } from '../utils/text';
 
 export const quizStrings = {
   quiz: 'Quiz',
@@ -53,7 +53,7 @@ export const quizStrings = {
   withdrawTitle: 'Withdraw this quiz?',
   withdrawn: 'Quiz withdrawn',
 
-  formatScore: (score) => (score === null ? '–' : `${Math.round(score)}%`),
+  formatScore: (score) => (score === null ? '–' : formatPercentage(score)),
   formatCorrectCount: (correctCount, totalCount) => `${correctCount} of ${totalCount} correct`,
   formatSubmittedCount: ({ submittedCount, assignedCount }) =>
     `${submittedCount} of ${assignedCount} finished`,

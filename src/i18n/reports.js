@@ -74,7 +74,6 @@ export const summaryStrings = {
   signatureLines: ['Trainee', 'Program director', 'Date'],
 
   formatFraction: (count, total) => `${count} of ${total}`,
-  formatPercentage: (percentage) => `${Math.round(percentage)}%`,
   formatDutyTotals: (hours, shiftCount) =>
     `${formatCount(Math.round(hours), 'hour')} in ${formatCount(shiftCount, 'shift')}`,
   formatViolationCount: (count) => formatCount(count, 'violation'),

@@ -8,7 +8,7 @@
 
 export const QUERY_SHAPES = { single: 'single', paged: 'paged', fullList: 'fullList' };
 
-function buildOptions(shape, { path, params = {}, resources, isPersisted = false }) {
+function buildQueryOptions(shape, { path, params = {}, resources, isPersisted = false }) {
   const sentParams = Object.fromEntries(
     Object.entries(params).filter(([, value]) => value !== null && value !== undefined),
   );
@@ -29,7 +29,7 @@ function flattenPages(data) {
  * @param {QueryDefinition} definition
  */
 export function defineQuery(definition) {
-  return buildOptions(QUERY_SHAPES.single, definition);
+  return buildQueryOptions(QUERY_SHAPES.single, definition);
 }
 
 /**
@@ -39,7 +39,7 @@ export function defineQuery(definition) {
  */
 export function definePagedQuery(definition) {
   return {
-    ...buildOptions(QUERY_SHAPES.paged, definition),
+    ...buildQueryOptions(QUERY_SHAPES.paged, definition),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
@@ -52,5 +52,5 @@ export function definePagedQuery(definition) {
  * @param {QueryDefinition} definition
  */
 export function defineFullListQuery(definition) {
-  return buildOptions(QUERY_SHAPES.fullList, definition);
+  return buildQueryOptions(QUERY_SHAPES.fullList, definition);
 }

@@ -6,12 +6,22 @@ import { commonStrings } from '../i18n/common';
 
 export const DAYS_PER_WEEK = 7;
 
+const JULY_INDEX = 6;
 const MONTHS_WITHOUT_YEAR = 6;
 const TIME_FORMAT = getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm A';
 
 /** Returns the API's YYYY-MM-DD form of `value`, or of today. */
 export function formatApiDate(value) {
   return dayjs(value).format('YYYY-MM-DD');
+}
+
+/** Returns the HH:mm form of `value`, which time fields hold. */
+export function formatFieldTime(value) {
+  return dayjs(value).format('HH:mm');
+}
+
+export function combineDateAndTime(date, time) {
+  return dayjs(`${date}T${time}`);
 }
 
 /** Returns the last second of `date`, the instant at which work due on that date is late. */
@@ -31,6 +41,19 @@ export function isPast(instant) {
 export function getWeekStart(value) {
   const date = dayjs(value).startOf('day');
   return date.subtract((date.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK, 'day');
+}
+
+/** Returns the YYYY-MM-DD dates from Monday to Sunday of the week that holds `value`. */
+export function listWeekDates(value) {
+  const weekStart = getWeekStart(value);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+    formatApiDate(weekStart.add(index, 'day')),
+  );
+}
+
+/** Returns the latest July 1. */
+export function getAcademicYearStart() {
+  return dayjs().subtract(JULY_INDEX, 'month').startOf('year').month(JULY_INDEX);
 }
 
 /** "14:00" or "2:00 PM", as the phone is set. */
@@ -58,6 +81,30 @@ export function formatRelativeDate(value) {
 /** "Jan 5, 14:00" */
 export function formatDateTime(value) {
   return `${formatDate(value)}, ${formatTime(value)}`;
+}
+
+/** "Tue 07:00" */
+export function formatWeekdayTime(value) {
+  return `${dayjs(value).format('ddd')} ${formatTime(value)}`;
+}
+
+/** "January 2027" */
+export function formatMonth(value) {
+  return dayjs(value).format('MMMM YYYY');
+}
+
+/** "Jan 4 – Jan 10", or one date if both are the same. A year that they share appears once. */
+export function formatDateRange(start, end) {
+  if (dayjs(start).isSame(end, 'day')) return formatDate(start);
+
+  const isSameYear = dayjs(start).isSame(end, 'year');
+  return `${isSameYear ? dayjs(start).format('MMM D') : formatDate(start)} – ${formatDate(end)}`;
+}
+
+/** "06:30–18:30", or "19:00 – Sat 07:00" for an end on another day. */
+export function formatTimeRange(start, end) {
+  if (dayjs(start).isSame(end, 'day')) return `${formatTime(start)}–${formatTime(end)}`;
+  return `${formatTime(start)} – ${formatWeekdayTime(end)}`;
 }
 
 /** "due today", "due Mon" within a week, or "due Jan 22" */

@@ -1,6 +1,12 @@
 import dayjs from 'dayjs';
 
-import { formatDate, formatTime, formatWeekdayDate, getWeekStart } from './dates';
+import {
+  formatDateRange,
+  formatTime,
+  formatTimeRange,
+  formatWeekdayDate,
+  getWeekStart,
+} from './dates';
 import { joinDetails } from './text';
 import { dutyStrings } from '../i18n/dutyHours';
 
@@ -22,15 +28,9 @@ export function formatShiftInstant(instant) {
   return `${formatWeekdayDate(instant)}, ${formatTime(instant)}`;
 }
 
-/** "06:30–18:30", or "19:00 – Sat 07:00" */
-export function formatShiftTimes({ start, end }) {
-  if (dayjs(end).isSame(start, 'day')) return `${formatTime(start)}–${formatTime(end)}`;
-  return `${formatTime(start)} – ${dayjs(end).format('ddd')} ${formatTime(end)}`;
-}
-
 /** "Fri, Jan 8, 19:00 – Sat 07:00" */
 export function formatShiftSpan(shift) {
-  return `${formatWeekdayDate(shift.start)}, ${formatShiftTimes(shift)}`;
+  return `${formatWeekdayDate(shift.start)}, ${formatTimeRange(shift.start, shift.end)}`;
 }
 
 /** "Thu, Jan 7 · 16 h" */
@@ -40,13 +40,10 @@ export function formatShiftTitle(shift) {
 
 /** "Call · 06:30–22:30" */
 export function formatShiftSubtitle(shift) {
-  return joinDetails(dutyStrings.shiftTypes[shift.shiftType], formatShiftTimes(shift));
-}
-
-/** "Jan 4 – Jan 10", or one date if both are the same. */
-export function formatDateRange(startDate, endDate) {
-  if (dayjs(endDate).isSame(startDate, 'day')) return formatDate(startDate);
-  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  return joinDetails(
+    dutyStrings.shiftTypes[shift.shiftType],
+    formatTimeRange(shift.start, shift.end),
+  );
 }
 
 /** "This week", "Last week" or "Dec 21 – Dec 27", for the week that holds `value`. */

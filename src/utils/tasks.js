@@ -3,7 +3,7 @@ import { joinDetails } from './text';
 import { LOG_TYPES } from '../constants/logTypes';
 import { taskStrings } from '../i18n/tasks';
 
-export function isVerificationTask(task) {
+function isVerificationTask(task) {
   return task.type in LOG_TYPES && !task.isWaiting;
 }
 

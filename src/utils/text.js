@@ -7,6 +7,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
+export function formatPercentage(value, max = 100) {
+  return `${Math.round((value * 100) / max)}%`;
+}
+
 function normalizeForSearch(text) {
   return text
     .normalize('NFD')

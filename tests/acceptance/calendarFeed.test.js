@@ -1,13 +1,8 @@
 import ICAL from 'ical.js';
 
 import { createApi } from '../../dev/lib/accounts';
-import {
-  createConference,
-  createTraineeProgram,
-  scheduleCall,
-  scheduleRotation,
-} from '../support/scheduleFixtures';
-import { getTestServer } from '../support/testProgram';
+import { createConference, scheduleCall, scheduleRotation } from '../support/scheduleFixtures';
+import { createTraineeProgram, getTestServer } from '../support/testProgram';
 
 // In every year, New York's clocks go forward on one of the days from March 8 to March 14.
 const YEAR = new Date().getFullYear() + 1;

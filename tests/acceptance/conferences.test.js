@@ -5,7 +5,8 @@ import { ROUTE_NAMES } from '../../src/constants/routeNames';
 import { typeSessionCode } from '../support/checkInSteps';
 import { CAMERA_PERMISSIONS, getCameraPermission } from '../support/mockCamera';
 import { pressButton, renderApp } from '../support/renderApp';
-import { createConference, createTraineeProgram } from '../support/scheduleFixtures';
+import { createConference } from '../support/scheduleFixtures';
+import { createTraineeProgram } from '../support/testProgram';
 
 jest.mock('expo-camera', () => jest.requireActual('../support/mockCamera'));
 

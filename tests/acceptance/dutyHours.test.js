@@ -1,17 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ROUTE_NAMES } from '../../src/constants/routeNames';
-import {
-  buildShift,
-  createDutyProgram,
-  logShift,
-  pickFieldValue,
-  waitForStoredShifts,
-} from '../support/dutyFixtures';
+import { buildShift, logShift, pickFieldValue, waitForStoredShifts } from '../support/dutyFixtures';
 import { pressButton, pressTab, renderApp, waitUntilCached } from '../support/renderApp';
+import { createTraineeProgram } from '../support/testProgram';
 
 test('check 7: 340 h over four weeks appear as a weekly-average violation once they sync', async () => {
-  const { admin, trainee } = await createDutyProgram();
+  const { admin, trainee } = await createTraineeProgram();
   const workDays = Array.from({ length: 26 }, (_, index) => -index - 1).filter(
     (day) => day % 7 !== -6,
   );
@@ -39,7 +34,7 @@ test('check 7: 340 h over four weeks appear as a weekly-average violation once t
 });
 
 test('check 11: saving an entry that overlaps a shift shows "Overlaps an existing entry"', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await logShift(trainee, buildShift(0));
   const { device, openRoute } = await renderApp(trainee);
   await waitUntilCached(device, '/duty-entries');

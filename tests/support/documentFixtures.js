@@ -3,13 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import dayjs from 'dayjs';
 
-import { createTestProgram } from './testProgram';
 import { uploadFile } from '../../dev/lib/sampleFiles';
-
-export async function createDocumentProgram() {
-  const program = await createTestProgram();
-  return { ...program, trainee: await program.addTrainee() };
-}
 
 export function addPortfolioDocument(
   { admin, trainee },

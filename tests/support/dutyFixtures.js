@@ -4,20 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { pickDateOrTime, pressButton, pressControl, pressTab } from './renderApp';
-import { createTestProgram } from './testProgram';
-
-export async function createDutyProgram() {
-  const program = await createTestProgram();
-  return { ...program, trainee: await program.addTrainee() };
-}
-
-export function getDate(daysFromToday) {
-  return dayjs().add(daysFromToday, 'day').format('YYYY-MM-DD');
-}
-
-export function getInstant(daysFromToday, time) {
-  return dayjs(`${getDate(daysFromToday)}T${time}`).toISOString();
-}
+import { getInstant } from '../../dev/lib/relativeDates';
 
 export function buildShift(
   daysFromToday,

@@ -1,8 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
-const dayjs = require('dayjs');
-
 const { createTestProgram } = require('./testProgram');
+const { getDate } = require('../../dev/lib/relativeDates');
 
 /** Creates a program with a trainee, a faculty member, "Central line" and "Paracentesis". */
 async function createLogProgram() {
@@ -24,7 +23,7 @@ function saveLog({ trainee, faculty }, path, fields) {
     id: randomUUID(),
     writeId: randomUUID(),
     revision: 1,
-    date: dayjs().subtract(1, 'day').format('YYYY-MM-DD'),
+    date: getDate(-1),
     ageBand: '18_64',
     supervisorId: faculty.id,
     ...fields,

@@ -1,13 +1,5 @@
 const dayjs = require('dayjs');
 
-const { createTestProgram } = require('./testProgram');
-
-/** Creates a program with the trainee Ana Rivera. */
-async function createTraineeProgram(programOptions) {
-  const program = await createTestProgram(programOptions);
-  return { ...program, trainee: await program.addTrainee() };
-}
-
 /** Creates a one-hour "Grand Rounds". Its `qrPayload` is the content of its QR code. */
 async function createConference({ admin }, { minutesFromNow = 10, ...overrides } = {}) {
   const start = dayjs().add(minutesFromNow, 'minute');
@@ -55,7 +47,6 @@ async function scheduleRotation({ admin, trainee }, startDate, endDate) {
 module.exports = {
   createCmeTemplate,
   createConference,
-  createTraineeProgram,
   scheduleCall,
   scheduleRotation,
 };

@@ -32,4 +32,10 @@ async function createTestProgram({ server = getTestServer(), timeZone } = {}) {
   };
 }
 
-module.exports = { createTestProgram, getTestServer };
+/** Creates a program with the trainee Ana Rivera. */
+async function createTraineeProgram(programOptions) {
+  const program = await createTestProgram(programOptions);
+  return { ...program, trainee: await program.addTrainee() };
+}
+
+module.exports = { createTestProgram, createTraineeProgram, getTestServer };

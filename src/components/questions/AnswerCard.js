@@ -1,5 +1,5 @@
 import { questionStrings } from '../../i18n/questions';
-import { DEFAULT_SCALE_POINT_COUNT, MAX_MILESTONE_LEVEL, isAnswered } from '../../utils/answers';
+import { MAX_MILESTONE_LEVEL, getMaxRating, isAnswered } from '../../utils/answers';
 import { AppText } from '../AppText';
 import { Card, Inset } from '../Card';
 import { Column, Row } from '../Layout';
@@ -21,7 +21,7 @@ function AnswerValue({ question, answer }) {
   if (!isAnswered(answer)) return <AppText color="textMuted">{questionStrings.noAnswer}</AppText>;
 
   if (question.type === 'scale') {
-    const pointCount = question.options?.length ?? DEFAULT_SCALE_POINT_COUNT;
+    const pointCount = getMaxRating(question);
     const label = questionStrings.formatScalePoint(answer, pointCount);
     return (
       <Rating

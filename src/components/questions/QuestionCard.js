@@ -4,7 +4,7 @@ import { MAX_TEXT_LENGTH } from '../../constants/limits';
 import { useStyles } from '../../hooks/useStyles';
 import { commonStrings } from '../../i18n/common';
 import { questionStrings } from '../../i18n/questions';
-import { DEFAULT_SCALE_POINT_COUNT } from '../../utils/answers';
+import { getMaxRating } from '../../utils/answers';
 import { buildOptions } from '../../utils/collections';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
@@ -17,7 +17,7 @@ import { QuestionHeading } from './QuestionHeading';
 const YES_NO_OPTIONS = buildOptions(questionStrings.yesNo);
 
 function ScaleInput({ question, value, onChange }) {
-  const pointCount = question.options?.length ?? DEFAULT_SCALE_POINT_COUNT;
+  const pointCount = getMaxRating(question);
   const options = Array.from({ length: pointCount }, (_, index) => ({
     value: index + 1,
     label: String(index + 1),

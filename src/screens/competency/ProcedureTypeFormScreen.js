@@ -3,11 +3,10 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
-import { QueryPlaceholder } from '../../components/QueryView';
-import { RowGroup } from '../../components/RowGroup';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchField } from '../../components/SwitchField';
 import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -31,13 +30,7 @@ export function ProcedureTypeFormScreen({ route }) {
   const procedureType = id ? query.data?.find((type) => type.id === id) : NEW_PROCEDURE_TYPE;
   if (procedureType) return <ProcedureTypeForm procedureType={procedureType} />;
 
-  return (
-    <Screen isModal title={procedureTypeStrings.editTitle}>
-      <ScrollBody>
-        <QueryPlaceholder query={query} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PlaceholderScreen isModal title={procedureTypeStrings.editTitle} query={query} />;
 }
 
 function ProcedureTypeForm({ procedureType: { id, name, requiredCount, isArchived } }) {
@@ -85,15 +78,12 @@ function ProcedureTypeForm({ procedureType: { id, name, requiredCount, isArchive
           inputMode="numeric"
         />
         {id && (
-          <RowGroup>
-            <ControlledField
-              control={form.control}
-              name="isArchived"
-              component={SwitchRow}
-              label={procedureTypeStrings.archived}
-              hint={procedureTypeStrings.archivedHint}
-            />
-          </RowGroup>
+          <SwitchField
+            control={form.control}
+            name="isArchived"
+            label={procedureTypeStrings.archived}
+            hint={procedureTypeStrings.archivedHint}
+          />
         )}
       </ScrollBody>
     </Screen>

@@ -14,7 +14,7 @@ import {
   conferenceStrings,
 } from '../../i18n/conferences';
 import { getAttendanceHistoryQuery } from '../../services/attendanceApi';
-import { formatMonth } from '../schedules/scheduleFormats';
+import { formatMonth } from '../../utils/dates';
 
 function renderAttendance(attendance) {
   const { sessionId, conferenceTitle, conferenceStart, isConferenceCancelled } = attendance;

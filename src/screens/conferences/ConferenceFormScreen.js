@@ -5,10 +5,9 @@ import { FollowingWeeksField, RepeatFields } from './components/SeriesFields';
 import { buildConferenceRequest, buildFormValues } from './conferenceForm';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchField } from '../../components/SwitchField';
 import { TextField } from '../../components/TextField';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -97,15 +96,12 @@ export function ConferenceFormScreen({ navigation, route }) {
           label={programConferenceStrings.speaker}
           autoCapitalize="words"
         />
-        <RowGroup>
-          <ControlledField
-            control={control}
-            name="offersCme"
-            component={SwitchRow}
-            label={programConferenceStrings.offersCme}
-            hint={programConferenceStrings.offersCmeHint}
-          />
-        </RowGroup>
+        <SwitchField
+          control={control}
+          name="offersCme"
+          label={programConferenceStrings.offersCme}
+          hint={programConferenceStrings.offersCmeHint}
+        />
         {offersCme && <CmeFields control={control} />}
         {Boolean(conference?.seriesId) && <FollowingWeeksField control={control} />}
       </ScrollBody>

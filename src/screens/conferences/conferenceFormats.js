@@ -6,9 +6,9 @@ import {
   programConferenceStrings,
 } from '../../i18n/conferences';
 import { scheduleStrings } from '../../i18n/schedules';
-import { formatTime } from '../../utils/dates';
+import { formatTime, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { formatDuration, formatTimeRange } from '../schedules/scheduleFormats';
+import { formatDuration } from '../schedules/scheduleFormats';
 
 const MAX_COUNTDOWN_MINUTES = 60;
 

@@ -1,12 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 
 import { DocumentRow } from './components/DocumentRow';
 import { UploadStatus } from './components/UploadStatus';
 import { useDocumentDeletion } from './hooks/useDocumentDeletion';
 import { useDocumentUpload } from './hooks/useDocumentUpload';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -14,6 +13,7 @@ import { useSession } from '../../hooks/useSession';
 import { documentStrings } from '../../i18n/documents';
 import { getPortfolioQuery, getPortfolioUploadPath } from '../../services/documentsApi';
 import { getPeopleQuery } from '../../services/peopleApi';
+import { formatMonth } from '../../utils/dates';
 
 export function PortfolioScreen({ route }) {
   const { user } = useSession();
@@ -50,9 +50,7 @@ function ManagedPortfolio({ ownerId }) {
       toolbar={(upload.isUploading || upload.error) && <UploadStatus upload={upload} />}
       footer={
         <>
-          <AppText variant="caption" color="textMuted" isCentered>
-            {documentStrings.uploadHint}
-          </AppText>
+          <Footnote>{documentStrings.uploadHint}</Footnote>
           <Button
             icon="add"
             label={documentStrings.addDocument}
@@ -79,7 +77,7 @@ function PortfolioList({ ownerId, header, emptyMessage, onRemove }) {
       query={query}
       header={query.data?.length > 0 && header}
       hasMinorSections
-      getSectionTitle={(document) => dayjs(document.createdAt).format('MMMM YYYY')}
+      getSectionTitle={(document) => formatMonth(document.createdAt)}
       renderItem={(document) => <DocumentRow document={document} onRemove={onRemove} />}
       empty={{
         icon: 'folder-open-outline',

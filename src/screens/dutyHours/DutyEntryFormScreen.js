@@ -1,13 +1,14 @@
 import { DutyEntryForm } from './components/DutyEntryForm';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { RESOURCES } from '../../constants/resources';
+import { useLog } from '../../hooks/useLog';
 import { dutyStrings } from '../../i18n/dutyHours';
-import { LogPlaceholder } from '../logs/components/LogPlaceholder';
-import { useLog } from '../logs/hooks/useLog';
 
 export function DutyEntryFormScreen({ route }) {
   const { id, suggestion } = route.params ?? {};
   const { query, log: entry } = useLog(RESOURCES.dutyEntries, id);
-  if (id && !entry) return <LogPlaceholder isModal title={dutyStrings.editTitle} query={query} />;
+  if (id && !entry)
+    return <PlaceholderScreen isModal title={dutyStrings.editTitle} query={query} />;
 
   return <DutyEntryForm entry={entry} suggestion={suggestion} />;
 }

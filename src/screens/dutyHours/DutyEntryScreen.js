@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { EntryReviewActions } from './components/EntryReviewActions';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { OwnerActions } from '../../components/OwnerActions';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -18,9 +18,9 @@ import { VerificationBadges } from '../../components/VerificationBadges';
 import { RESOURCES } from '../../constants/resources';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { VERIFICATION_STATUSES } from '../../constants/verification';
+import { useLog } from '../../hooks/useLog';
 import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useSession } from '../../hooks/useSession';
-import { commonStrings } from '../../i18n/common';
 import { dutyStrings } from '../../i18n/dutyHours';
 import { formatDate } from '../../utils/dates';
 import {
@@ -30,21 +30,32 @@ import {
   getShiftHours,
 } from '../../utils/dutyHours';
 import { formatRoles } from '../../utils/people';
-import { LogPlaceholder } from '../logs/components/LogPlaceholder';
-import { useLog } from '../logs/hooks/useLog';
 
 export function DutyEntryScreen({ route }) {
   const { user } = useSession();
   const { query, log: entry } = useLog(RESOURCES.dutyEntries, route.params.id);
-  if (!entry) return <LogPlaceholder title={dutyStrings.entryTitle} query={query} />;
+  if (!entry) return <PlaceholderScreen title={dutyStrings.entryTitle} query={query} />;
 
   // An entry that exists only in the queue has no `userId` yet.
   const isOwn = (entry.userId ?? user.id) === user.id;
 
   function renderFooter() {
-    if (isOwn)
-      return entry.status !== VERIFICATION_STATUSES.verified && <OwnerActions entry={entry} />;
-    return entry.status !== VERIFICATION_STATUSES.rejected && <EntryReviewActions entry={entry} />;
+    if (!isOwn)
+      return (
+        entry.status !== VERIFICATION_STATUSES.rejected && <EntryReviewActions entry={entry} />
+      );
+    if (entry.status === VERIFICATION_STATUSES.verified) return null;
+
+    return (
+      <OwnerActions
+        resource={RESOURCES.dutyEntries}
+        record={entry}
+        formRouteName={ROUTE_NAMES.dutyEntryForm}
+        title={dutyStrings.deleteTitle}
+        message={formatShiftTitle(entry)}
+        successMessage={dutyStrings.deleted}
+      />
+    );
   }
 
   return (
@@ -118,26 +129,4 @@ function ReviewNotice({ entry: { status, reviewerName, reviewedAt, rejectionReas
     return <Notice tone="danger" icon="close-circle" title={title} message={rejectionReason} />;
   }
   return null;
-}
-
-function OwnerActions({ entry }) {
-  const navigation = useNavigation();
-
-  return (
-    <Row wrap>
-      <DeleteRecordButton
-        resource={RESOURCES.dutyEntries}
-        record={entry}
-        title={dutyStrings.deleteTitle}
-        message={formatShiftTitle(entry)}
-        successMessage={dutyStrings.deleted}
-        onDeleted={navigation.goBack}
-      />
-      <Button
-        fill
-        label={commonStrings.edit}
-        onPress={() => navigation.navigate(ROUTE_NAMES.dutyEntryForm, { id: entry.id })}
-      />
-    </Row>
-  );
 }

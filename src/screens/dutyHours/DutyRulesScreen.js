@@ -4,11 +4,10 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { Notice } from '../../components/Notice';
-import { QueryPlaceholder } from '../../components/QueryView';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
@@ -33,13 +32,7 @@ export function DutyRulesScreen() {
   const query = useQuery(getDutyRulesQuery());
   if (query.data) return <DutyRulesForm rules={query.data} />;
 
-  return (
-    <Screen title={dutyRulesStrings.title}>
-      <ScrollBody>
-        <QueryPlaceholder query={query} skeleton={<Skeleton shape="cards" />} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PlaceholderScreen title={dutyRulesStrings.title} query={query} />;
 }
 
 function DutyRulesForm({ rules }) {

@@ -8,24 +8,24 @@ import { ControlledField } from '../../components/ControlledField';
 import { DateField } from '../../components/DateFields';
 import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Row } from '../../components/Layout';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SyncFailureNotice } from '../../components/SyncFailureNotice';
 import { RESOURCES } from '../../constants/resources';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLog } from '../../hooks/useLog';
 import { useServices } from '../../hooks/useServices';
 import { commonStrings } from '../../i18n/common';
 import { leaveStrings } from '../../i18n/dutyHours';
-import { formatApiDate } from '../../utils/dates';
-import { formatDateRange } from '../../utils/dutyHours';
-import { LogPlaceholder } from '../logs/components/LogPlaceholder';
-import { useLog } from '../logs/hooks/useLog';
+import { formatApiDate, formatDateRange } from '../../utils/dates';
 
 export function LeaveFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log: period } = useLog(RESOURCES.leavePeriods, id);
-  if (id && !period) return <LogPlaceholder isModal title={leaveStrings.editTitle} query={query} />;
+  if (id && !period)
+    return <PlaceholderScreen isModal title={leaveStrings.editTitle} query={query} />;
 
   return <LeaveForm period={period} />;
 }

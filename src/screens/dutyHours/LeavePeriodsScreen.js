@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SyncBadge } from '../../components/SyncBadge';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { leaveStrings } from '../../i18n/dutyHours';
-import { formatDateRange } from '../../utils/dutyHours';
+import { formatDateRange } from '../../utils/dates';
 
 function formatLength({ startDate, endDate }) {
   return leaveStrings.formatDayCount(dayjs(endDate).diff(startDate, 'day') + 1);

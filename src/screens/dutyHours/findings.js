@@ -3,8 +3,8 @@ import dayjs from 'dayjs';
 
 import { commonStrings } from '../../i18n/common';
 import { forecastStrings, violationStrings } from '../../i18n/dutyHours';
-import { DAYS_PER_WEEK, countDaysFromToday, formatDate } from '../../utils/dates';
-import { formatDateRange, formatShiftSpan } from '../../utils/dutyHours';
+import { DAYS_PER_WEEK, countDaysFromToday, formatDate, formatDateRange } from '../../utils/dates';
+import { formatShiftSpan } from '../../utils/dutyHours';
 
 const WINDOW_RULES = ['weekly_average', 'days_off', 'call_frequency'];
 const TENTHS_PER_UNIT = 10;

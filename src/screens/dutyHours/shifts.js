@@ -4,7 +4,13 @@ import dayjs from 'dayjs';
 
 import { VERIFICATION_STATUSES } from '../../constants/verification';
 import { dutyStrings } from '../../i18n/dutyHours';
-import { DAYS_PER_WEEK, formatApiDate, getWeekStart } from '../../utils/dates';
+import {
+  DAYS_PER_WEEK,
+  combineDateAndTime,
+  formatApiDate,
+  formatFieldTime,
+  getWeekStart,
+} from '../../utils/dates';
 import { getShiftHours } from '../../utils/dutyHours';
 
 const MAX_SHIFT_HOURS = 36;
@@ -47,14 +53,6 @@ export function findDurationError(shift) {
   return hours > MAX_SHIFT_HOURS ? dutyStrings.formatTooLong(MAX_SHIFT_HOURS) : undefined;
 }
 
-/** Returns the seven YYYY-MM-DD dates, from Monday, of the week that holds `value`. */
-export function listWeekDates(value) {
-  const weekStart = getWeekStart(value);
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    formatApiDate(weekStart.add(index, 'day')),
-  );
-}
-
 /** Returns `{ weekStart, shifts }` for each week, in the order of `shifts`. */
 export function groupByWeek(shifts) {
   const weeks = new Map();
@@ -69,8 +67,8 @@ export function groupByWeek(shifts) {
 /** Returns what repeats of a shift from day to day: its `shiftType` and `times`. */
 export function getShiftPattern({ start, end, shiftType }) {
   const times = {
-    startTime: dayjs(start).format('HH:mm'),
-    endTime: dayjs(end).format('HH:mm'),
+    startTime: formatFieldTime(start),
+    endTime: formatFieldTime(end),
     endDayOffset: dayjs(end).startOf('day').diff(dayjs(start).startOf('day'), 'day'),
   };
   return { shiftType, times };
@@ -79,8 +77,8 @@ export function getShiftPattern({ start, end, shiftType }) {
 export function buildShift(date, { shiftType, times }) {
   const endDate = formatApiDate(dayjs(date).add(times.endDayOffset, 'day'));
   return {
-    start: dayjs(`${date}T${times.startTime}`).toISOString(),
-    end: dayjs(`${endDate}T${times.endTime}`).toISOString(),
+    start: combineDateAndTime(date, times.startTime).toISOString(),
+    end: combineDateAndTime(endDate, times.endTime).toISOString(),
     shiftType,
   };
 }

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -10,7 +9,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ControlledField } from '../../components/ControlledField';
-import { DUE_DAY_OFFSETS, DateChips } from '../../components/DateFields';
+import { DueDateField, getDefaultDueDate } from '../../components/DueDateField';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
@@ -24,9 +23,9 @@ import { commonStrings } from '../../i18n/common';
 import { reviewStrings, rotationAssignmentStrings as strings } from '../../i18n/evaluations';
 import { assignRotationEvaluations, getRotationPairsQuery } from '../../services/evaluationsApi';
 import { buildOptions, toggleValue } from '../../utils/collections';
-import { formatApiDate, getDueInstant } from '../../utils/dates';
+import { getDueInstant } from '../../utils/dates';
 
-const TEMPLATE_KINDS = ['evaluation', 'focused'];
+const ASSIGNABLE_KINDS = ['evaluation', 'focused'];
 const EVALUATOR_OPTIONS = buildOptions(strings.evaluatorGroups);
 // Until the block is chosen, there is no list to describe as empty or to refresh.
 const IDLE_LIST_PROPS = { items: [], ListEmptyComponent: null, refreshControl: undefined };
@@ -41,7 +40,7 @@ export function AssignByRotationScreen({ navigation }) {
       endDate: null,
       evaluators: 'faculty',
       templateId: null,
-      dueAt: formatApiDate(dayjs().add(DUE_DAY_OFFSETS[0], 'day')),
+      dueAt: getDefaultDueDate(),
     },
   });
   const { control } = form;
@@ -137,14 +136,8 @@ export function AssignByRotationScreen({ navigation }) {
               options={EVALUATOR_OPTIONS}
               hint={strings.evaluatorHints[filter.evaluators]}
             />
-            <TemplateField control={control} kinds={TEMPLATE_KINDS} />
-            <ControlledField
-              control={control}
-              name="dueAt"
-              component={DateChips}
-              label={reviewStrings.dueDate}
-              dayOffsets={DUE_DAY_OFFSETS}
-            />
+            <TemplateField control={control} kinds={ASSIGNABLE_KINDS} />
+            <DueDateField control={control} label={reviewStrings.dueDate} />
             {hasBlock && (
               <SectionHeader
                 title={strings.pairs}

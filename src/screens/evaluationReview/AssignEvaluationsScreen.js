@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { TemplateField } from './components/TemplateField';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
-import { DUE_DAY_OFFSETS, DateChips, DateField } from '../../components/DateFields';
+import { DateField } from '../../components/DateFields';
+import { DueDateField, getDefaultDueDate } from '../../components/DueDateField';
 import { ListRow } from '../../components/ListRow';
 import { PeopleField } from '../../components/PeopleField';
 import { PickerField } from '../../components/PickerField';
@@ -20,9 +20,9 @@ import { useServerMutation } from '../../hooks/useServerMutation';
 import { reviewStrings, rotationAssignmentStrings } from '../../i18n/evaluations';
 import { assignEvaluations } from '../../services/evaluationsApi';
 import { getTemplatesQuery } from '../../services/templatesApi';
-import { formatApiDate, getDueInstant } from '../../utils/dates';
+import { getDueInstant } from '../../utils/dates';
 
-const TEMPLATE_KINDS = ['evaluation', 'focused', 'self', 'cme'];
+const ASSIGNABLE_KINDS = ['evaluation', 'focused', 'self', 'cme'];
 const NO_SUBJECT_OPTION = {
   value: 'none',
   label: reviewStrings.noSubject,
@@ -39,7 +39,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
       templateId: route.params?.templateId ?? null,
       subjectId: null,
       evaluatorIds: [],
-      dueAt: formatApiDate(dayjs().add(DUE_DAY_OFFSETS[0], 'day')),
+      dueAt: getDefaultDueDate(),
       observedOn: null,
     },
   });
@@ -92,7 +92,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
             onPress={() => navigation.replace(ROUTE_NAMES.assignByRotation)}
           />
         </RowGroup>
-        <TemplateField control={control} kinds={TEMPLATE_KINDS} />
+        <TemplateField control={control} kinds={ASSIGNABLE_KINDS} />
         {!isSelfAssessment && (
           <ControlledField
             control={control}
@@ -116,13 +116,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
           includesInstitution={!isSelfAssessment}
           excludedId={personSubjectId}
         />
-        <ControlledField
-          control={control}
-          name="dueAt"
-          component={DateChips}
-          label={reviewStrings.dueDate}
-          dayOffsets={DUE_DAY_OFFSETS}
-        />
+        <DueDateField control={control} label={reviewStrings.dueDate} />
         <ControlledField
           control={control}
           name="observedOn"

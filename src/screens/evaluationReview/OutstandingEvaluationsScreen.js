@@ -25,7 +25,7 @@ export function OutstandingEvaluationsScreen({ navigation }) {
           onPress={openAssignForm}
         />
       }
-      footer={query.data?.length > 0 && <SendReminderButton />}
+      footer={query.data?.length > 0 && <SendReminderButton type="evaluation" />}
     >
       <QueryList
         query={query}

@@ -1,10 +1,7 @@
 import { EvaluationDetail } from './components/EvaluationDetail';
 import { EvaluationForm } from './components/EvaluationForm';
 import { useEvaluation } from './hooks/useEvaluation';
-import { QueryPlaceholder } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Skeleton } from '../../components/Skeleton';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { useSession } from '../../hooks/useSession';
 import { evaluationStrings } from '../../i18n/evaluations';
 import { isUnfinished } from '../../utils/evaluations';
@@ -15,13 +12,7 @@ export function EvaluationScreen({ route }) {
   const { query, evaluation } = useEvaluation(route.params);
 
   if (!evaluation) {
-    return (
-      <Screen title={evaluationStrings.evaluation}>
-        <ScrollBody>
-          <QueryPlaceholder query={query} skeleton={<Skeleton shape="cards" />} />
-        </ScrollBody>
-      </Screen>
-    );
+    return <PlaceholderScreen title={evaluationStrings.evaluation} query={query} />;
   }
 
   const isEditable =

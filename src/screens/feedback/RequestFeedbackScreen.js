@@ -4,11 +4,11 @@ import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { TemplateRows } from './components/TemplateRows';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ControlledField } from '../../components/ControlledField';
 import { DateChips } from '../../components/DateFields';
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { PeopleField } from '../../components/PeopleField';
 import { Screen } from '../../components/Screen';
@@ -60,9 +60,7 @@ export function RequestFeedbackScreen({ navigation }) {
       title={feedbackStrings.requestTitle}
       footer={
         <>
-          <AppText variant="caption" color="textMuted" isCentered>
-            {feedbackStrings.dueHint}
-          </AppText>
+          <Footnote>{feedbackStrings.dueHint}</Footnote>
           <Button
             label={feedbackStrings.sendRequest}
             isBusy={send.isPending}

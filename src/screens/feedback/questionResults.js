@@ -1,14 +1,8 @@
 // Describes the aggregated answers to one question, for the screen and the PDF alike.
 import { feedbackStrings } from '../../i18n/feedback';
 import { questionStrings } from '../../i18n/questions';
-import { DEFAULT_SCALE_POINT_COUNT, MAX_MILESTONE_LEVEL } from '../../utils/answers';
+import { getMaxRating } from '../../utils/answers';
 import { joinDetails } from '../../utils/text';
-
-export function getMaxRating({ type, options }) {
-  return type === 'milestone'
-    ? MAX_MILESTONE_LEVEL
-    : (options?.length ?? DEFAULT_SCALE_POINT_COUNT);
-}
 
 export function hasAnswers({ answerCounts, comments }) {
   return answerCounts.length > 0 || comments.length > 0;

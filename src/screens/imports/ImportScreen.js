@@ -1,6 +1,6 @@
 import { ColumnGuide } from './components/ColumnGuide';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -21,9 +21,7 @@ export function ImportScreen({ kind, onChangeKind, onChooseFile }) {
       title={importStrings.title}
       footer={
         <>
-          <AppText isCentered variant="caption" color="textMuted">
-            {importStrings.formats}
-          </AppText>
+          <Footnote>{importStrings.formats}</Footnote>
           <Button
             icon="document-attach-outline"
             label={importStrings.chooseFile}

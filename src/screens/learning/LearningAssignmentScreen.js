@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ControlledField } from '../../components/ControlledField';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -52,11 +53,7 @@ function LearningAssignment({ id }) {
 
   const footer = (
     <>
-      {isOffline && (
-        <AppText variant="caption" color="textMuted" isCentered>
-          {learningStrings.completionNeedsConnection}
-        </AppText>
-      )}
+      {isOffline && <Footnote>{learningStrings.completionNeedsConnection}</Footnote>}
       <Button
         icon="checkmark"
         label={learningStrings.markComplete}

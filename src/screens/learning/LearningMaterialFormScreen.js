@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,9 +6,9 @@ import { useForm } from 'react-hook-form';
 import { AttachmentsField } from './components/AttachmentsField';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
-import { DUE_DAY_OFFSETS, DateChips } from '../../components/DateFields';
+import { DueDateField, getDefaultDueDate } from '../../components/DueDateField';
 import { PeopleField } from '../../components/PeopleField';
-import { QueryPlaceholder } from '../../components/QueryView';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
@@ -26,7 +25,7 @@ import { buildNameRules, buildTextRules } from '../../utils/formRules';
 import { useDocumentUpload } from '../documents/hooks/useDocumentUpload';
 
 function createEmptyMaterial() {
-  const dueAt = getDueInstant(dayjs().add(DUE_DAY_OFFSETS[0], 'day'));
+  const dueAt = getDueInstant(getDefaultDueDate());
   return { id: randomUUID(), title: '', body: '', dueAt, attachments: [], learners: [] };
 }
 
@@ -41,13 +40,7 @@ function ExistingMaterialForm({ id }) {
   const query = useQuery(getLearningMaterialQuery(id));
   if (query.data) return <MaterialForm material={query.data} />;
 
-  return (
-    <Screen isModal title={learningStrings.editAssignment}>
-      <ScrollBody>
-        <QueryPlaceholder query={query} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PlaceholderScreen isModal title={learningStrings.editAssignment} query={query} />;
 }
 
 function MaterialForm({ material, isNew = false }) {
@@ -135,13 +128,7 @@ function MaterialForm({ material, isNew = false }) {
           hint={hasFinishedLearners && learningStrings.finishedLearnersHint}
           isMultiple
         />
-        <ControlledField
-          control={control}
-          name="dueAt"
-          component={DateChips}
-          label={learningStrings.dueDate}
-          dayOffsets={DUE_DAY_OFFSETS}
-        />
+        <DueDateField control={control} label={learningStrings.dueDate} />
       </ScrollBody>
     </Screen>
   );

@@ -12,9 +12,13 @@ import { learningStrings } from '../../i18n/learning';
 import { getLearningMaterialsQuery } from '../../services/learningApi';
 import { formatDate, isPast } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { SendReminderButton } from '../notifications/components/SendReminderButton';
 
 export function LearningMaterialsScreen({ navigation }) {
   const query = useInfiniteQuery(getLearningMaterialsQuery());
+  const hasOutstandingMaterial = query.data?.some(
+    (material) => material.completedCount < material.assignedCount,
+  );
 
   return (
     <Screen
@@ -29,6 +33,11 @@ export function LearningMaterialsScreen({ navigation }) {
     >
       <QueryList
         query={query}
+        header={
+          hasOutstandingMaterial && (
+            <SendReminderButton type="learning" variant="outlined" isSmall />
+          )
+        }
         getSectionTitle={(material) =>
           isPast(material.dueAt) ? learningStrings.past : learningStrings.upcoming
         }

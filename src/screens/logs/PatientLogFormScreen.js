@@ -1,14 +1,14 @@
 import { DiagnosisField } from './components/DiagnosisField';
 import { AgeBandField, LogDateField, SupervisorField } from './components/LogFields';
-import { LogPlaceholder } from './components/LogPlaceholder';
-import { useLog } from './hooks/useLog';
 import { useLogForm } from './hooks/useLogForm';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ControlledField } from '../../components/ControlledField';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RESOURCES } from '../../constants/resources';
+import { useLog } from '../../hooks/useLog';
 import { useSyncedList } from '../../hooks/useSyncedRecords';
 import { commonStrings } from '../../i18n/common';
 import { logStrings } from '../../i18n/logs';
@@ -22,7 +22,8 @@ const SETTING_OPTIONS = buildOptions(logStrings.settings);
 export function PatientLogFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log } = useLog(RESOURCES.patientLogs, id);
-  if (id && !log) return <LogPlaceholder isModal title={logStrings.editPatientLog} query={query} />;
+  if (id && !log)
+    return <PlaceholderScreen isModal title={logStrings.editPatientLog} query={query} />;
 
   return <PatientLogForm key={id} editedLog={log} />;
 }

@@ -2,18 +2,18 @@ import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
 import { AgeBandField, LogDateField, SupervisorField } from './components/LogFields';
-import { LogPlaceholder } from './components/LogPlaceholder';
 import { QuickPickField } from './components/QuickPickField';
-import { useLog } from './hooks/useLog';
 import { useLogForm } from './hooks/useLogForm';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ControlledField } from '../../components/ControlledField';
 import { Column } from '../../components/Layout';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
+import { useLog } from '../../hooks/useLog';
 import { useSession } from '../../hooks/useSession';
 import { useSyncedList } from '../../hooks/useSyncedRecords';
 import { commonStrings } from '../../i18n/common';
@@ -35,7 +35,8 @@ function getRepeatedValues({ role = null, supervisorId = null, ageBand = null } 
 export function ProcedureLogFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log } = useLog(RESOURCES.procedureLogs, id);
-  if (id && !log) return <LogPlaceholder isModal title={logStrings.editProcedure} query={query} />;
+  if (id && !log)
+    return <PlaceholderScreen isModal title={logStrings.editProcedure} query={query} />;
 
   return <ProcedureLogForm key={id} editedLog={log} />;
 }

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { LogDetail } from './components/LogDetail';
-import { LogPlaceholder } from './components/LogPlaceholder';
-import { useLog } from './hooks/useLog';
 import { useLogPermissions } from './hooks/useLogPermissions';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { PROCEDURE_LOG } from '../../constants/logTypes';
 import { USER_ROLES } from '../../constants/roles';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { VERIFICATION_STATUSES } from '../../constants/verification';
+import { useLog } from '../../hooks/useLog';
 import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useSession } from '../../hooks/useSession';
 import { logReviewStrings, logStrings } from '../../i18n/logs';
@@ -26,7 +26,7 @@ function formatRole(log) {
 
 export function ProcedureLogScreen({ route }) {
   const { query, log } = useLog(PROCEDURE_LOG.resource, route.params.id);
-  if (!log) return <LogPlaceholder title={logStrings.procedure} query={query} />;
+  if (!log) return <PlaceholderScreen title={logStrings.procedure} query={query} />;
 
   return <ProcedureLogDetail key={log.id} log={log} query={query} />;
 }

@@ -7,10 +7,9 @@ import { ReadReceiptsSheet } from './components/ReadReceiptsSheet';
 import { ReplyForm } from './components/ReplyForm';
 import { useMarkThreadRead } from './hooks/useMarkThreadRead';
 import { Notice } from '../../components/Notice';
-import { QueryPlaceholder, RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Skeleton } from '../../components/Skeleton';
 import { useSession } from '../../hooks/useSession';
 import { messageStrings } from '../../i18n/messages';
 import { getMessagesQuery, getThreadQuery } from '../../services/messagesApi';
@@ -28,14 +27,7 @@ export function ThreadScreen({ route }) {
 
   const refetch = () => Promise.all([threadQuery.refetch(), messagesQuery.refetch()]);
   return (
-    <Screen title={messageStrings.threadTitle}>
-      <ScrollBody>
-        <QueryPlaceholder
-          query={{ ...unloadedQuery, refetch }}
-          skeleton={<Skeleton shape="cards" count={2} />}
-        />
-      </ScrollBody>
-    </Screen>
+    <PlaceholderScreen title={messageStrings.threadTitle} query={{ ...unloadedQuery, refetch }} />
   );
 }
 

@@ -13,8 +13,8 @@ import {
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Notice } from '../../components/Notice';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { QueryList } from '../../components/QueryList';
-import { FormPlaceholderScreen } from '../../components/questions/FormPlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useSession } from '../../hooks/useSession';
@@ -27,7 +27,7 @@ export function MilestonesScreen({ navigation, route }) {
   const userId = route.params?.userId ?? user.id;
   const { query, report, isOwnReport, selfLabel } = useMilestoneReport(userId);
   const [chosenStartDate, setChosenStartDate] = useState(null);
-  if (!report) return <FormPlaceholderScreen title={milestoneStrings.title} query={query} />;
+  if (!report) return <PlaceholderScreen title={milestoneStrings.title} query={query} />;
 
   const { subject, periods, unfinishedSelfAssessmentId } = report;
   const period =

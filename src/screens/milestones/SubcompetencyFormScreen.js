@@ -7,11 +7,10 @@ import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ControlledField } from '../../components/ControlledField';
 import { Column } from '../../components/Layout';
-import { FormPlaceholderScreen } from '../../components/questions/FormPlaceholderScreen';
-import { RowGroup } from '../../components/RowGroup';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchField } from '../../components/SwitchField';
 import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -39,7 +38,7 @@ export function SubcompetencyFormScreen({ route }) {
     ? query.data?.find((candidate) => candidate.id === id)
     : NEW_SUBCOMPETENCY;
   if (!subcompetency)
-    return <FormPlaceholderScreen isModal title={subcompetencyStrings.editTitle} query={query} />;
+    return <PlaceholderScreen isModal title={subcompetencyStrings.editTitle} query={query} />;
 
   const competencyNames = groupByCompetency(query.data ?? []).map((group) => group.name);
   return <SubcompetencyForm subcompetency={subcompetency} competencyNames={competencyNames} />;
@@ -99,15 +98,12 @@ function SubcompetencyForm({ subcompetency, competencyNames }) {
           names={competencyNames}
         />
         {isStored && (
-          <RowGroup>
-            <ControlledField
-              control={control}
-              name="isArchived"
-              component={SwitchRow}
-              label={subcompetencyStrings.isArchived}
-              hint={subcompetencyStrings.isArchivedHint}
-            />
-          </RowGroup>
+          <SwitchField
+            control={control}
+            name="isArchived"
+            label={subcompetencyStrings.isArchived}
+            hint={subcompetencyStrings.isArchivedHint}
+          />
         )}
 
         <Column gap="none">

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { YearEndCard } from './components/YearEndCard';
 import { YearEndHeader } from './components/YearEndHeader';
 import { buildDecisions, countDecisions, getYearEndAction } from './yearEndDecisions';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -67,9 +67,7 @@ function AdvanceYearForm({ query }) {
       footer={
         hasTrainees && (
           <>
-            <AppText isCentered variant="caption" color="textMuted">
-              {academicYearStrings.formatCounts(counts)}
-            </AppText>
+            <Footnote>{academicYearStrings.formatCounts(counts)}</Footnote>
             <Button
               label={academicYearStrings.review}
               disabled={counts.hold === decisions.length}

@@ -4,6 +4,7 @@ import { LabeledValue } from './components/LabeledValue';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Inset } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ReviewCard } from '../../components/ReviewCard';
@@ -47,9 +48,7 @@ export function IssuedSetupCodeScreen({ route, navigation }) {
               <AppText selectable isCentered variant="statistic" color="accent">
                 {setupCode}
               </AppText>
-              <AppText isCentered variant="caption" color="textMuted">
-                {setupCodeStrings.lifetime}
-              </AppText>
+              <Footnote>{setupCodeStrings.lifetime}</Footnote>
             </Column>
           )}
           <Inset gap="sm">

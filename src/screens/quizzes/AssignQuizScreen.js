@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
-import { DUE_DAY_OFFSETS, DateChips } from '../../components/DateFields';
+import { DueDateField, getDefaultDueDate } from '../../components/DueDateField';
 import { PeopleField } from '../../components/PeopleField';
 import { PickerField } from '../../components/PickerField';
 import { Screen } from '../../components/Screen';
@@ -35,7 +34,7 @@ export function AssignQuizScreen({ route }) {
     defaultValues: {
       templateId: route.params?.templateId ?? null,
       userIds: [],
-      dueAt: formatApiDate(dayjs().add(DUE_DAY_OFFSETS[0], 'day')),
+      dueAt: getDefaultDueDate(),
     },
   });
   const { control } = form;
@@ -81,14 +80,7 @@ export function AssignQuizScreen({ route }) {
           hint={quizStrings.learnersHint}
           isMultiple
         />
-        <ControlledField
-          control={control}
-          name="dueAt"
-          component={DateChips}
-          label={quizStrings.dueDate}
-          dayOffsets={DUE_DAY_OFFSETS}
-          minDate={formatApiDate()}
-        />
+        <DueDateField control={control} label={quizStrings.dueDate} minDate={formatApiDate()} />
       </ScrollBody>
     </Screen>
   );

@@ -7,9 +7,9 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryList } from '../../components/QueryList';
-import { FormPlaceholderScreen } from '../../components/questions/FormPlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ROUTE_NAMES } from '../../constants/routeNames';
@@ -24,7 +24,7 @@ export function QuizResultDetailScreen({ navigation, route }) {
   const [view, setView] = useState('submitted');
   const query = useQuery(getQuizResultsQuery(templateId));
   const results = query.data;
-  if (!results) return <FormPlaceholderScreen title={quizStrings.quiz} query={query} />;
+  if (!results) return <PlaceholderScreen title={quizStrings.quiz} query={query} />;
 
   const header = (
     <>

@@ -9,6 +9,7 @@ import { ROUTE_NAMES } from '../../constants/routeNames';
 import { quizStrings } from '../../i18n/quizzes';
 import { getQuizTotalsQuery } from '../../services/quizzesApi';
 import { joinDetails } from '../../utils/text';
+import { SendReminderButton } from '../notifications/components/SendReminderButton';
 
 function describeTotals(totals) {
   if (totals.assignedCount === 0) return quizStrings.notAssigned;
@@ -21,6 +22,9 @@ function describeTotals(totals) {
 
 export function QuizResultsScreen({ navigation }) {
   const query = useInfiniteQuery(getQuizTotalsQuery());
+  const hasOutstandingQuiz = query.data?.some(
+    (totals) => totals.submittedCount < totals.assignedCount,
+  );
 
   return (
     <Screen
@@ -36,6 +40,7 @@ export function QuizResultsScreen({ navigation }) {
     >
       <QueryList
         query={query}
+        header={hasOutstandingQuiz && <SendReminderButton type="quiz" variant="outlined" isSmall />}
         getKey={(totals) => totals.templateId}
         renderItem={(totals) => (
           <LinkRow

@@ -5,10 +5,10 @@ import {
   getDefaultDateRange,
   resolveDateRange,
 } from './components/DateRangeFields';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { FieldFrame } from '../../components/FieldFrame';
+import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { PickerField } from '../../components/PickerField';
 import { RowGroup } from '../../components/RowGroup';
@@ -79,9 +79,7 @@ function ExportForm({ title, recordTypes, isProgramExport = false }) {
       title={title}
       footer={
         <>
-          <AppText variant="caption" color="textMuted" isCentered>
-            {exportStrings.shareHint}
-          </AppText>
+          <Footnote>{exportStrings.shareHint}</Footnote>
           <Button
             icon="share-outline"
             label={exportStrings.share}

@@ -1,15 +1,12 @@
 // What the summary's screen and PDF both state.
 import { summaryStrings } from '../../i18n/reports';
+import { hasThreshold } from '../../utils/competency';
 import { formatRoles } from '../../utils/people';
-import { joinDetails } from '../../utils/text';
+import { formatPercentage, joinDetails } from '../../utils/text';
 import { hasLevel } from '../milestones/milestoneFigures';
 
 export function describeTrainee(trainee) {
   return joinDetails(trainee.programName, formatRoles(trainee));
-}
-
-export function hasThreshold({ requiredCount, isArchived }) {
-  return requiredCount > 0 && !isArchived;
 }
 
 export function describeDutyTotals({ hours, shiftCount }) {
@@ -62,9 +59,7 @@ export function listHeadlineFigures({
     {
       label: summaryStrings.attendance,
       value:
-        expectedCount > 0
-          ? summaryStrings.formatPercentage((attendedCount / expectedCount) * 100)
-          : summaryStrings.noValue,
+        expectedCount > 0 ? formatPercentage(attendedCount, expectedCount) : summaryStrings.noValue,
       tone: 'info',
     },
   ];

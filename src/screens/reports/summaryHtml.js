@@ -6,14 +6,14 @@ import {
   describeAttendance,
   describeDutyTotals,
   describeTrainee,
-  hasThreshold,
   listHeadlineFigures,
   listRatedSubcompetencies,
 } from './summaryFigures';
 import { LIGHT_TOKENS } from '../../constants/designTokens';
 import { feedbackStrings } from '../../i18n/feedback';
 import { summaryStrings as strings } from '../../i18n/reports';
-import { joinDetails } from '../../utils/text';
+import { hasThreshold } from '../../utils/competency';
+import { formatPercentage, joinDetails } from '../../utils/text';
 import { formatAnswerCounts, formatMean } from '../feedback/questionResults';
 import { describeRatingCounts, formatLevel, formatPeriod } from '../milestones/milestoneFigures';
 
@@ -134,7 +134,7 @@ function renderQuizzes(quizzes) {
     quizzes.map(({ title, submittedAt, score }) => [
       title,
       formatFullDate(submittedAt),
-      strings.formatPercentage(score),
+      formatPercentage(score),
     ]),
   );
 }

@@ -6,7 +6,6 @@ import { WeekStrip } from './components/WeekStrip';
 import { KIND_OPTIONS } from './entryForm';
 import { useSelectedDate } from './hooks/useSelectedDate';
 import { isRotation, overlapsDate } from './scheduleEntries';
-import { formatDateRange, formatTimeRange } from './scheduleFormats';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -20,6 +19,7 @@ import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { commonStrings } from '../../i18n/common';
 import { programScheduleStrings, rotationStrings, scheduleStrings } from '../../i18n/schedules';
 import { getProgramScheduleQuery } from '../../services/schedulesApi';
+import { formatDateRange, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 const NO_FILTER = { userId: null, kind: null };

@@ -5,8 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Agenda } from './components/Agenda';
 import { WeekStrip } from './components/WeekStrip';
 import { useSelectedDate } from './hooks/useSelectedDate';
-import { listWeekDates } from './scheduleEntries';
-import { formatMonth } from './scheduleFormats';
 import { LinkRow } from '../../components/LinkRow';
 import { QueryView } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
@@ -20,6 +18,7 @@ import { commonStrings } from '../../i18n/common';
 import { calendarFeedStrings, scheduleStrings } from '../../i18n/schedules';
 import { getScheduleQuery } from '../../services/schedulesApi';
 import { buildOptions } from '../../utils/collections';
+import { formatMonth, listWeekDates } from '../../utils/dates';
 import { ScannerLinkRow } from '../conferences/components/ScannerLinkRow';
 
 const VIEW_OPTIONS = buildOptions(scheduleStrings.views);

@@ -1,8 +1,6 @@
 // Places schedule entries on the phone's calendar. A `date` is YYYY-MM-DD.
 import dayjs from 'dayjs';
 
-import { DAYS_PER_WEEK, formatApiDate, getWeekStart } from '../../utils/dates';
-
 export const KIND_COLORS = {
   rotation: 'info',
   clinic: 'success',
@@ -12,14 +10,6 @@ export const KIND_COLORS = {
 
 export function isRotation(entry) {
   return entry.kind === 'rotation';
-}
-
-/** Returns the dates from Monday to Sunday of the week of `date`. */
-export function listWeekDates(date) {
-  const weekStart = getWeekStart(date);
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    formatApiDate(weekStart.add(index, 'day')),
-  );
 }
 
 export function startsBeforeDate(entry, date) {

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { endsAfterDate, isRotation, startsBeforeDate } from './scheduleEntries';
 import { commonStrings } from '../../i18n/common';
 import { scheduleStrings } from '../../i18n/schedules';
-import { countDaysFromToday, formatDate, formatTime } from '../../utils/dates';
+import { countDaysFromToday, formatDate, formatTime, formatWeekdayTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 const MINUTES_PER_HOUR = 60;
@@ -12,17 +12,6 @@ const MINUTES_PER_HOUR = 60;
 export function formatDayHeading(value) {
   const relativeDay = commonStrings.relativeDays[countDaysFromToday(value)];
   return relativeDay ?? `${dayjs(value).format('dddd')}, ${formatDate(value)}`;
-}
-
-/** "Jan 4 – Jan 31" */
-export function formatDateRange(firstDate, lastDate) {
-  return `${dayjs(firstDate).format('MMM D')} – ${formatDate(lastDate)}`;
-}
-
-/** "12:00–13:00", or "19:00–Tue 07:00" for an end on another day. */
-export function formatTimeRange(start, end) {
-  const isSameDay = dayjs(start).isSame(end, 'day');
-  return `${formatTime(start)}–${isSameDay ? formatTime(end) : formatWeekdayTime(end)}`;
 }
 
 /** "24 h" or "1 h 15 min" */
@@ -70,14 +59,4 @@ function formatMultiDayDetail(entry, date) {
   return startsBeforeDate(entry, date)
     ? scheduleStrings.formatSince(formatWeekdayTime(entry.start))
     : null;
-}
-
-/** "Tue 07:00" */
-export function formatWeekdayTime(instant) {
-  return `${dayjs(instant).format('ddd')} ${formatTime(instant)}`;
-}
-
-/** "January 2027" */
-export function formatMonth(value) {
-  return dayjs(value).format('MMMM YYYY');
 }

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { LinkRow } from '../../components/LinkRow';
 import { ReviewCard } from '../../components/ReviewCard';
 import { RowGroup } from '../../components/RowGroup';
@@ -92,9 +92,7 @@ export function AccountSettingsScreen() {
           label={settingsStrings.signOut}
           onPress={confirmSignOut}
         />
-        <AppText variant="caption" color="textMuted" isCentered>
-          {settingsStrings.formatVersion(Constants.expoConfig.version)}
-        </AppText>
+        <Footnote>{settingsStrings.formatVersion(Constants.expoConfig.version)}</Footnote>
       </ScrollBody>
     </Screen>
   );

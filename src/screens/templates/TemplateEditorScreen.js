@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { TemplateEditor } from './components/TemplateEditor';
 import { buildTemplateValues } from './templateValues';
-import { FormPlaceholderScreen } from '../../components/questions/FormPlaceholderScreen';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { STARTER_TEMPLATES } from '../../i18n/starterTemplates';
 import { templateStrings } from '../../i18n/templates';
 import { getTemplateQuery } from '../../services/templatesApi';
@@ -18,8 +18,7 @@ export function TemplateEditorScreen({ route }) {
 
 function StoredTemplateEditor({ id, isCopy }) {
   const query = useQuery(getTemplateQuery(id));
-  if (!query.data)
-    return <FormPlaceholderScreen isModal title={templateStrings.form} query={query} />;
+  if (!query.data) return <PlaceholderScreen isModal title={templateStrings.form} query={query} />;
 
   const values = buildTemplateValues(query.data);
   if (!isCopy) return <TemplateEditor templateId={id} defaultValues={values} />;

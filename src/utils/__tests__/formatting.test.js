@@ -1,4 +1,4 @@
-import { formatApiDate, getWeekStart } from '../dates';
+import { formatApiDate, formatDateRange, getWeekStart } from '../dates';
 import { formatInitials, formatShortName } from '../people';
 import { filterBySearch } from '../text';
 
@@ -22,4 +22,12 @@ test('search ignores case, accents and word order', () => {
 
 test('a Sunday belongs to the week that started the Monday before', () => {
   expect(formatApiDate(getWeekStart('2027-01-10'))).toBe('2027-01-04');
+});
+
+test.each([
+  ['2020-01-04', '2020-01-04', 'Jan 4, 2020'],
+  ['2020-01-04', '2020-01-31', 'Jan 4 – Jan 31, 2020'],
+  ['2019-12-30', '2020-01-05', 'Dec 30, 2019 – Jan 5, 2020'],
+])('formats the range from %s to %s', (startDate, endDate, expectedText) => {
+  expect(formatDateRange(startDate, endDate)).toBe(expectedText);
 });

@@ -10,11 +10,8 @@ import {
   pressControl,
   renderApp,
 } from '../../../../tests/support/renderApp';
-import {
-  createCmeTemplate,
-  createConference,
-  createTraineeProgram,
-} from '../../../../tests/support/scheduleFixtures';
+import { createCmeTemplate, createConference } from '../../../../tests/support/scheduleFixtures';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { formatApiDate } from '../../../utils/dates';
 

@@ -8,11 +8,8 @@ import {
   renderApp,
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
-import {
-  createCmeTemplate,
-  createConference,
-  createTraineeProgram,
-} from '../../../../tests/support/scheduleFixtures';
+import { createCmeTemplate, createConference } from '../../../../tests/support/scheduleFixtures';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { QrScanner } from '../../../adapters/QrScanner';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 

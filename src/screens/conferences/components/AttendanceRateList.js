@@ -13,13 +13,12 @@ import { commonStrings } from '../../../i18n/common';
 import { attendanceStrings } from '../../../i18n/conferences';
 import { getAttendanceRatesQuery } from '../../../services/attendanceApi';
 import { buildOptions } from '../../../utils/collections';
-import { formatApiDate } from '../../../utils/dates';
+import { formatApiDate, getAcademicYearStart } from '../../../utils/dates';
 import { formatRoles } from '../../../utils/people';
 import { joinDetails } from '../../../utils/text';
 
 export const DEFAULT_RATE_FILTER = { role: USER_ROLES.trainee, period: 'academicYear' };
 
-const JULY_INDEX = 6;
 const PERIOD_DAY_COUNTS = { month: 30, quarter: 90 };
 const PERIOD_OPTIONS = buildOptions(attendanceStrings.periods);
 const ROLE_OPTIONS = Object.values(USER_ROLES).map((role) => ({
@@ -28,8 +27,7 @@ const ROLE_OPTIONS = Object.values(USER_ROLES).map((role) => ({
 }));
 
 function getPeriodStart(period) {
-  if (period === 'academicYear')
-    return dayjs().subtract(JULY_INDEX, 'month').month(JULY_INDEX).startOf('month');
+  if (period === 'academicYear') return getAcademicYearStart();
   return dayjs().subtract(PERIOD_DAY_COUNTS[period], 'day');
 }
 

@@ -1,8 +1,8 @@
 // What a conference's detail says about the user's own attendance, and their next step.
 import { useNavigation } from '@react-navigation/native';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Footnote } from '../../../components/Footnote';
 import { Notice } from '../../../components/Notice';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -81,9 +81,9 @@ export function AttendanceFooter({ conference, now }) {
   // The button works outside the window too, because the phone's clock may be wrong.
   return (
     <>
-      <AppText variant="caption" color="textMuted" isCentered>
+      <Footnote>
         {isOpen && isOffline ? checkInStrings.needsConnection : describeWindow(conference, now)}
-      </AppText>
+      </Footnote>
       <Button
         variant={isOpen ? 'filled' : 'outlined'}
         icon="qr-code-outline"

@@ -6,8 +6,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Layout';
 import { useSession } from '../../../hooks/useSession';
 import { conferenceStrings } from '../../../i18n/conferences';
-import { formatRelativeDate } from '../../../utils/dates';
-import { formatTimeRange } from '../../schedules/scheduleFormats';
+import { formatRelativeDate, formatTimeRange } from '../../../utils/dates';
 import { formatProgress } from '../conferenceFormats';
 
 export function ConferenceCard({ conference, now }) {

@@ -8,8 +8,8 @@ import { QueryList } from '../../../components/QueryList';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { attendanceStrings, cmeStrings, programConferenceStrings } from '../../../i18n/conferences';
 import { getManagedConferencesQuery } from '../../../services/conferencesApi';
+import { formatMonth, formatWeekdayTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { formatMonth, formatWeekdayTime } from '../../schedules/scheduleFormats';
 
 /** The program's conferences of `period`. A row opens `routeName` with the conference's id. */
 export function ManagedConferenceList({ period, routeName, emptyAction }) {

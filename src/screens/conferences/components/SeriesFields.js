@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { ControlledField } from '../../../components/ControlledField';
 import { DateField } from '../../../components/DateFields';
-import { RowGroup } from '../../../components/RowGroup';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SwitchField } from '../../../components/SwitchField';
 import { programConferenceStrings } from '../../../i18n/conferences';
 
 /** Makes a new conference the first of a weekly series. */
@@ -12,15 +11,12 @@ export function RepeatFields({ control }) {
 
   return (
     <>
-      <RowGroup>
-        <ControlledField
-          control={control}
-          name="isRepeating"
-          component={SwitchRow}
-          label={programConferenceStrings.repeat}
-          hint={programConferenceStrings.repeatHint}
-        />
-      </RowGroup>
+      <SwitchField
+        control={control}
+        name="isRepeating"
+        label={programConferenceStrings.repeat}
+        hint={programConferenceStrings.repeatHint}
+      />
       {isRepeating && (
         <ControlledField
           control={control}
@@ -37,14 +33,11 @@ export function RepeatFields({ control }) {
 /** Extends an edit to the later conferences of the series. */
 export function FollowingWeeksField({ control }) {
   return (
-    <RowGroup>
-      <ControlledField
-        control={control}
-        name="includesFollowing"
-        component={SwitchRow}
-        label={programConferenceStrings.editFollowing}
-        hint={programConferenceStrings.editFollowingHint}
-      />
-    </RowGroup>
+    <SwitchField
+      control={control}
+      name="includesFollowing"
+      label={programConferenceStrings.editFollowing}
+      hint={programConferenceStrings.editFollowingHint}
+    />
   );
 }

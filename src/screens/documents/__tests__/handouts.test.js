@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { uploadFile } from '../../../../dev/lib/sampleFiles';
-import { createDocumentProgram, setPickedFile } from '../../../../tests/support/documentFixtures';
+import { setPickedFile } from '../../../../tests/support/documentFixtures';
 import {
   confirmDialog,
   pressButton,
@@ -10,13 +10,14 @@ import {
   restartApp,
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;
 let id;
 
 beforeEach(async () => {
-  program = await createDocumentProgram();
+  program = await createTraineeProgram();
   const start = dayjs().add(1, 'day');
   ({ id } = await program.admin.api.post('/admin/conferences', {
     title: 'Grand Rounds',

@@ -1,10 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  addPortfolioDocument,
-  createDocumentProgram,
-  setPickedFile,
-} from '../../../../tests/support/documentFixtures';
+import { addPortfolioDocument, setPickedFile } from '../../../../tests/support/documentFixtures';
 import { startFaultProxy } from '../../../../tests/support/faultProxy';
 import {
   confirmDialog,
@@ -14,14 +10,14 @@ import {
   signOutFromHome,
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
-import { getTestServer } from '../../../../tests/support/testProgram';
+import { createTraineeProgram, getTestServer } from '../../../../tests/support/testProgram';
 import { MAX_DOCUMENT_BYTES } from '../../../constants/documentTypes';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;
 
 beforeEach(async () => {
-  program = await createDocumentProgram();
+  program = await createTraineeProgram();
 });
 
 describe('for its owner', () => {

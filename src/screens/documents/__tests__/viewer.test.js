@@ -1,10 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPdf, buildWordDocument } from '../../../../dev/lib/sampleFiles';
-import {
-  addPortfolioDocument,
-  createDocumentProgram,
-} from '../../../../tests/support/documentFixtures';
+import { addPortfolioDocument } from '../../../../tests/support/documentFixtures';
 import { FAULTS, startFaultProxy } from '../../../../tests/support/faultProxy';
 import {
   pressButton,
@@ -12,7 +9,7 @@ import {
   renderApp,
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
-import { getTestServer } from '../../../../tests/support/testProgram';
+import { createTraineeProgram, getTestServer } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;
@@ -21,7 +18,7 @@ let device;
 let openRoute;
 
 beforeAll(async () => {
-  program = await createDocumentProgram();
+  program = await createTraineeProgram();
 });
 
 beforeEach(async () => {

@@ -9,6 +9,7 @@ import { useServices } from '../../../hooks/useServices';
 import { commonStrings } from '../../../i18n/common';
 import { documentStrings } from '../../../i18n/documents';
 import { getErrorMessage } from '../../../services/errors';
+import { formatPercentage } from '../../../utils/text';
 
 /** The progress or failure of `query`, which downloads `document`. */
 export function DownloadStatus({ document, query }) {
@@ -28,7 +29,7 @@ export function DownloadStatus({ document, query }) {
             value={progress}
             max={1}
             label={documentStrings.downloading}
-            caption={documentStrings.formatPercentage(progress)}
+            caption={formatPercentage(progress, 1)}
           />
         </ListRow>
       </RowGroup>

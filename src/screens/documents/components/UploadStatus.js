@@ -8,6 +8,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { commonStrings } from '../../../i18n/common';
 import { documentStrings } from '../../../i18n/documents';
 import { getErrorMessage } from '../../../services/errors';
+import { formatPercentage } from '../../../utils/text';
 
 /** The progress or failure of `upload`, a `useDocumentUpload`. */
 export function UploadStatus({ upload }) {
@@ -56,7 +57,7 @@ export function UploadStatus({ upload }) {
           value={progress}
           max={1}
           label={documentStrings.uploading}
-          caption={documentStrings.formatPercentage(progress)}
+          caption={formatPercentage(progress, 1)}
         />
       </ListRow>
     </RowGroup>

@@ -1,11 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { getDate, getInstant } from '../../../../dev/lib/relativeDates';
 import {
   buildShift,
-  createDutyProgram,
-  getDate,
-  getInstant,
   logShift,
   pickFieldValue,
   waitForStoredShifts,
@@ -18,6 +16,7 @@ import {
   renderApp,
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function openOffline(trainee, route, params) {
@@ -30,7 +29,7 @@ async function openOffline(trainee, route, params) {
 }
 
 test('moves an end before the start to the next day, and says so', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await renderApp(trainee, { route: ROUTE_NAMES.dutyEntryForm });
 
   await pickFieldValue('Start', '16:00');
@@ -42,7 +41,7 @@ test('moves an end before the start to the next day, and says so', async () => {
 });
 
 test('logs a week of equal shifts in one form, without the Sunday on which it is entered', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await renderApp(trainee, { route: ROUTE_NAMES.dutyEntryForm });
   await pressButton('Other');
   await pickDateOrTime('2026-08-09');
@@ -59,7 +58,7 @@ test.each([
   ['In 2 days', 'A shift can’t be longer than 36 h'],
   ['Next day', 'Overlaps an existing entry'],
 ])('offline, an end at 06:00 on "%s" shows "%s" and keeps the input', async (endDay, message) => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await logShift(trainee, buildShift(0));
   await openOffline(trainee, ROUTE_NAMES.dutyEntryForm);
   await pickFieldValue('End', '06:00');
@@ -72,7 +71,7 @@ test.each([
 });
 
 test('names the repeated day that overlaps an entry', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   const [start, end] = ['07:00', '17:00'].map((time) => dayjs(`2026-08-04T${time}`).toISOString());
   await logShift(trainee, { start, end, shiftType: 'regular' });
   await openOffline(trainee, ROUTE_NAMES.dutyEntryForm);
@@ -86,7 +85,7 @@ test('names the repeated day that overlaps an entry', async () => {
 });
 
 test('edits offline an entry that was never opened before', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   const { id } = await logShift(trainee, buildShift(-1));
   const { reconnect } = await openOffline(trainee, ROUTE_NAMES.dutyEntry, { id });
 
@@ -101,7 +100,7 @@ test('edits offline an entry that was never opened before', async () => {
 });
 
 test('shows the failure of an edit that arrives after verification', async () => {
-  const { admin, trainee } = await createDutyProgram();
+  const { admin, trainee } = await createTraineeProgram();
   const entry = await logShift(trainee, buildShift(-1));
   const { reconnect } = await openOffline(trainee, ROUTE_NAMES.dutyEntry, { id: entry.id });
   await pressButton('Edit');
@@ -118,7 +117,7 @@ test('shows the failure of an edit that arrives after verification', async () =>
 });
 
 test('shows a verified entry as locked', async () => {
-  const { admin, trainee } = await createDutyProgram();
+  const { admin, trainee } = await createTraineeProgram();
   const entry = await logShift(trainee, buildShift(-1));
   await admin.api.post('/admin/duty-entries/verify', { entries: [entry] });
 
@@ -129,7 +128,7 @@ test('shows a verified entry as locked', async () => {
 });
 
 test('deletes an entry after confirmation', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   const { id } = await logShift(trainee, buildShift(-1));
   await renderApp(trainee, { route: ROUTE_NAMES.dutyEntry, params: { id } });
 
@@ -140,7 +139,7 @@ test('deletes an entry after confirmation', async () => {
 });
 
 test('edits leave that exists only in the queue', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   const { reconnect } = await openOffline(trainee, ROUTE_NAMES.leavePeriods);
   await pressButton('Log leave');
   await pressButton('Save');
@@ -159,7 +158,7 @@ test('edits leave that exists only in the queue', async () => {
 });
 
 test('moves the last day of leave along with a later first day', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await renderApp(trainee, { route: ROUTE_NAMES.leaveForm });
 
   await pickFieldValue('First day', getDate(10));
@@ -169,7 +168,7 @@ test('moves the last day of leave along with a later first day', async () => {
 });
 
 test('refuses leave that ends before it starts', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await renderApp(trainee, { route: ROUTE_NAMES.leaveForm });
   await pickFieldValue('Last day', getDate(-1));
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildShift, createDutyProgram, logShift } from '../../../../tests/support/dutyFixtures';
+import { buildShift, logShift } from '../../../../tests/support/dutyFixtures';
 import {
   confirmDialog,
   enterText,
@@ -8,10 +8,11 @@ import {
   pressControl,
   renderApp,
 } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function createProgramWithLongShift() {
-  const program = await createDutyProgram();
+  const program = await createTraineeProgram();
   return { ...program, entry: await logShift(program.trainee, buildShift(-3, { hours: 30 })) };
 }
 
@@ -143,7 +144,7 @@ describe('duty rules', () => {
     ['', 'Enter a whole number'],
     ['0', 'Enter a number from 1 to 26'],
   ])('refuses "%s" weeks with "%s"', async (text, message) => {
-    const { admin } = await createDutyProgram();
+    const { admin } = await createTraineeProgram();
     await renderApp(admin, { route: ROUTE_NAMES.dutyRules });
 
     await enterText('Weeks to average over', text);

@@ -3,17 +3,17 @@ import dayjs from 'dayjs';
 
 import {
   buildShift,
-  createDutyProgram,
   logShift,
   pickFieldValue,
   scheduleShift,
   waitForStoredShifts,
 } from '../../../../tests/support/dutyFixtures';
 import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function renderOneSuggestion() {
-  const program = await createDutyProgram();
+  const program = await createTraineeProgram();
   await scheduleShift(program, buildShift(-1));
   await renderApp(program.trainee, { route: ROUTE_NAMES.suggestedHours });
   return program;
@@ -21,7 +21,7 @@ async function renderOneSuggestion() {
 
 /** 312 h are logged, and a call of 16 h is scheduled in two days. */
 async function createProgramAtRisk() {
-  const program = await createDutyProgram();
+  const program = await createTraineeProgram();
   for (let day = -24; day < 0; day += 2)
     await logShift(program.trainee, buildShift(day, { hours: 26 }));
   await program.admin.api.put('/admin/duty-rules', {
@@ -33,7 +33,7 @@ async function createProgramAtRisk() {
 }
 
 test('logs a scheduled week in 2 taps from Home', async () => {
-  const program = await createDutyProgram();
+  const program = await createTraineeProgram();
   const shifts = [-5, -4, -3, -2, -1].map((day) => buildShift(day));
   await Promise.all(shifts.map((shift) => scheduleShift(program, shift)));
   await renderApp(program.trainee);

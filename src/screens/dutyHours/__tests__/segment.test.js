@@ -2,13 +2,13 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import {
   buildShift,
-  createDutyProgram,
   logShift,
   openDutySegment,
   pickFieldValue,
   waitForStoredShifts,
 } from '../../../../tests/support/dutyFixtures';
 import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 
 // Starts at midnight, so that today's occurrence has started whenever the test runs.
 const EARLY_SHIFT = { startTime: '00:00', hours: 0.5 };
@@ -22,7 +22,7 @@ async function renderSegment(trainee) {
 }
 
 test('logs the usual shift in 1 tap', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await logShift(trainee, buildShift(-1, EARLY_SHIFT));
   await renderSegment(trainee);
 
@@ -32,7 +32,7 @@ test('logs the usual shift in 1 tap', async () => {
 });
 
 test('removes the usual shift on Undo, also after it has synced', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await logShift(trainee, buildShift(-1, EARLY_SHIFT));
   await renderSegment(trainee);
   await pressButton('Add your usual shift');
@@ -44,7 +44,7 @@ test('removes the usual shift on Undo, also after it has synced', async () => {
 });
 
 test('shows the four-week average, this week’s hours and the free days', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await logShift(trainee, buildShift(-10));
   await logShift(trainee, buildShift(0, { hours: 12 }));
 
@@ -56,7 +56,7 @@ test('shows the four-week average, this week’s hours and the free days', async
 });
 
 test('shows the reason on a rejected entry', async () => {
-  const { admin, trainee } = await createDutyProgram();
+  const { admin, trainee } = await createTraineeProgram();
   const { id, revision } = await logShift(trainee, buildShift(-1));
   await admin.api.post(`/admin/duty-entries/${id}/reject`, { revision, reason: 'Wrong day' });
 
@@ -67,7 +67,7 @@ test('shows the reason on a rejected entry', async () => {
 });
 
 test('filters the cached entries while offline', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   await logShift(trainee, buildShift(-1));
   await logShift(trainee, buildShift(-2, { shiftType: 'call' }));
   const { setConnected } = await renderSegment(trainee);
@@ -82,7 +82,7 @@ test('filters the cached entries while offline', async () => {
 });
 
 test('edits an entry that exists only in the queue, and stores it once', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   const { setConnected } = await renderSegment(trainee);
   await screen.findByText('No hours logged yet');
   setConnected(false);
@@ -101,7 +101,7 @@ test('edits an entry that exists only in the queue, and stores it once', async (
 });
 
 test('marks an entry as failed when it overlaps one from another device', async () => {
-  const { trainee } = await createDutyProgram();
+  const { trainee } = await createTraineeProgram();
   const { setConnected } = await renderSegment(trainee);
   await screen.findByText('No hours logged yet');
   setConnected(false);

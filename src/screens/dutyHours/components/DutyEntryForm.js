@@ -18,7 +18,7 @@ import { useServices } from '../../../hooks/useServices';
 import { commonStrings } from '../../../i18n/common';
 import { dutyStrings } from '../../../i18n/dutyHours';
 import { buildOptions } from '../../../utils/collections';
-import { formatApiDate, formatWeekdayDate } from '../../../utils/dates';
+import { formatApiDate, formatWeekdayDate, listWeekDates } from '../../../utils/dates';
 import { formatHours, formatShiftSpan, getShiftHours } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
 import { useDutyEntries } from '../hooks/useDutyRecords';
@@ -30,7 +30,6 @@ import {
   getShiftPattern,
   hasOverlap,
   isCounted,
-  listWeekDates,
   sumHours,
 } from '../shifts';
 

@@ -4,8 +4,7 @@ import { Chip, ChipRow } from '../../../components/ChipGroup';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { dutyStrings } from '../../../i18n/dutyHours';
 import { toggleValue } from '../../../utils/collections';
-import { formatDate } from '../../../utils/dates';
-import { listWeekDates } from '../shifts';
+import { formatDate, listWeekDates } from '../../../utils/dates';
 
 const MONDAY_TO_FRIDAY = [0, 1, 2, 3, 4];
 

@@ -10,7 +10,8 @@ import { useServerMutation } from '../../../hooks/useServerMutation';
 import { commonStrings } from '../../../i18n/common';
 import { suggestionStrings } from '../../../i18n/dutyHours';
 import { dismissSuggestion, restoreSuggestion } from '../../../services/dutyHoursApi';
-import { formatShiftTimes, formatShiftTitle } from '../../../utils/dutyHours';
+import { formatTimeRange } from '../../../utils/dates';
+import { formatShiftTitle } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
 import { SHIFT_TYPE_APPEARANCES } from '../shifts';
 
@@ -36,7 +37,7 @@ export function SuggestionCard({ suggestion, onConfirm }) {
     <ReviewCard
       leading={<IconTile {...SHIFT_TYPE_APPEARANCES[suggestion.shiftType]} />}
       title={formatShiftTitle(suggestion)}
-      subtitle={joinDetails(suggestion.title, formatShiftTimes(suggestion))}
+      subtitle={joinDetails(suggestion.title, formatTimeRange(suggestion.start, suggestion.end))}
       actions={
         <>
           <Button

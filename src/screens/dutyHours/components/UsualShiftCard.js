@@ -1,10 +1,9 @@
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { dutyStrings } from '../../../i18n/dutyHours';
-import { formatRelativeDate } from '../../../utils/dates';
-import { formatShiftTimes } from '../../../utils/dutyHours';
-import { useCurrentTime } from '../hooks/useCurrentTime';
+import { formatRelativeDate, formatTimeRange } from '../../../utils/dates';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useLeavePeriods } from '../hooks/useDutyRecords';
 import { useShiftLogging } from '../hooks/useShiftLogging';
@@ -24,7 +23,7 @@ export function UsualShiftCard({ entries }) {
         icon="repeat"
         tone="accent"
         title={dutyStrings.usualShift}
-        subtitle={`${formatRelativeDate(shift.start)}, ${formatShiftTimes(shift)}`}
+        subtitle={`${formatRelativeDate(shift.start)}, ${formatTimeRange(shift.start, shift.end)}`}
         trailing={
           <Button
             variant="tonal"

@@ -6,9 +6,9 @@ import { Rect } from 'react-native-svg';
 import { FONTS, SPACE, TEXT_VARIANTS } from '../../../constants/designTokens';
 import { useDesignTokens } from '../../../hooks/useDesignTokens';
 import { dutyStrings } from '../../../i18n/dutyHours';
-import { formatApiDate, getWeekStart } from '../../../utils/dates';
+import { formatApiDate, getWeekStart, listWeekDates } from '../../../utils/dates';
 import { formatHours, roundHours } from '../../../utils/dutyHours';
-import { isCounted, listWeekDates, sumHours } from '../shifts';
+import { isCounted, sumHours } from '../shifts';
 
 const CHART_HEIGHT = 124;
 // The page's padding and the card's, on both sides.

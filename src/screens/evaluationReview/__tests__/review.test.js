@@ -40,6 +40,16 @@ test('the PD inbox acknowledges many evaluations at once', async () => {
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
 });
 
+test('Back leaves selection mode and keeps the PD inbox open', async () => {
+  await submitEvaluation(program);
+  await renderApp(program.admin, { route: ROUTE_NAMES.directorInbox });
+  await pressButton('Select');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Select' })).toBeOnTheScreen();
+});
+
 test.each([
   ['Flag', 'Flag for follow-up', { flagComment: 'See me' }],
   ['Return', 'Return to evaluator', { status: 'returned', reviewComment: 'See me' }],

@@ -10,7 +10,7 @@ import { useIsCompact } from '../../../hooks/useIsCompact';
 import { rotationAssignmentStrings as strings } from '../../../i18n/evaluations';
 import { getRotationBlocksQuery } from '../../../services/evaluationsApi';
 import { getRotationsQuery } from '../../../services/schedulesApi';
-import { formatDateRange } from '../../../utils/dutyHours';
+import { formatDateRange } from '../../../utils/dates';
 
 const DATE_SEPARATOR = '/';
 

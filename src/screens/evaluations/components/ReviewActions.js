@@ -8,6 +8,8 @@ import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { RESOURCES } from '../../../constants/resources';
+import { useRecordMutation } from '../../../hooks/useRecordMutation';
 import { reviewStrings } from '../../../i18n/evaluations';
 import {
   changeEvaluationDueDate,
@@ -16,7 +18,6 @@ import {
 } from '../../../services/evaluationsApi';
 import { formatApiDate, getDueInstant } from '../../../utils/dates';
 import { isCompleted, isUnfinished } from '../../../utils/evaluations';
-import { useEvaluationMutation } from '../hooks/useEvaluationMutation';
 
 /** What an administrator can do with the evaluation in its current state. */
 export function ReviewActions({ evaluation }) {
@@ -48,7 +49,7 @@ export function ReviewActions({ evaluation }) {
 
 export function AcknowledgeButton({ evaluationId }) {
   const navigation = useNavigation();
-  const acknowledge = useEvaluationMutation({
+  const acknowledge = useRecordMutation(RESOURCES.evaluations, {
     sendRequest: (apiClient) => reviewEvaluation(apiClient, evaluationId, 'acknowledge'),
     successMessage: reviewStrings.formatAcknowledged(1),
     onSuccess: navigation.goBack,
@@ -67,7 +68,7 @@ export function AcknowledgeButton({ evaluationId }) {
 function CommentActionRow({ evaluationId, action, icon, tone }) {
   const { successMessage, ...sheetStrings } = reviewStrings[action];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const mutation = useEvaluationMutation({
+  const mutation = useRecordMutation(RESOURCES.evaluations, {
     sendRequest: (apiClient, comment) => reviewEvaluation(apiClient, evaluationId, action, comment),
     successMessage,
     isErrorShownInline: true,
@@ -93,7 +94,7 @@ function CommentActionRow({ evaluationId, action, icon, tone }) {
 }
 
 function RemoveFlagRow({ evaluationId }) {
-  const unflag = useEvaluationMutation({
+  const unflag = useRecordMutation(RESOURCES.evaluations, {
     sendRequest: (apiClient) => unflagEvaluation(apiClient, evaluationId),
     successMessage: reviewStrings.flagRemoved,
   });
@@ -110,7 +111,7 @@ function RemoveFlagRow({ evaluationId }) {
 
 function DueDateRow({ evaluation }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const changeDueDate = useEvaluationMutation({
+  const changeDueDate = useRecordMutation(RESOURCES.evaluations, {
     sendRequest: (apiClient, date) =>
       changeEvaluationDueDate(apiClient, evaluation.id, getDueInstant(date)),
     successMessage: reviewStrings.dueDateChanged,

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CommentSheet } from '../../../components/CommentSheet';
+import { Footnote } from '../../../components/Footnote';
 import { Row } from '../../../components/Layout';
+import { RESOURCES } from '../../../constants/resources';
+import { useRecordMutation } from '../../../hooks/useRecordMutation';
 import { evaluationStrings } from '../../../i18n/evaluations';
 import { signEvaluation } from '../../../services/evaluationsApi';
-import { useEvaluationMutation } from '../hooks/useEvaluationMutation';
 
 export function SignatureFooter({ evaluation: { id, revision } }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sign = useEvaluationMutation({
+  const sign = useRecordMutation(RESOURCES.evaluations, {
     sendRequest: (apiClient, comment) => signEvaluation(apiClient, id, { revision, comment }),
     successMessage: evaluationStrings.signed,
     isErrorShownInline: isSheetOpen,
@@ -18,9 +19,7 @@ export function SignatureFooter({ evaluation: { id, revision } }) {
 
   return (
     <>
-      <AppText variant="caption" color="textMuted" isCentered>
-        {evaluationStrings.signHint}
-      </AppText>
+      <Footnote>{evaluationStrings.signHint}</Footnote>
       <Row gap="md" wrap>
         <Button
           variant="outlined"

@@ -5,7 +5,8 @@ import { Column, Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { ReviewCard } from '../../../components/ReviewCard';
 import { feedbackStrings } from '../../../i18n/feedback';
-import { formatAnswerCounts, formatMean, getMaxRating, hasAnswers } from '../questionResults';
+import { getMaxRating } from '../../../utils/answers';
+import { formatAnswerCounts, formatMean, hasAnswers } from '../questionResults';
 
 /** The aggregated answers of one template's evaluations. */
 export function TemplateResultsCard({ results, isAnonymous = false }) {

@@ -1,11 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import {
-  assignLearningMaterial,
-  createDocumentProgram,
-  setPickedFile,
-} from '../../../../tests/support/documentFixtures';
+import { assignLearningMaterial, setPickedFile } from '../../../../tests/support/documentFixtures';
 import {
   confirmDialog,
   enterText,
@@ -15,12 +11,13 @@ import {
   restartApp,
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;
 
 beforeEach(async () => {
-  program = await createDocumentProgram();
+  program = await createTraineeProgram();
 });
 
 function completeAssignment({ assignmentId }, note) {

@@ -1,11 +1,12 @@
 import { LogCard } from './LogCard';
 import { LogStatusNotice } from './LogStatusNotice';
-import { OwnerActions } from './OwnerActions';
 import { ReviewerActions } from './ReviewerActions';
 import { UnverifyButton } from './UnverifyButton';
+import { OwnerActions } from '../../../components/OwnerActions';
 import { RefetchErrorBanner, hasRefetchError } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { logStrings } from '../../../i18n/logs';
 import { useLogPermissions } from '../hooks/useLogPermissions';
 
 /**
@@ -19,7 +20,18 @@ export function LogDetail({ title, logType, log, query, facts, verifiedRole, fol
   function renderFooter() {
     if (canReview)
       return <ReviewerActions resource={logType.resource} log={log} verifiedRole={verifiedRole} />;
-    return canEdit && !log.syncFailure ? <OwnerActions logType={logType} log={log} /> : followUp;
+    if (!canEdit || log.syncFailure) return followUp;
+
+    return (
+      <OwnerActions
+        resource={logType.resource}
+        record={log}
+        formRouteName={logType.formRouteName}
+        title={logStrings.deleteTitle}
+        message={logStrings.deleteMessage}
+        successMessage={logStrings.deleted}
+      />
+    );
   }
 
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 
 import { LogRow } from './LogRow';
 import { ChipRow } from '../../../components/ChipGroup';
@@ -10,12 +9,9 @@ import { SearchField } from '../../../components/TextField';
 import { logStrings } from '../../../i18n/logs';
 import { verificationStrings } from '../../../i18n/verification';
 import { buildOptions } from '../../../utils/collections';
+import { formatMonth } from '../../../utils/dates';
 
 const STATUS_OPTIONS = buildOptions(verificationStrings.statuses);
-
-function formatMonth(log) {
-  return dayjs(log.date).format('MMMM YYYY');
-}
 
 /** Shows `list`, a `useLogList`, under its search field and filters. */
 export function LogList({
@@ -64,7 +60,7 @@ export function LogList({
       query={query}
       items={logs}
       header={header}
-      getSectionTitle={formatMonth}
+      getSectionTitle={(log) => formatMonth(log.date)}
       renderItem={(log) => <LogRow logType={logType} log={log} details={formatDetails(log)} />}
       keyboardDismissMode="on-drag"
       onClearFilter={isFiltered && list.clearFilter}

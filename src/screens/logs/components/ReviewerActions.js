@@ -3,18 +3,18 @@ import { useState } from 'react';
 import { RejectionSheet } from './RejectionSheet';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
+import { useRecordMutation } from '../../../hooks/useRecordMutation';
 import { logReviewStrings } from '../../../i18n/logs';
 import { rejectLog, verifyLog } from '../../../services/logsApi';
-import { useLogMutation } from '../hooks/useLogMutation';
 
 export function ReviewerActions({ resource, log, verifiedRole }) {
   const [isRejecting, setIsRejecting] = useState(false);
 
-  const verification = useLogMutation(resource, {
+  const verification = useRecordMutation(resource, {
     sendRequest: (apiClient) => verifyLog(apiClient, resource, log, verifiedRole),
     successMessage: logReviewStrings.verified,
   });
-  const rejection = useLogMutation(resource, {
+  const rejection = useRecordMutation(resource, {
     sendRequest: (apiClient, reason) => rejectLog(apiClient, resource, log, reason),
     successMessage: logReviewStrings.rejected,
     isErrorShownInline: true,

@@ -1,13 +1,13 @@
 import { Button } from '../../../components/Button';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useRecordMutation } from '../../../hooks/useRecordMutation';
 import { commonStrings } from '../../../i18n/common';
 import { logReviewStrings } from '../../../i18n/logs';
 import { unverifyLog } from '../../../services/logsApi';
-import { useLogMutation } from '../hooks/useLogMutation';
 
 export function UnverifyButton({ resource, log }) {
   const { requestConfirmation } = useFeedback();
-  const mutation = useLogMutation(resource, {
+  const mutation = useRecordMutation(resource, {
     sendRequest: (apiClient) => unverifyLog(apiClient, resource, log),
     successMessage: logReviewStrings.unverified,
   });

@@ -16,11 +16,8 @@ import { joinDetails } from '../../../utils/text';
 
 const AUDIENCE_OPTIONS = buildOptions(reminderStrings.audiences);
 
-/**
- * Reminds people of the program's outstanding tasks of `type` ("evaluation", "quiz" or
- * "learning"), or of those among `ids`. The other props go to the button.
- */
-export function SendReminderButton({ type = 'evaluation', ids, ...buttonProps }) {
+/** Reminds people of their outstanding tasks of `type`. The other props go to the button. */
+export function SendReminderButton({ type, ...buttonProps }) {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -31,7 +28,7 @@ export function SendReminderButton({ type = 'evaluation', ids, ...buttonProps })
         onPress={() => setIsOpen(true)}
         {...buttonProps}
       />
-      {isOpen && <ReminderSheet type={type} ids={ids} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ReminderSheet type={type} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
@@ -44,7 +41,7 @@ function formatResult({ remindedCount, skippedCount }) {
   );
 }
 
-function ReminderSheet({ type, ids, onClose }) {
+function ReminderSheet({ type, onClose }) {
   const [audience, setAudience] = useState('outstanding');
   const send = useServerMutation({
     sendRequest: sendReminders,
@@ -68,7 +65,7 @@ function ReminderSheet({ type, ids, onClose }) {
         <Button
           label={reminderStrings.confirm}
           isBusy={send.isPending}
-          onPress={() => send.mutate({ type, ids, isOverdueOnly: audience === 'overdue' })}
+          onPress={() => send.mutate({ type, isOverdueOnly: audience === 'overdue' })}
         />
       }
     >

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useWatch } from 'react-hook-form';
 
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -6,14 +5,16 @@ import { ControlledField } from '../../../components/ControlledField';
 import { DateField } from '../../../components/DateFields';
 import { exportStrings } from '../../../i18n/reports';
 import { buildOptions } from '../../../utils/collections';
-import { formatApiDate } from '../../../utils/dates';
+import { formatApiDate, getAcademicYearStart } from '../../../utils/dates';
 
-const JULY_INDEX = 6;
 const RANGE_OPTIONS = buildOptions(exportStrings.ranges);
 
 export function getDefaultDateRange() {
-  const academicYearStart = dayjs().subtract(JULY_INDEX, 'month').startOf('year').month(JULY_INDEX);
-  return { range: 'academicYear', from: formatApiDate(academicYearStart), to: formatApiDate() };
+  return {
+    range: 'academicYear',
+    from: formatApiDate(getAcademicYearStart()),
+    to: formatApiDate(),
+  };
 }
 
 /** Converts the fields' values to the query parameters of an export. */

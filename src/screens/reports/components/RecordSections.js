@@ -11,6 +11,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { summaryStrings as strings } from '../../../i18n/reports';
 import { formatDate } from '../../../utils/dates';
+import { formatPercentage } from '../../../utils/text';
 import { ThresholdRow } from '../../competency/components/ThresholdRow';
 import { formatFindingPeriod } from '../../dutyHours/findings';
 import { describeAttendance, describeDutyTotals } from '../summaryFigures';
@@ -112,7 +113,7 @@ export function QuizSection({ quizzes }) {
             tone="info"
             title={title}
             subtitle={formatDate(submittedAt)}
-            trailing={<AppText variant="section">{strings.formatPercentage(score)}</AppText>}
+            trailing={<AppText variant="section">{formatPercentage(score)}</AppText>}
           />
         ))}
       </RowGroup>

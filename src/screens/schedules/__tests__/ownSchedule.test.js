@@ -13,10 +13,10 @@ import {
 } from '../../../../tests/support/renderApp';
 import {
   createConference,
-  createTraineeProgram,
   scheduleCall,
   scheduleRotation,
 } from '../../../../tests/support/scheduleFixtures';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { getScheduleQuery } from '../../../services/schedulesApi';
 import { formatApiDate, getWeekStart } from '../../../utils/dates';

@@ -9,11 +9,8 @@ import {
   pressControl,
   renderApp,
 } from '../../../../tests/support/renderApp';
-import {
-  createTraineeProgram,
-  scheduleCall,
-  scheduleRotation,
-} from '../../../../tests/support/scheduleFixtures';
+import { scheduleCall, scheduleRotation } from '../../../../tests/support/scheduleFixtures';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { formatApiDate, getWeekStart } from '../../../utils/dates';
 

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
-import { listWeekDates, overlapsDate } from '../scheduleEntries';
+import { listWeekDates } from '../../../utils/dates';
+import { overlapsDate } from '../scheduleEntries';
 import { formatEntrySubtitle } from '../scheduleFormats';
 
 // Its instants are the midnights of a program 14 hours ahead of UTC.

@@ -4,9 +4,10 @@ import { Banner } from '../../../components/Banner';
 import { Column } from '../../../components/Layout';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { formatDateRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { KIND_COLORS, listRotations, listTimedEntries } from '../scheduleEntries';
-import { formatDateRange, formatDayHeading } from '../scheduleFormats';
+import { formatDayHeading } from '../scheduleFormats';
 
 /** The rotations of `dates`, then a list for each date. `action` stands beside the first heading. */
 export function Agenda({ entries, dates, now, action }) {

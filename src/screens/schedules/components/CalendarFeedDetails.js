@@ -1,6 +1,7 @@
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card, Inset } from '../../../components/Card';
+import { Footnote } from '../../../components/Footnote';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -32,9 +33,7 @@ export function CalendarFeedDetails({ url, children }) {
           <ListRow key={app} icon={icon} title={app} subtitle={steps} />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textMuted" isCentered>
-        {calendarFeedStrings.delayHint}
-      </AppText>
+      <Footnote>{calendarFeedStrings.delayHint}</Footnote>
     </>
   );
 }

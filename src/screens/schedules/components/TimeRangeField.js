@@ -4,16 +4,12 @@ import { DateField, TimeField } from '../../../components/DateFields';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { Grid } from '../../../components/Layout';
 import { scheduleStrings } from '../../../i18n/schedules';
-import { formatApiDate } from '../../../utils/dates';
+import { combineDateAndTime, formatApiDate, formatFieldTime } from '../../../utils/dates';
 import { formatDuration } from '../scheduleFormats';
 
 export const TIME_RANGE_RULES = {
   validate: ({ start, end }) => dayjs(end).isAfter(start) || scheduleStrings.endBeforeStart,
 };
-
-function combineDateAndTime(date, time) {
-  return dayjs(`${date}T${time}`);
-}
 
 /** Returns a `TimeRangeField` value for two HH:mm times on a YYYY-MM-DD `date`. */
 export function buildTimeRange(date, startTime, endTime) {
@@ -26,7 +22,7 @@ export function buildTimeRange(date, startTime, endTime) {
 /** Edits `{ start, end }`, two instants. Moving the start keeps the duration. */
 export function TimeRangeField({ value: { start, end }, onChange, error }) {
   const [startDate, endDate] = [start, end].map(formatApiDate);
-  const [startTime, endTime] = [start, end].map((instant) => dayjs(instant).format('HH:mm'));
+  const [startTime, endTime] = [start, end].map(formatFieldTime);
   const hint = dayjs(end).isAfter(start) && scheduleStrings.formatLasts(formatDuration(start, end));
 
   function changeStart(date, time) {

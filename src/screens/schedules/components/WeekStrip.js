@@ -14,9 +14,9 @@ import { Touchable } from '../../../components/Touchable';
 import { SPACE } from '../../../constants/designTokens';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { scheduleStrings } from '../../../i18n/schedules';
+import { formatDateRange, listWeekDates } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { listTimedEntries, listWeekDates } from '../scheduleEntries';
-import { formatDateRange } from '../scheduleFormats';
+import { listTimedEntries } from '../scheduleEntries';
 
 /** Chooses a YYYY-MM-DD date: in its week, in another week, or in the date picker. */
 export function WeekStrip({ selectedDate, today, entries = [], onChange }) {

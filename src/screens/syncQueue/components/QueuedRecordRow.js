@@ -10,8 +10,8 @@ import { RESOURCES } from '../../../constants/resources';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { syncQueueStrings } from '../../../i18n/syncQueue';
 import { SYNC_STATES, getFailure } from '../../../sync/queueRules';
-import { formatDateTime } from '../../../utils/dates';
-import { formatDateRange, formatShiftTitle } from '../../../utils/dutyHours';
+import { formatDateRange, formatDateTime } from '../../../utils/dates';
+import { formatShiftTitle } from '../../../utils/dutyHours';
 import { getLogTitle } from '../../../utils/logs';
 import { joinDetails } from '../../../utils/text';
 

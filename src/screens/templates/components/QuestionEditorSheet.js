@@ -7,9 +7,8 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ControlledField } from '../../../components/ControlledField';
-import { RowGroup } from '../../../components/RowGroup';
 import { ScrollBody } from '../../../components/ScrollBody';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SwitchField } from '../../../components/SwitchField';
 import { TextField } from '../../../components/TextField';
 import { commonStrings } from '../../../i18n/common';
 import { questionEditorStrings } from '../../../i18n/templates';
@@ -71,15 +70,12 @@ export function QuestionEditorSheet({ question, index, kind, questionCount, onAp
         {type === 'scale' && <ScaleLabelsEditor control={control} />}
         {type === 'choice' && <ChoiceOptionsEditor control={control} isScored={kind === 'quiz'} />}
         {type === 'milestone' && <SubcompetencyField form={form} query={subcompetenciesQuery} />}
-        <RowGroup>
-          <ControlledField
-            control={control}
-            name="required"
-            component={SwitchRow}
-            label={questionEditorStrings.required}
-            hint={questionEditorStrings.requiredHint}
-          />
-        </RowGroup>
+        <SwitchField
+          control={control}
+          name="required"
+          label={questionEditorStrings.required}
+          hint={questionEditorStrings.requiredHint}
+        />
         {questionCount > 1 && (
           <ControlledField
             control={control}

@@ -1,10 +1,10 @@
-import { QueryPlaceholder } from '../QueryView';
-import { Screen } from '../Screen';
-import { ScrollBody } from '../ScrollBody';
-import { Skeleton } from '../Skeleton';
+import { QueryPlaceholder } from './QueryView';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
+import { Skeleton } from './Skeleton';
 
 /** The loading, offline or error state of a screen whose `query` has no data yet. */
-export function FormPlaceholderScreen({ query, ...screenProps }) {
+export function PlaceholderScreen({ query, ...screenProps }) {
   return (
     <Screen {...screenProps}>
       <ScrollBody>

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { useQueuedRecord } from '../../../hooks/useSyncedRecords';
-import { getSyncedListQuery, getSyncedRecordQuery } from '../../../services/syncApi';
-import { mergeRecord } from '../../../sync/mergeRecords';
+import { useQueuedRecord } from './useSyncedRecords';
+import { getSyncedListQuery, getSyncedRecordQuery } from '../services/syncApi';
+import { mergeRecord } from '../sync/mergeRecords';
 
 /**
  * Returns the `query` of one log, and the `log` with its queued changes. The cached list stands in

@@ -1,0 +1,3 @@
+export function hasThreshold({ requiredCount, isArchived }) {
+  return requiredCount > 0 && !isArchived;
+}
