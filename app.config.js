@@ -1,6 +1,10 @@
 const { version } = require('./package.json');
 const { BLOCKED_PERMISSIONS } = require('./scripts/blockedPermissions');
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, hasCrashlytics } = require('./scripts/firebaseFiles');
+const {
+  GOOGLE_SERVICES_JSON,
+  GOOGLE_SERVICES_PLIST,
+  hasCrashlytics,
+} = require('./scripts/firebaseFiles');
 
 // The stores refuse an upload unless this is higher than that of the last one.
 const BUILD_NUMBER = 1;
@@ -16,7 +20,9 @@ const CRASHLYTICS_PLUGINS = [
 function readApiBaseUrl() {
   const url = process.env.PRECEPTA_API_BASE_URL ?? '';
   if (!url.startsWith('https://')) {
-    throw new Error(`PRECEPTA_API_BASE_URL must be the server's https:// address, and is "${url}". See docs/phone-builds.md.`);
+    throw new Error(
+      `PRECEPTA_API_BASE_URL must be the server's https:// address, and is "${url}". See docs/phone-builds.md.`,
+    );
   }
   return url.replace(/\/$/, '');
 }

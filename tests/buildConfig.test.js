@@ -24,9 +24,7 @@ afterEach(() => jest.restoreAllMocks());
 test.each([undefined, '', 'http://localhost:8080', 'api.example.org'])(
   'refuses to configure a build with the API address %p',
   (address) => {
-    expect(() => buildAppConfig(address)).toThrow(
-      'PRECEPTA_API_BASE_URL',
-    );
+    expect(() => buildAppConfig(address)).toThrow('PRECEPTA_API_BASE_URL');
   },
 );
 
@@ -39,7 +37,10 @@ test('builds in the API address, without a trailing slash', () => {
 test('leaves Firebase’s native code out of a build without its configuration files', () => {
   const { dependencies } = loadConfig('../react-native.config', {});
 
-  expect(dependencies['@react-native-firebase/app'].platforms).toEqual({ ios: null, android: null });
+  expect(dependencies['@react-native-firebase/app'].platforms).toEqual({
+    ios: null,
+    android: null,
+  });
 });
 
 test('links Firebase’s native code when both configuration files are given', () => {

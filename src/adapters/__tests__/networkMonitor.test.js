@@ -2,7 +2,6 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { createNetworkMonitor } from '../networkMonitor';
 
-
 test('probes our own health endpoint', () => {
   createNetworkMonitor('https://precepta.example.org');
 

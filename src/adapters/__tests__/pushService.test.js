@@ -2,7 +2,9 @@ import * as Notifications from 'expo-notifications';
 
 import { createPushService } from '../pushService';
 
-jest.mock('expo-notifications', () => jest.requireActual('../../../tests/support/mockNotifications'));
+jest.mock('expo-notifications', () =>
+  jest.requireActual('../../../tests/support/mockNotifications'),
+);
 
 const NOTIFICATION = { id: 'first', title: 'Quiz due today', body: 'ECG basics' };
 const SYSTEM_NOTIFICATION = { request: { content: { data: NOTIFICATION } } };

@@ -57,22 +57,29 @@ export function RotationsScreen() {
           message: rotationStrings.emptyMessage,
         }}
         renderItem={(rotation) => (
-          <Row gap="xs"><Column fill><ListRow
-            icon="sync-outline"
-            tone={KIND_COLORS.rotation}
-            title={rotation.name}
-            subtitle={rotationStrings.formatCurrentCount(rotation.currentPersonCount)}
-            onPress={() => setEditedRotation(rotation)}
-          /></Column>
-<IconButton isPlain icon="trash-outline" color="textSecondary" label={rotationStrings.formatDelete(rotation.name)} onPress={() => confirmDeletion(rotation)} /></Row>
+          <Row gap="xs">
+            <Column fill>
+              <ListRow
+                icon="sync-outline"
+                tone={KIND_COLORS.rotation}
+                title={rotation.name}
+                subtitle={rotationStrings.formatCurrentCount(rotation.currentPersonCount)}
+                onPress={() => setEditedRotation(rotation)}
+              />
+            </Column>
+            <IconButton
+              isPlain
+              icon="trash-outline"
+              color="textSecondary"
+              label={rotationStrings.formatDelete(rotation.name)}
+              onPress={() => confirmDeletion(rotation)}
+            />
+          </Row>
         )}
       />
       {isCreating && <RotationSheet onClose={() => setIsCreating(false)} />}
       {editedRotation && (
-        <RotationSheet
-          rotation={editedRotation}
-          onClose={() => setEditedRotation(null)}
-        />
+        <RotationSheet rotation={editedRotation} onClose={() => setEditedRotation(null)} />
       )}
     </Screen>
   );
