@@ -19,13 +19,16 @@ async function openApp(page, { appUrl, server }, account) {
   await page.waitForFunction(() => globalThis.precepta?.navigationRef.isReady());
 }
 
-async function openRoute(page, routeName, params) {
-  const target = TAB_ROUTE_NAMES.includes(routeName)
+function buildNavigateArguments(routeName, params) {
+  return TAB_ROUTE_NAMES.includes(routeName)
     ? ['Tabs', { screen: routeName, params }, { pop: true }]
     : [routeName, params];
+}
+
+async function openRoute(page, routeName, params) {
   await page.evaluate(
     (navigateArguments) => globalThis.precepta.navigationRef.navigate(...navigateArguments),
-    target,
+    buildNavigateArguments(routeName, params),
   );
 }
 
@@ -38,4 +41,11 @@ function tapButton(page, name) {
   return tapControl(page, 'button', name);
 }
 
-module.exports = { TAB_ROUTE_NAMES, openApp, openRoute, tapButton, tapControl };
+module.exports = {
+  TAB_ROUTE_NAMES,
+  buildNavigateArguments,
+  openApp,
+  openRoute,
+  tapButton,
+  tapControl,
+};

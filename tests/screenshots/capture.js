@@ -1,7 +1,6 @@
 // `npm run screenshots`: captures and audits the scenarios in scenarios/ against the seeded program.
 //   --only TEXT (part of a file or scenario name)   --theme light|dark   --width 390|320
 // Each of those can be repeated. --scale 2 doubles the resolution.
-const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
@@ -9,6 +8,7 @@ const { parseArgs } = require('node:util');
 const { chromium } = require('@playwright/test');
 
 const { auditPage } = require('./auditPage');
+const { loadScenarios } = require('./loadScenarios');
 const { listRouteNames, openScenario, waitUntilSettled } = require('./openScenario');
 const { seedDatabase } = require('../../dev/seed');
 const { getChromiumLaunchOptions } = require('../../scripts/chromium');
@@ -17,7 +17,6 @@ const { runScript } = require('../../scripts/runScript');
 const { startWebApp } = require('../browser/webApp');
 
 const OUTPUT_DIRECTORY = path.join(LOCAL_DIRECTORY, 'screenshots');
-const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const HEIGHTS_BY_WIDTH = { 390: 844, 320: 640 };
 const PARALLEL_PAGE_COUNT = Math.min(os.availableParallelism(), 4);
 
@@ -30,16 +29,8 @@ const { values: options } = parseArgs({
   },
 });
 
-function loadScenarios() {
-  const scenarios = fs.readdirSync(SCENARIO_DIRECTORY).flatMap((fileName) => {
-    const featureName = path.basename(fileName, '.js');
-    const featureScenarios = require(path.join(SCENARIO_DIRECTORY, fileName));
-    return featureScenarios.map((scenario) => ({
-      ...scenario,
-      name: `${featureName}-${scenario.name}`,
-    }));
-  });
-  return scenarios.filter(
+function selectScenarios() {
+  return loadScenarios().filter(
     ({ name }) => !options.only || options.only.some((text) => name.includes(text)),
   );
 }
@@ -95,7 +86,7 @@ async function listUncoveredRoutes(browser, webApp, seed, scenarios) {
 }
 
 runScript(async () => {
-  const scenarios = loadScenarios();
+  const scenarios = selectScenarios();
   const webApp = await startWebApp();
   const browser = await chromium.launch(getChromiumLaunchOptions());
   const problems = [];

@@ -96,4 +96,4 @@ async function listRouteNames(browser, webApp, { accounts }) {
   return [...routeNames];
 }
 
-module.exports = { listRouteNames, openScenario, waitUntilSettled };
+module.exports = { listRouteNames, openScenario, trackRequests, waitUntilSettled };
