@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useForm } from 'react-hook-form';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -24,9 +24,13 @@ import { authStrings } from '../../i18n/auth';
 import { commonStrings } from '../../i18n/common';
 import { getErrorMessage } from '../../services/errors';
 
+// Below this height, the full brand panel would push the Sign in button off the screen.
+const MIN_HEIGHT_FOR_FULL_BRAND = 780;
+
 export function SignInScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_BRAND;
   const isFocused = useIsFocused();
   const { session, sessionStore } = useServices();
   const expiredIdentity = useStore(sessionStore, (state) => state.expiredIdentity);
@@ -55,13 +59,13 @@ export function SignInScreen({ navigation }) {
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
       <ScrollBody gap="none" contentStyle={styles.content}>
-        <Column style={styles.brand}>
-          <Logo size={64} />
+        <Column style={[styles.brand, isShortScreen && styles.compactBrand]}>
+          <Logo size={isShortScreen ? 44 : 64} />
           <Column gap="xs">
             <AppText role="heading" variant="statistic" color="onFill">
               {commonStrings.appName}
             </AppText>
-            <AppText color="onPanelMuted">{authStrings.tagline}</AppText>
+            {!isShortScreen && <AppText color="onPanelMuted">{authStrings.tagline}</AppText>}
           </Column>
         </Column>
 
@@ -122,6 +126,7 @@ const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.panel },
   content: { paddingHorizontal: 0, paddingBottom: 0 },
   brand: { padding: SPACE.xl },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.lg },
   form: {
     flexGrow: 1,
     padding: SPACE.xl,

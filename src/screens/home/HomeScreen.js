@@ -24,7 +24,7 @@ import { NotificationButton } from '../notifications/components/NotificationButt
 import { TodaySchedule } from '../schedules/components/TodaySchedule';
 
 export function HomeScreen({ navigation }) {
-  const { user } = useSession();
+  const { user, isTrainee } = useSession();
   const query = useQuery(getHomeQuery());
 
   return (
@@ -55,8 +55,9 @@ export function HomeScreen({ navigation }) {
           )}
         </QueryView>
         <Shortcuts />
-        <HomeFeedbackShortcuts />
+        {!isTrainee && <HomeFeedbackShortcuts />}
         {query.data && <TodaySchedule home={query.data} />}
+        {isTrainee && <HomeFeedbackShortcuts />}
         <RecordLinks />
       </ScrollBody>
     </Screen>
