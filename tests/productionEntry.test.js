@@ -17,6 +17,7 @@ jest.mock('expo-notifications', () => jest.requireActual('./support/mockNotifica
 jest.mock('expo-secure-store', () => jest.requireActual('./support/mockSecureStore'));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: () => 'instance',
   recordError: jest.fn(),
