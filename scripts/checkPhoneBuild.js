@@ -1,13 +1,9 @@
 // Exports the iOS and Android bundles, and checks their contents and the native permissions.
 const assert = require('node:assert/strict');
 
+const { checkPermissions } = require('./checkPermissions');
 const { exportPhoneBundles } = require('./exportPhoneBundles');
-const { runExpo } = require('./runExpo');
 const { runScript } = require('./runScript');
-
-const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE'];
-// expo-dev-client adds the local-network key, and a build phase that removes it from releases.
-const EXPECTED_IOS_USAGE_KEYS = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'];
 
 function checkBundles() {
   for (const { platform, megabytes, sources } of exportPhoneBundles()) {
@@ -18,21 +14,6 @@ function checkBundles() {
 
     console.log(`${platform} bundle: ${megabytes.toFixed(2)} MB, no development code`);
   }
-}
-
-function checkPermissions() {
-  const { android, ios } = JSON.parse(runExpo(['config', '--type', 'introspect', '--json']))
-    ._internal.modResults;
-
-  const androidPermissions = android.manifest.manifest['uses-permission']
-    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
-    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
-  assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
-
-  const iosUsageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  assert.deepEqual(iosUsageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
-
-  console.log(`Permissions: ${[...androidPermissions, ...iosUsageKeys].join(', ')}`);
 }
 
 runScript(() => {

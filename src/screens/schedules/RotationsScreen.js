@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { RotationSheet } from './components/RotationSheet';
 import { KIND_COLORS } from './scheduleEntries';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -64,6 +65,7 @@ export function RotationsScreen() {
                 tone={KIND_COLORS.rotation}
                 title={rotation.name}
                 subtitle={rotationStrings.formatCurrentCount(rotation.currentPersonCount)}
+                trailing={<Icon name="create-outline" />}
                 onPress={() => setEditedRotation(rotation)}
               />
             </Column>
