@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -8,11 +9,14 @@ import { formatInitials } from '../utils/people';
 const AVATAR_TONES = ['accent', 'info', 'violet', 'success', 'warning'];
 
 function getAvatarTone(name) {
-  const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  const checksum = [...name].reduce(
+    (sum, character, index) => sum + character.codePointAt(0) * (index + 1),
+    0,
+  );
   return AVATAR_TONES[checksum % AVATAR_TONES.length];
 }
 
-export function Avatar({ name, size = 40 }) {
+export const Avatar = memo(function Avatar({ name, size = 40 }) {
   const { tones } = useDesignTokens();
   const tone = getAvatarTone(name);
 
@@ -26,7 +30,7 @@ export function Avatar({ name, size = 40 }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },

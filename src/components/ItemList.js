@@ -1,11 +1,13 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Column } from './Layout';
 import { RowGroupCell } from './RowGroup';
 import { SectionHeader } from './SectionHeader';
 import { SPACE } from '../constants/designTokens';
 
-const INITIAL_ROW_COUNT = 12;
+// The first render has only about one screen of items. The headers take part of the window.
+const WINDOW_HEIGHT_PER_ROW = 100;
+const WINDOW_HEIGHT_PER_CARD = 220;
 // In screen heights. The default of 21 makes every update render hundreds of rows.
 const RENDER_WINDOW_SIZE = 5;
 
@@ -23,6 +25,9 @@ export function ItemList({
   header,
   ...flatListProps
 }) {
+  const windowHeight = useWindowDimensions().height;
+  const heightPerItem = hasCardItems ? WINDOW_HEIGHT_PER_CARD : WINDOW_HEIGHT_PER_ROW;
+
   function renderCell({ item, index }) {
     const sectionTitle = getSectionTitle(item);
     const isFirst = index === 0 || getSectionTitle(items[index - 1]) !== sectionTitle;
@@ -52,8 +57,10 @@ export function ItemList({
       renderItem={renderCell}
       keyExtractor={getKey}
       ListHeaderComponent={header ? <Column style={styles.spaced}>{header}</Column> : null}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={Math.ceil(windowHeight / heightPerItem)}
       windowSize={RENDER_WINDOW_SIZE}
+      // On Android, clipping a cell dismisses its open sheet and takes the focus from its text field.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...flatListProps}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { Avatar } from './Avatar';
 import { BottomSheet } from './BottomSheet';
@@ -36,10 +36,23 @@ export function PickerSheet({
   const selectedValues = new Set(isMultiple ? value : [value]);
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
 
-  function chooseOption(option) {
-    onChange(isMultiple ? toggleValue(value, option.value) : option.value);
-    if (!isMultiple) onClose();
-  }
+  const matchingOptions = useMemo(
+    () =>
+      filterBySearch(options, searchText, (option) =>
+        joinDetails(option.label, option.description),
+      ),
+    [options, searchText],
+  );
+
+  // Lets `chooseOption` keep one identity, which the memoized rows depend on.
+  const latestHandlerRef = useRef(null);
+  useLayoutEffect(() => {
+    latestHandlerRef.current = (optionValue) => {
+      onChange(isMultiple ? toggleValue(value, optionValue) : optionValue);
+      if (!isMultiple) onClose();
+    };
+  });
+  const chooseOption = useCallback((optionValue) => latestHandlerRef.current(optionValue), []);
 
   function renderEmptyState() {
     if (query && !query.data) return <QueryPlaceholder query={query} />;
@@ -76,20 +89,15 @@ export function PickerSheet({
       }
     >
       <ItemList
-        items={filterBySearch(options, searchText, (option) =>
-          joinDetails(option.label, option.description),
-        )}
+        items={matchingOptions}
         getKey={(option) => String(option.value)}
         ListEmptyComponent={renderEmptyState()}
         renderItem={(option) => (
-          <ListRow
-            role={isMultiple ? 'checkbox' : 'radio'}
-            title={option.label}
-            subtitle={option.description}
-            icon={option.icon}
-            leading={option.hasAvatar ? <Avatar name={option.label} /> : undefined}
+          <OptionRow
+            option={option}
+            isMultiple={isMultiple}
             isChecked={selectedValues.has(option.value)}
-            onPress={() => chooseOption(option)}
+            onChoose={chooseOption}
           />
         )}
       />
@@ -97,11 +105,26 @@ export function PickerSheet({
   );
 }
 
+const OptionRow = memo(function OptionRow({ option, isMultiple, isChecked, onChoose }) {
+  return (
+    <ListRow
+      role={isMultiple ? 'checkbox' : 'radio'}
+      title={option.label}
+      subtitle={option.description}
+      icon={option.icon}
+      leading={option.hasAvatar ? <Avatar name={option.label} /> : undefined}
+      isChecked={isChecked}
+      onPress={() => onChoose(option.value)}
+    />
+  );
+});
+
 function GroupChips({ groups, selectedValues, onChange }) {
   const isGroupSelected = (group) => group.values.every((value) => selectedValues.has(value));
 
   function toggleGroup(group) {
-    const otherValues = [...selectedValues].filter((value) => !group.values.includes(value));
+    const groupValues = new Set(group.values);
+    const otherValues = [...selectedValues].filter((value) => !groupValues.has(value));
     onChange(isGroupSelected(group) ? otherValues : [...otherValues, ...group.values]);
   }
 

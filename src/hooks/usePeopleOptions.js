@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { useSession } from './useSession';
 import { USER_ROLES } from '../constants/roles';
@@ -7,6 +6,9 @@ import { commonStrings } from '../i18n/common';
 import { getPeopleQuery } from '../services/peopleApi';
 import { formatRoles, holdsRole } from '../utils/people';
 import { joinDetails } from '../utils/text';
+
+const NO_PEOPLE = [];
+const choicesCaches = new WeakMap();
 
 function buildGroups(members) {
   const trainees = members.filter((person) => holdsRole(person, USER_ROLES.trainee));
@@ -28,6 +30,36 @@ function buildGroups(members) {
     .map(({ label, people }) => ({ label, values: people.map((person) => person.id) }));
 }
 
+function buildChoices(everyone, { role, includesInstitution, excludedId, programId }) {
+  const eligiblePeople = everyone.filter(
+    (person) => person.id !== excludedId && (!role || holdsRole(person, role)),
+  );
+  const members = eligiblePeople.filter((person) => person.programId === programId);
+  const others = eligiblePeople.filter((person) => person.programId !== programId);
+  const people = includesInstitution ? [...members, ...others] : members;
+
+  const options = people.map((person) => ({
+    value: person.id,
+    label: person.displayName,
+    description: joinDetails(
+      formatRoles(person),
+      person.programId !== programId && person.programName,
+    ),
+    hasAvatar: true,
+  }));
+  return { people, options, groups: buildGroups(members) };
+}
+
+/** Builds the choices once per response and `filter`, for all screens and visits. */
+function getChoices(everyone, filter) {
+  if (!choicesCaches.has(everyone)) choicesCaches.set(everyone, new Map());
+  const cache = choicesCaches.get(everyone);
+
+  const cacheKey = JSON.stringify(filter);
+  if (!cache.has(cacheKey)) cache.set(cacheKey, buildChoices(everyone, filter));
+  return cache.get(cacheKey);
+}
+
 /**
  * Returns people as picker `options`, and the `groups` that the user's program has among them.
  * They are the program's members, followed with `includesInstitution` by everyone else.
@@ -35,27 +67,6 @@ function buildGroups(members) {
 export function usePeopleOptions({ role, includesInstitution = false, excludedId } = {}) {
   const { programId } = useSession().user;
   const query = useQuery(getPeopleQuery());
-  const everyone = query.data;
-
-  const choices = useMemo(() => {
-    const eligiblePeople = (everyone ?? []).filter(
-      (person) => person.id !== excludedId && (!role || holdsRole(person, role)),
-    );
-    const members = eligiblePeople.filter((person) => person.programId === programId);
-    const others = eligiblePeople.filter((person) => person.programId !== programId);
-    const people = includesInstitution ? [...members, ...others] : members;
-
-    const options = people.map((person) => ({
-      value: person.id,
-      label: person.displayName,
-      description: joinDetails(
-        formatRoles(person),
-        person.programId !== programId && person.programName,
-      ),
-      hasAvatar: true,
-    }));
-    return { people, options, groups: buildGroups(members) };
-  }, [everyone, excludedId, includesInstitution, programId, role]);
-
-  return { ...choices, query };
+  const filter = { role, includesInstitution, excludedId, programId };
+  return { ...getChoices(query.data ?? NO_PEOPLE, filter), query };
 }

@@ -3,8 +3,8 @@ import { invalidateResources } from './queryClient';
 const COALESCING_DELAY_MS = 100;
 
 /**
- * Turns change events into refetches, one round at a time. Events are held while the offline queue
- * is sending, because each of its writes comes back as one.
+ * Turns change events and the offline queue's writes into refetches, one round at a time. Events
+ * are held while the queue is sending, because each of its writes comes back as one.
  *
  * @param {object} dependencies
  * @param {import('@tanstack/react-query').QueryClient} dependencies.queryClient
@@ -16,14 +16,27 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
   let isStopped = false;
   let timeoutId = null;
 
+  const canRefetch = () => !isStopped && !syncQueueStore.getState().isSending;
+
+  // The round's delay lets the event of the queue's last write join the same refetch.
+  const unsubscribeFromQueue = syncQueueStore.subscribe((state, previousState) => {
+    if (previousState.isSending && !state.isSending) reportChanges(state.sentResources);
+  });
+
+  /** @param {string[]} resources */
+  function reportChanges(resources) {
+    resources.forEach((resource) => changedResources.add(resource));
+    scheduleRound();
+  }
+
   function scheduleRound() {
     const hasWork = hasGap || changedResources.size > 0;
-    if (hasWork && !isStopped) timeoutId ??= setTimeout(runRound, COALESCING_DELAY_MS);
+    if (hasWork && canRefetch()) timeoutId ??= setTimeout(runRound, COALESCING_DELAY_MS);
   }
 
   async function runRound() {
     if (hasGap) await waitForInitialLoads(queryClient);
-    if (!isStopped && !syncQueueStore.getState().isSending) await refetchQueries();
+    if (canRefetch()) await refetchQueries();
 
     timeoutId = null;
     scheduleRound();
@@ -41,11 +54,7 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
   }
 
   return {
-    /** @param {string[]} resources */
-    reportChanges(resources) {
-      resources.forEach((resource) => changedResources.add(resource));
-      scheduleRound();
-    },
+    reportChanges,
 
     /** Call it when changes may have been missed. */
     reportGap() {
@@ -56,6 +65,7 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
     stopRefetcher() {
       isStopped = true;
       clearTimeout(timeoutId);
+      unsubscribeFromQueue();
     },
   };
 }

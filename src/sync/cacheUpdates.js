@@ -2,17 +2,23 @@ import { storeQueryData } from '../services/queryClient';
 import { QUERY_SHAPES } from '../services/queryDefinitions';
 import { SYNC_PATHS, getSyncedListQuery, getSyncedRecordQuery } from '../services/syncApi';
 
+function containsItem(data, id) {
+  return data.pages.some((page) => page.items.some((item) => item.id === id));
+}
+
+// Both updaters return undefined for no change, so that the list is not persisted again.
 function replaceItem(data, id, record) {
+  if (!data || !containsItem(data, id)) return undefined;
+
   const replaceInPage = (page) => ({
     ...page,
     items: page.items.map((item) => (item.id === id ? record : item)).filter(Boolean),
   });
-  return data && { ...data, pages: data.pages.map(replaceInPage) };
+  return { ...data, pages: data.pages.map(replaceInPage) };
 }
 
 function insertItem(data, record) {
-  if (!data || data.pages.some((page) => page.items.some((item) => item.id === record.id)))
-    return undefined;
+  if (!data || containsItem(data, record.id)) return undefined;
 
   const [firstPage, ...otherPages] = data.pages;
   return { ...data, pages: [{ ...firstPage, items: [record, ...firstPage.items] }, ...otherPages] };

@@ -10,7 +10,6 @@ import {
 } from './queueRules';
 import { RESOURCES } from '../constants/resources';
 import { ApiError, ERROR_CODES } from '../services/errors';
-import { invalidateResources } from '../services/queryClient';
 import { sendWrite } from '../services/syncApi';
 import { getBackoffMs } from '../utils/backoff';
 
@@ -56,8 +55,7 @@ export function createQueueProcessor(dependencies) {
     isRunning = false;
     if (isStopped) return;
 
-    syncQueueStore.setState({ isSending: false });
-    invalidateResources(queryClient, [...changedResources]);
+    syncQueueStore.setState({ isSending: false, sentResources: [...changedResources] });
     changedResources.clear();
 
     const sendTimes = listSendableRecords(storage.listRecords()).map(getSendTime);

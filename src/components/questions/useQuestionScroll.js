@@ -27,8 +27,6 @@ export function useQuestionScroll(questionCount) {
     listProps: {
       ref: listRef,
       onScrollToIndexFailed: scrollTowardQuestion,
-      // On Android, clipping takes the focus from a text field near the edge.
-      removeClippedSubviews: false,
     },
   };
 }

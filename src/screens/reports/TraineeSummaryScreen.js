@@ -1,5 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { CommentCard, MilestoneSection, ScoreSections } from './components/EvaluationSections';
 import {
@@ -71,10 +71,21 @@ export function TraineeSummaryScreen({ route }) {
 }
 
 function SummarySections({ summary }) {
+  // The sections below the first screenful wait for a second render, so the first frame is early.
+  const showsLowerSections = useDeferredValue(true, false);
+
   return (
     <>
       <SummaryOverview summary={summary} />
       <MilestoneSection summary={summary} />
+      {showsLowerSections && <LowerSections summary={summary} />}
+    </>
+  );
+}
+
+function LowerSections({ summary }) {
+  return (
+    <>
       <ProcedureSection userId={summary.trainee.id} procedures={summary.procedures} />
       <DutySection dutyTotals={summary.dutyTotals} violations={summary.violations} />
       <AttendanceSection attendance={summary.attendance} />

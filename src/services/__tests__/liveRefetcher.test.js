@@ -7,6 +7,7 @@ import { createQueryClient } from '../queryClient';
 import { defineQuery } from '../queryDefinitions';
 
 const RESPONSE_TIME_MS = 500;
+const EVENT_DELAY_MS = 50;
 const SETTLE_TIME_MS = 2_000;
 
 let apiClient, syncQueueStore, refetcher;
@@ -57,6 +58,25 @@ test('refetches once for 200 queued writes', async () => {
   }
 
   syncQueueStore.setState({ isSending: false });
+
+  expect(await countRefetches()).toBe(1);
+});
+
+test('refetches for the queue’s writes without a change event', async () => {
+  syncQueueStore.setState({ isSending: true });
+
+  syncQueueStore.setState({ isSending: false, sentResources: [RESOURCES.procedureLogs] });
+
+  expect(await countRefetches()).toBe(1);
+});
+
+test('refetches once for a write whose change event follows its response', async () => {
+  await jest.advanceTimersByTimeAsync(RESPONSE_TIME_MS);
+  syncQueueStore.setState({ isSending: true });
+  syncQueueStore.setState({ isSending: false, sentResources: [RESOURCES.procedureLogs] });
+
+  await jest.advanceTimersByTimeAsync(EVENT_DELAY_MS);
+  refetcher.reportChanges([RESOURCES.procedureLogs]);
 
   expect(await countRefetches()).toBe(1);
 });

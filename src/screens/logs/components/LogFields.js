@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { QuickPickField } from './QuickPickField';
@@ -47,10 +48,20 @@ export function AgeBandField({ control }) {
   );
 }
 
+function countShortNames(options) {
+  const counts = new Map();
+  for (const { label } of options) {
+    const shortName = formatShortName(label);
+    counts.set(shortName, (counts.get(shortName) ?? 0) + 1);
+  }
+  return counts;
+}
+
 export function SupervisorField({ control, recentLogs }) {
   const { options: facultyOptions, query } = useSupervisorOptions();
   const supervisorId = useWatch({ control, name: 'supervisorId' });
   const options = [NO_SUPERVISOR_OPTION, ...facultyOptions];
+  const shortNameCounts = useMemo(() => countShortNames(facultyOptions), [facultyOptions]);
 
   function checkAvailability(id) {
     const isAvailable = !query.data || options.some((option) => option.value === id);
@@ -59,8 +70,7 @@ export function SupervisorField({ control, recentLogs }) {
 
   function getUnambiguousName({ label }) {
     const shortName = formatShortName(label);
-    const matches = facultyOptions.filter((option) => formatShortName(option.label) === shortName);
-    return matches.length === 1 ? shortName : label;
+    return shortNameCounts.get(shortName) === 1 ? shortName : label;
   }
 
   return (

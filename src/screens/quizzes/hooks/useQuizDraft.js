@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { noop } from '@tanstack/react-query';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useServices } from '../../../hooks/useServices';
@@ -6,33 +7,40 @@ import { useSession } from '../../../hooks/useSession';
 import { StorageError } from '../../../services/errors';
 import { STORAGE_AREAS, getUserStorageKey } from '../../../utils/storageKeys';
 
+async function loadAnswers({ keyValueStore, crashReporter }, storageKey) {
+  try {
+    return JSON.parse(await keyValueStore.getItem(storageKey)) ?? {};
+  } catch (error) {
+    crashReporter.recordError(error);
+    return {};
+  }
+}
+
 /**
  * Holds the answers to an attempt, and keeps them on the phone until `isSubmitted`. `answers` is
- * null while the stored ones load. `setAnswer` keeps one identity, for the memoized question cards.
+ * undefined while the stored ones load; on a revisit they come from the query cache at once.
+ * `setAnswer` keeps one identity, for the memoized question cards.
  */
 export function useQuizDraft(attemptId, isSubmitted) {
-  const { keyValueStore, crashReporter } = useServices().adapters;
+  const { adapters, queryClient } = useServices();
+  const { keyValueStore, crashReporter } = adapters;
   const { showError } = useFeedback();
   const storageKey = getUserStorageKey(
     STORAGE_AREAS.draft,
     useSession().user.id,
     `quiz:${attemptId}`,
   );
-  const [answers, setAnswers] = useState(null);
-  const latestAnswersRef = useRef(null);
+  const [answers, setAnswers] = useState(() => queryClient.getQueryData([storageKey]));
 
   useEffect(() => {
-    keyValueStore
-      .getItem(storageKey)
-      .then(JSON.parse)
-      .catch((error) => {
-        crashReporter.recordError(error);
+    queryClient
+      .ensureQueryData({
+        queryKey: [storageKey],
+        queryFn: () => loadAnswers(adapters, storageKey),
+        gcTime: Infinity,
       })
-      .then((storedAnswers) => {
-        latestAnswersRef.current = storedAnswers ?? {};
-        setAnswers(latestAnswersRef.current);
-      });
-  }, [crashReporter, keyValueStore, storageKey]);
+      .then(setAnswers, noop);
+  }, [adapters, queryClient, storageKey]);
 
   useEffect(() => {
     if (isSubmitted)
@@ -41,13 +49,14 @@ export function useQuizDraft(attemptId, isSubmitted) {
 
   const setAnswer = useCallback(
     (questionId, answer) => {
-      latestAnswersRef.current = { ...latestAnswersRef.current, [questionId]: answer };
-      setAnswers(latestAnswersRef.current);
+      const newAnswers = { ...queryClient.getQueryData([storageKey]), [questionId]: answer };
+      queryClient.setQueryData([storageKey], newAnswers);
+      setAnswers(newAnswers);
       keyValueStore
-        .setItem(storageKey, JSON.stringify(latestAnswersRef.current))
+        .setItem(storageKey, JSON.stringify(newAnswers))
         .catch((error) => showError(new StorageError(error)));
     },
-    [keyValueStore, showError, storageKey],
+    [keyValueStore, queryClient, showError, storageKey],
   );
 
   return { answers, setAnswer };
