@@ -87,8 +87,7 @@ pub async fn load_attendance_rates(
                SELECT count(*) FILTER (WHERE is_attended) AS attended_count, count(*) AS expected_count
                FROM expected_attendance
                WHERE user_id = users.id AND (is_attended OR start_at < $2)
-                 AND start_at >= coalesce($3::timestamptz, '-infinity')
-                 AND start_at < coalesce($4::timestamptz, 'infinity')
+                 AND coalesce(start_at >= $3, true) AND coalesce(start_at < $4, true)
            ) AS counts
            WHERE id = ANY($1)
            ORDER BY display_name, id"#,

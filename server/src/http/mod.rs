@@ -18,7 +18,6 @@ use actix_web::{App, HttpServer};
 use anyhow::Context;
 use sqlx::postgres::PgConnectOptions;
 use tokio::net::TcpSocket;
-use utoipa_actix_web::AppExt;
 
 use self::database_probe::{DatabaseProbe, fail_during_outage};
 use crate::auth::middleware::authenticate_request;
@@ -84,9 +83,7 @@ pub async fn start_server(
             .app_data(config.clone())
             .app_data(live_hub.clone())
             .configure(framework_errors::configure_error_handlers)
-            .into_utoipa_app()
-            .configure(routes::configure_routes)
-            .into_app()
+            .configure(routes::register_routes)
             .wrap(from_fn(authenticate_request))
             .wrap(from_fn(fail_during_outage))
             .wrap(build_default_headers())

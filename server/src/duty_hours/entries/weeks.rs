@@ -125,7 +125,7 @@ async fn list_week_rows(
                FROM (
                    SELECT id, display_name, pgy_level
                    FROM users
-                   WHERE program_id = $1 AND id <> $2 AND ($5::uuid IS NULL OR id = $5)
+                   WHERE program_id = $1 AND id <> $2 AND coalesce(id = $5, true)
                      AND (display_name, id) >= ($7, $8)
                    ORDER BY display_name, id
                ) AS users
@@ -134,7 +134,7 @@ async fn list_week_rows(
                    FROM duty_entries
                    WHERE user_id = users.id AND ($4::verification_status IS NULL OR status = $4)
                ) AS week
-               WHERE ($6::date IS NULL OR week.local_start <= $6)
+               WHERE coalesce(week.local_start <= $6::date, true)
                  AND (users.id <> $8 OR week.local_start < $9::date)
                ORDER BY users.display_name, users.id, week.local_start DESC
                LIMIT $10

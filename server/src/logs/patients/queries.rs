@@ -29,13 +29,13 @@ pub async fn list_logs(
            FROM log
            JOIN users AS owner ON owner.id = user_id
            WHERE user_id = $1
-             AND ($2::verification_status IS NULL OR status = $2)
+             AND coalesce(status = $2, true)
              AND ($3::text IS NULL OR NOT EXISTS (
                  SELECT FROM string_to_table(lower($3), ' ') AS word
                  WHERE strpos(lower(concat_ws(' ', diagnosis, supervisor_name)), word) = 0
              ))
-             AND ($4::care_setting IS NULL OR setting = $4)
-             AND ($5::date IS NULL OR (date, log.created_at, log.id) < ($5, $6, $7))
+             AND coalesce(setting = $4, true)
+             AND (date, log.created_at, log.id) < (coalesce($5::date, 'infinity'), $6, $7)
            ORDER BY date DESC, log.created_at DESC, log.id DESC
            LIMIT $8"#,
         filter.owner_id,

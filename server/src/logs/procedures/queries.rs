@@ -9,6 +9,7 @@ use crate::pagination::PageRequest;
 use crate::verification::VerificationStatus;
 
 /// Names come from subqueries, which run for the returned rows only. A join may hash a whole table.
+/// Optional filters use `coalesce`: with `IS NULL OR`, PostgreSQL plans every execution again.
 pub async fn list_logs(
     executor: impl PgExecutor<'_>,
     filter: &LogFilter<'_>,
@@ -32,14 +33,14 @@ pub async fn list_logs(
            FROM log
            JOIN users AS owner ON owner.id = user_id
            WHERE user_id = $1
-             AND ($2::verification_status IS NULL OR status = $2)
+             AND coalesce(status = $2, true)
              AND ($3::text IS NULL OR NOT EXISTS (
                  SELECT FROM string_to_table(lower($3), ' ') AS word
                  WHERE strpos(lower(concat_ws(' ', procedure_type, notes, supervisor_name)), word) = 0
              ))
-             AND ($4::uuid IS NULL OR procedure_type_id = $4)
-             AND ($5::procedure_role IS NULL OR coalesce(verified_role, role) = $5)
-             AND ($6::date IS NULL OR (date, log.created_at, log.id) < ($6, $7, $8))
+             AND coalesce(procedure_type_id = $4, true)
+             AND coalesce(coalesce(verified_role, role) = $5, true)
+             AND (date, log.created_at, log.id) < (coalesce($6::date, 'infinity'), $7, $8)
            ORDER BY date DESC, log.created_at DESC, log.id DESC
            LIMIT $9"#,
         filter.owner_id,
