@@ -9,7 +9,7 @@ import { ScrollBody } from '../../src/components/ScrollBody';
 import { TextField } from '../../src/components/TextField';
 import { SPACE } from '../../src/constants/designTokens';
 
-const STATUS_OPTIONS = ['requesting', 'denied', 'blocked', 'failed'].map((status) => ({
+const STATUS_OPTIONS = ['requesting', 'denied', 'failed'].map((status) => ({
   value: status,
   label: status,
 }));

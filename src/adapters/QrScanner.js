@@ -5,10 +5,10 @@ import { AppState, Linking, StyleSheet, View } from 'react-native';
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
 /**
- * Why the camera does not run: the permission dialog is open, the user declined and can be asked
- * again, only the phone's settings can allow it, or the camera failed to start.
+ * Why the camera does not run: the permission dialog is open, the user declined, or the camera
+ * failed to start.
  *
- * @typedef {'requesting' | 'denied' | 'blocked' | 'failed'} CameraStatus
+ * @typedef {'requesting' | 'denied' | 'failed'} CameraStatus
  */
 
 /**
@@ -22,7 +22,7 @@ const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
  * @param {import('react').ReactNode} props.children Drawn over the preview.
  */
 export function QrScanner({ onScan, isTorchOn, renderFallback, style, children }) {
-  const [permission, requestPermission, reloadPermission] = useCameraPermissions({ request: true });
+  const [permission, , reloadPermission] = useCameraPermissions({ request: true });
   const [hasMountError, setHasMountError] = useState(false);
 
   // The user may come back from the phone's settings with the permission granted.
@@ -34,11 +34,7 @@ export function QrScanner({ onScan, isTorchOn, renderFallback, style, children }
   }, [reloadPermission]);
 
   if (!permission) return renderFallback('requesting');
-  if (!permission.granted) {
-    return permission.canAskAgain
-      ? renderFallback('denied', requestPermission)
-      : renderFallback('blocked', () => Linking.openSettings());
-  }
+  if (!permission.granted) return renderFallback('denied', () => Linking.openSettings());
   if (hasMountError) return renderFallback('failed', () => setHasMountError(false));
 
   return (

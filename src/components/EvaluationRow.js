@@ -1,9 +1,11 @@
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { LinkRow } from './LinkRow';
+import { SPACE } from '../constants/designTokens';
 import { ROUTE_NAMES } from '../constants/routeNames';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { commonStrings } from '../i18n/common';
 import { evaluationStrings } from '../i18n/evaluations';
 import { formatDate, formatDueDate, isPast } from '../utils/dates';
@@ -31,6 +33,14 @@ export function EvaluationStatusBadge({ evaluation }) {
 export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, ...rowProps }) {
   const { id, title, subjectName, evaluatorName, submittedAt, dueAt, flagComment } = evaluation;
   const name = (leadingPerson === 'subject' && subjectName) || evaluatorName;
+  const isCompact = useIsCompact();
+
+  const badges = (
+    <>
+      <EvaluationStatusBadge evaluation={evaluation} />
+      {flagComment && <Badge tone="violet" icon="flag" label={evaluationStrings.flagged} />}
+    </>
+  );
 
   return (
     <LinkRow
@@ -38,10 +48,11 @@ export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, .
       title={name}
       subtitle={joinDetails(title, submittedAt ? formatDate(submittedAt) : formatDueDate(dueAt))}
       trailing={
-        <Column gap="xs" align="flex-end">
-          <EvaluationStatusBadge evaluation={evaluation} />
-          {flagComment && <Badge tone="violet" icon="flag" label={evaluationStrings.flagged} />}
-        </Column>
+        !isCompact && (
+          <Column gap="xs" align="flex-end">
+            {badges}
+          </Column>
+        )
       }
       routeName={ROUTE_NAMES.evaluation}
       params={{ id }}
@@ -51,6 +62,11 @@ export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, .
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
           {detail}
         </AppText>
+      )}
+      {isCompact && (
+        <Row gap="xs" wrap style={{ paddingTop: SPACE.xs }}>
+          {badges}
+        </Row>
       )}
     </LinkRow>
   );

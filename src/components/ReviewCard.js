@@ -2,6 +2,7 @@ import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
+import { useIsCompact } from '../hooks/useIsCompact';
 
 /** A card about one person's record, with `actions` (buttons) along its foot. */
 export function ReviewCard({
@@ -13,6 +14,8 @@ export function ReviewCard({
   actions,
   children,
 }) {
+  const isCompact = useIsCompact();
+
   return (
     <Card>
       <Row gap="md">
@@ -25,8 +28,9 @@ export function ReviewCard({
             </AppText>
           )}
         </Column>
-        {badge}
+        {!isCompact && badge}
       </Row>
+      {isCompact && Boolean(badge) && <Row>{badge}</Row>}
       {children}
       {actions && <Row wrap>{actions}</Row>}
     </Card>

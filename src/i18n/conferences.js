@@ -54,11 +54,6 @@ export const checkInStrings = {
       message: 'Precepta uses it only to read check-in codes.',
     },
     denied: {
-      title: 'Scanning needs the camera',
-      message: 'Precepta uses it only to read check-in codes. Allow it, or type the code below.',
-      action: 'Allow camera',
-    },
-    blocked: {
       title: 'Camera access is off',
       message: 'Scanning needs the camera. Allow it in your settings, or type the code below.',
       action: 'Open settings',

@@ -8,7 +8,7 @@ export const DAYS_PER_WEEK = 7;
 
 const JULY_INDEX = 6;
 const MONTHS_WITHOUT_YEAR = 6;
-const TIME_FORMAT = getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm A';
+const TIME_FORMAT = getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm\u00a0A';
 
 /** Returns the API's YYYY-MM-DD form of `value`, or of today. */
 export function formatApiDate(value) {

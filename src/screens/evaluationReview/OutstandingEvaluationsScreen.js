@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { Button } from '../../components/Button';
 import { EvaluationRow } from '../../components/EvaluationRow';
+import { IconButton } from '../../components/IconButton';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
@@ -16,15 +16,7 @@ export function OutstandingEvaluationsScreen({ navigation }) {
   return (
     <Screen
       title={reviewStrings.outstandingTitle}
-      headerRight={
-        <Button
-          isSmall
-          variant="tonal"
-          icon="add"
-          label={reviewStrings.assign}
-          onPress={openAssignForm}
-        />
-      }
+      headerRight={<IconButton icon="add" label={reviewStrings.assign} onPress={openAssignForm} />}
       footer={query.data?.length > 0 && <SendReminderButton type="evaluation" />}
     >
       <QueryList

@@ -82,7 +82,6 @@ module.exports = [
   { ...scanner, name: 'scanner-foreign', prepare: (page) => scanText(page, 'Cafeteria menu') },
   { ...scanner, name: 'scanner-invalid', prepare: (page) => tapButton(page, 'Check in with code') },
   { ...scanner, name: 'scanner-denied', prepare: buildCameraStatusStep('denied') },
-  { ...scanner, name: 'scanner-blocked', prepare: buildCameraStatusStep('blocked') },
   { name: 'history', username: 'arivera', route: 'AttendanceHistory' },
   { name: 'history-empty', username: 'pstone', route: 'AttendanceHistory' },
   { name: 'cme', username: 'ohaddad', route: 'CmeHistory' },

@@ -52,8 +52,7 @@ export function EvaluationForm({ evaluation }) {
 
     await saveAnswers('submitted');
     showSuccess(isOffline ? evaluationStrings.submittedOffline : evaluationStrings.submitted);
-    if (isSelfStarted) navigation.goBack();
-    else navigation.popTo(ROUTE_NAMES.tasks);
+    navigation.popTo(ROUTE_NAMES.tasks);
   }
 
   return (
