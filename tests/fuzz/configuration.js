@@ -2,6 +2,9 @@ const { getDictionaryName } = require('./dictionaries');
 
 const DICTIONARY_PROBABILITY = 0.9;
 
+// A random value is as useful as a known one for free text, and for the id of a new record.
+const MIXED_PROBABILITY = 0.5;
+
 /** Lists the scalar fields of `schema`. `key` is Schemathesis's path, such as `body.ids[*]`. */
 function listFields(document, schema, { key, name }) {
   const listChildFields = (child, location) =>
@@ -12,7 +15,7 @@ function listFields(document, schema, { key, name }) {
     return listChildFields(document.components.schemas[schema.$ref.split('/').at(-1)]);
   if (variants) return variants.flatMap((variant) => listChildFields(variant));
   if (schema.items) return listChildFields(schema.items, { key: `${key}[*]` });
-  if (!schema.properties) return [{ key, name, format: schema.format }];
+  if (!schema.properties) return [{ key, name, schema }];
 
   return Object.entries(schema.properties).flatMap(([propertyName, property]) =>
     listChildFields(property, { key: `${key}.${propertyName}`, name: propertyName }),
@@ -20,7 +23,7 @@ function listFields(document, schema, { key, name }) {
 }
 
 function listRequestFields(document, { parameters = [], requestBody }) {
-  const bodySchema = requestBody?.content['application/json']?.schema;
+  const bodySchema = requestBody && Object.values(requestBody.content)[0].schema;
   return [
     ...parameters.flatMap(({ schema, name, in: location }) =>
       listFields(document, schema, { key: `${location}.${name}`, name }),
@@ -29,17 +32,26 @@ function listRequestFields(document, { parameters = [], requestBody }) {
   ];
 }
 
-function formatOperation({ document, dictionaries, signOutToken }, operationPath, operation) {
-  const { operationId } = operation;
+function getProbability(operationId, field, dictionaryName) {
   // Schemathesis also reuses ids from responses, and with its own the caller could lose its role.
-  const probability = operationId === 'update_user' ? 1 : DICTIONARY_PROBABILITY;
+  if (operationId === 'update_user' && field.key === 'path.id') return 1;
+
+  const isMixed = dictionaryName === 'text' || field.key === 'body.id';
+  return isMixed ? MIXED_PROBABILITY : DICTIONARY_PROBABILITY;
+}
+
+function formatOperation(settings, operationPath, operation) {
+  const { document, dictionaries, signOutToken, isAdmin } = settings;
+  const { operationId } = operation;
   const lines = [];
 
   if (operationId === 'sign_out') lines.push(`headers.Authorization = "Bearer ${signOutToken}"`);
+  if (!isAdmin && operationPath.startsWith('/admin/')) lines.push('phases.fuzzing.enabled = false');
   for (const field of listRequestFields(document, operation)) {
     const dictionaryName = getDictionaryName(field, operationPath);
     if (!dictionaries[dictionaryName]) continue;
 
+    const probability = getProbability(operationId, field, dictionaryName);
     const binding = `{ dictionary = "${dictionaryName}", probability = ${probability} }`;
     lines.push(`parameters."${field.key}" = ${binding}`);
   }
@@ -56,6 +68,8 @@ function formatConfiguration(settings) {
     'cache.enabled = false',
     'generation = { database = "none", with-security-parameters = false, no-shrink = true }',
     'phases.coverage.unexpected-methods = []',
+    // The coverage phase sends what the schema forbids, which never gets past deserialization.
+    'phases.fuzzing.generation.mode = "positive"',
     ...Object.entries(dictionaries).map(
       ([name, values]) => `dictionaries.${name}.values = ${JSON.stringify(values)}`,
     ),

@@ -1,12 +1,22 @@
 // Values that pass the server's lookups and range checks, which random ones almost never do.
+const { randomUUID } = require('node:crypto');
+
 const dayjs = require('dayjs');
 const { escapeIdentifier } = require('pg');
 
 const { runSql } = require('../../dev/lib/database');
 
 const IDS_PER_TABLE = 24;
+const WRITE_ID_COUNT = 2000;
 const DAY_OFFSETS = [-200, -30, -7, -1, 0, 1, 7, 30, 3650];
 const EXTREME_DATES = ['2000-01-01', '9999-12-31'];
+const TEXTS = ['Wards', 'notes.txt', 'jo@example.org', '=1+1', '<b>"Ω"</b>\r\n', "%_\\'; --"];
+const CSV_FILES = [
+  'Username,Name,Role\njlee,Jo Lee,Resident',
+  'Code,Title,Competency\nX1,Handover,Communication',
+  'Username,Rotation,Start date,End date\narivera,Wards,2026-03-01,2026-03-28',
+  'Username,Date,Procedure,Role\narivera,2026-03-10,Central line,Performed',
+];
 
 // Matched in order against a field's name, then against its operation's path.
 const NAME_PATTERNS_BY_TABLE = {
@@ -43,7 +53,7 @@ async function listRecordIds(server, table, account) {
   return rows.map((row) => row.id);
 }
 
-/** Returns lists of values, each named after a table, a string format or a field. */
+/** Returns lists of values, each named after a table, a schema format or a field. */
 async function loadDictionaries(server, account) {
   const instants = [
     ...DAY_OFFSETS.map((offset) => dayjs().add(offset, 'day').toISOString()),
@@ -53,7 +63,13 @@ async function loadDictionaries(server, account) {
   const dictionaries = {
     'date-time': instants,
     date: instants.map((instant) => instant.split('T')[0]),
-    revision: [1, 2, 3],
+    text: TEXTS,
+    binary: CSV_FILES,
+    int32: [1, 2, 4, 24],
+    double: [0.25, 1.5],
+    revision: [1, 2],
+    // Generated UUIDs repeat, and the server refuses a reused one before it reads the record.
+    writeId: Array.from({ length: WRITE_ID_COUNT }, () => randomUUID()),
     timeZone: ['America/New_York', 'Pacific/Kiritimati'],
   };
 
@@ -63,12 +79,14 @@ async function loadDictionaries(server, account) {
 }
 
 /** Returns the name that the dictionary for `field` has, if there is one. */
-function getDictionaryName({ name, format }, operationPath) {
+function getDictionaryName({ name, schema }, operationPath) {
   const findTable = (text) =>
     Object.keys(NAME_PATTERNS_BY_TABLE).find((table) => NAME_PATTERNS_BY_TABLE[table].test(text));
 
-  if (format !== 'uuid') return format?.startsWith('date') ? format : name;
-  return name === 'writeId' ? undefined : (findTable(name) ?? findTable(operationPath));
+  if (schema.enum) return undefined;
+  if (['revision', 'timeZone', 'writeId'].includes(name)) return name;
+  if (schema.format === 'uuid') return findTable(name) ?? findTable(operationPath);
+  return schema.format ?? (schema.type?.includes('string') ? 'text' : undefined);
 }
 
 module.exports = { getDictionaryName, loadDictionaries };

@@ -19,7 +19,7 @@ const OUTPUT_DIRECTORY = path.join(LOCAL_DIRECTORY, 'fuzz');
 const USERNAMES = ['arivera', 'mchen'];
 
 // Per account. It must stay below the 15-minute lifetime of an access token.
-const MAX_DURATION_SECONDS = 180;
+const MAX_DURATION_SECONDS = 240;
 
 const CHECKS = [
   'not_a_server_error',
@@ -58,6 +58,7 @@ async function fuzzAsAccount(server, seededAccount) {
   const configuration = formatConfiguration({
     document: JSON.parse(documentText),
     dictionaries: await loadDictionaries(server, account),
+    isAdmin: account.roles.includes('admin'),
     accessToken: account.accessToken,
     signOutToken: (await signInAccount(server, seededAccount)).accessToken,
   });

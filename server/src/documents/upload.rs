@@ -1,21 +1,20 @@
 //! Streams a multipart upload to a temporary file, and checks its name, size and content.
 
-use std::time::Duration;
-
-use actix_multipart::{Field, Multipart, MultipartError};
+use actix_multipart::{Field, Multipart};
 use actix_web::dev::Payload;
 use actix_web::http::header::ContentLength;
 use actix_web::web::{Header, Query};
 use actix_web::{FromRequest, HttpRequest};
 use futures_util::future::LocalBoxFuture;
-use futures_util::{Stream, TryStreamExt};
 use serde::Deserialize;
 use tempfile::TempPath;
 use tokio::io::AsyncWriteExt;
 use utoipa::{IntoParams, ToSchema};
 
 use super::file_types::{FileType, Format};
-use super::multipart::{BYTES_PER_MIB, FILE_FIELD, build_file_size_error, convert_multipart_error};
+use super::multipart::{
+    BYTES_PER_MIB, FILE_FIELD, build_file_size_error, build_missing_file_error, read_next,
+};
 use super::storage::{self, convert_io_error};
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -24,7 +23,6 @@ use crate::validation::{check_field, require, validate_name};
 const MAX_FILE_BYTES: usize = 25 * BYTES_PER_MIB;
 /// Allows for the boundaries and part headers around the file.
 const MAX_FORM_BYTES: usize = MAX_FILE_BYTES + 16 * 1024;
-const READ_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// Describes the request body in the OpenAPI document.
 #[derive(ToSchema)]
@@ -82,10 +80,9 @@ impl Upload {
             return Err(build_file_size_error(MAX_FILE_BYTES));
         }
 
-        let part = read_next(&mut self.form).await?;
+        let part = read_next(&mut self.form, MAX_FILE_BYTES).await?;
         let Some(mut part) = part.filter(|part| part.name() == Some(FILE_FIELD)) else {
-            let error = MultipartError::MissingField(FILE_FIELD.to_owned());
-            return Err(convert_multipart_error(&error, MAX_FILE_BYTES));
+            return Err(build_missing_file_error());
         };
         let (name, file_type) = identify_file(&part, self.name.as_deref())?;
 
@@ -96,16 +93,6 @@ impl Upload {
 
         Ok(ReceivedFile { temporary_path, name, mime_type: file_type.mime_type, byte_count })
     }
-}
-
-/// Actix times out only the request's headers, so a stalled body needs a timeout of its own.
-async fn read_next<Item>(
-    stream: &mut (impl Stream<Item = Result<Item, MultipartError>> + Unpin),
-) -> ApiResult<Option<Item>> {
-    tokio::time::timeout(READ_TIMEOUT, stream.try_next())
-        .await
-        .map_err(|_| ApiError::malformed_request(format!("body stalled for {READ_TIMEOUT:?}")))?
-        .map_err(|error| convert_multipart_error(&error, MAX_FILE_BYTES))
 }
 
 /// Returns the display name, which always ends in an extension of the returned type.
@@ -142,7 +129,7 @@ fn sanitize_file_name(path: &str) -> String {
 /// Returns the number of bytes written.
 async fn write_part(part: &mut Field, mut file: tokio::fs::File) -> ApiResult<usize> {
     let mut byte_count = 0;
-    while let Some(chunk) = read_next(part).await? {
+    while let Some(chunk) = read_next(part, MAX_FILE_BYTES).await? {
         byte_count += chunk.len();
         if byte_count > MAX_FILE_BYTES {
             return Err(build_file_size_error(MAX_FILE_BYTES));

@@ -1,5 +1,4 @@
-use actix_multipart::form::bytes::Bytes;
-use actix_multipart::form::{MultipartForm, MultipartFormConfig};
+use actix_multipart::Multipart;
 use actix_web::post;
 use actix_web::web::{self, Data, Json, Query};
 use utoipa::ToSchema;
@@ -12,24 +11,24 @@ use crate::audit::{self, Action};
 use crate::auth::AdminUser;
 use crate::config::Config;
 use crate::database::{Database, Transaction};
-use crate::documents::multipart::{BYTES_PER_MIB, convert_form_error};
+use crate::documents::multipart::{
+    BYTES_PER_MIB, FILE_FIELD, build_file_size_error, build_missing_file_error, read_next,
+};
 use crate::error::{ApiError, ApiResult};
 use crate::users::members;
 
 const MAX_FILE_BYTES: usize = 5 * BYTES_PER_MIB;
 
-#[derive(MultipartForm, ToSchema)]
+#[derive(ToSchema)]
 struct ImportForm {
     /// CSV, TSV or XLSX, of at most 5 MiB.
     #[schema(value_type = String, format = Binary)]
-    file: Bytes,
+    #[expect(dead_code, reason = "`receive_file` streams the part")]
+    file: Vec<u8>,
 }
-
-type Upload = actix_web::Result<MultipartForm<ImportForm>>;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
-        .app_data(MultipartFormConfig::default().memory_limit(MAX_FILE_BYTES))
         .service(import_roster)
         .service(import_schedule)
         .service(import_subcompetencies)
@@ -49,7 +48,7 @@ async fn import_roster(
     database: Data<Database>,
     config: Data<Config>,
     mode: Query<DryRunQuery>,
-    upload: Upload,
+    upload: Multipart,
 ) -> ApiResult<Json<ImportResult>> {
     let table = read_upload(upload, &roster::LAYOUT).await?;
     let mut transaction = members::begin_roster_change(&database, &admin).await?;
@@ -79,7 +78,7 @@ async fn import_schedule(
     mode: Query<DryRunQuery>,
     dates: Query<DateOrderQuery>,
     scope: Query<ReplaceQuery>,
-    upload: Upload,
+    upload: Multipart,
 ) -> ApiResult<Json<ImportResult>> {
     let table = read_upload(upload, &schedule::LAYOUT).await?;
     let mut transaction = begin_import(&database, &admin).await?;
@@ -107,7 +106,7 @@ async fn import_subcompetencies(
     admin: AdminUser,
     database: Data<Database>,
     mode: Query<DryRunQuery>,
-    upload: Upload,
+    upload: Multipart,
 ) -> ApiResult<Json<ImportResult>> {
     let table = read_upload(upload, &subcompetencies::LAYOUT).await?;
     let mut transaction = begin_import(&database, &admin).await?;
@@ -134,7 +133,7 @@ async fn import_procedure_logs(
     database: Data<Database>,
     mode: Query<DryRunQuery>,
     dates: Query<DateOrderQuery>,
-    upload: Upload,
+    upload: Multipart,
 ) -> ApiResult<Json<ImportResult>> {
     let table = read_upload(upload, &procedures::LAYOUT).await?;
     let mut transaction = begin_import(&database, &admin).await?;
@@ -148,9 +147,29 @@ async fn import_procedure_logs(
     Ok(Json(plan.into()))
 }
 
-async fn read_upload(upload: Upload, layout: &'static Layout) -> ApiResult<Table> {
-    let form = upload.map_err(|error| convert_form_error(error, MAX_FILE_BYTES))?.into_inner();
-    web::block(move || reader::read_table(&form.file.data, layout))
+/// The `MultipartForm` extractor panics in debug builds on a part with an empty name.
+async fn receive_file(mut upload: Multipart) -> ApiResult<Vec<u8>> {
+    let mut part = loop {
+        let part =
+            read_next(&mut upload, MAX_FILE_BYTES).await?.ok_or_else(build_missing_file_error)?;
+        if part.name() == Some(FILE_FIELD) {
+            break part;
+        }
+    };
+
+    let mut bytes = Vec::new();
+    while let Some(chunk) = read_next(&mut part, MAX_FILE_BYTES).await? {
+        if bytes.len() + chunk.len() > MAX_FILE_BYTES {
+            return Err(build_file_size_error(MAX_FILE_BYTES));
+        }
+        bytes.extend_from_slice(&chunk);
+    }
+    Ok(bytes)
+}
+
+async fn read_upload(upload: Multipart, layout: &'static Layout) -> ApiResult<Table> {
+    let bytes = receive_file(upload).await?;
+    web::block(move || reader::read_table(&bytes, layout))
         .await
         .map_err(build_unreadable_file_error)?
 }

@@ -33,6 +33,18 @@ async fn refuses_a_body_that_is_not_json() {
 }
 
 #[actix_web::test]
+async fn asks_for_the_file_of_a_form_whose_only_part_has_an_empty_name() {
+    let app = TestApp::start().await;
+
+    for path in ["/admin/users/import", "/admin/learning-attachments"] {
+        let request =
+            TestRequest::new(Method::POST, path).with_multipart(Form::new().text("", "a"));
+
+        app.admin.send(request).await.assert_invalid_field("file");
+    }
+}
+
+#[actix_web::test]
 async fn checks_the_admin_role_before_the_body() {
     let app = TestApp::start().await;
 
