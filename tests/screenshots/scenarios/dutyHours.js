@@ -1,9 +1,11 @@
+const { signInAccount } = require('../../../dev/lib/accounts');
 const { tapButton, tapControl } = require('../../browser/appPage');
 
 function buildParamsGetter(path) {
-  return async (_account, { accounts }) => ({
-    id: (await accounts.arivera.api.get(path)).items[0].id,
-  });
+  return async (_account, { server, accounts }) => {
+    const trainee = await signInAccount(server, accounts.arivera);
+    return { id: (await trainee.api.get(path)).items[0].id };
+  };
 }
 
 const buildTabOpener = (name) => (page) => tapControl(page, 'tab', name);

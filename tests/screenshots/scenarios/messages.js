@@ -1,3 +1,4 @@
+const { signInAccount } = require('../../../dev/lib/accounts');
 const { tapButton, tapControl } = require('../../browser/appPage');
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
@@ -13,9 +14,10 @@ async function sendReply(page) {
   await tapButton(page, 'Send');
 }
 
-async function openThreadOfInactiveAuthor(page, { accounts }) {
-  const { id } = await getRetreatParams(accounts.arivera);
-  const thread = await accounts.arivera.api.get(`/threads/${id}`);
+async function openThreadOfInactiveAuthor(page, { server, accounts }) {
+  const trainee = await signInAccount(server, accounts.arivera);
+  const { id } = await getRetreatParams(trainee);
+  const thread = await trainee.api.get(`/threads/${id}`);
   thread.correspondents[0].isActive = false;
   await page.route(`**/threads/${id}`, (route) =>
     route.fulfill({ headers: CORS_HEADERS, json: thread }),
