@@ -38,7 +38,7 @@ async fn list_learning_materials(
     database: Data<Database>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<LearningMaterialSummary>>> {
-    Ok(Json(materials::list_materials(&database.pool, admin.program_id, &page.parse()?).await?))
+    Ok(Json(materials::list_materials(&database.pool, &admin, &page.parse()?).await?))
 }
 
 /// Returns a learning material with each learner's progress.
@@ -50,7 +50,7 @@ async fn get_learning_material(
     id: Path<Uuid>,
 ) -> ApiResult<Json<LearningMaterial>> {
     let mut connection = database.pool.acquire().await?;
-    Ok(Json(materials::load_material(&mut connection, admin.program_id, *id).await?))
+    Ok(Json(materials::load_material(&mut connection, &admin, *id).await?))
 }
 
 /// Creates or replaces a learning material. The client chooses a new one's id, so that a retry
@@ -78,7 +78,8 @@ async fn save_learning_material(
     }
 
     let previous_learner_ids = assignments::list_learner_ids(&mut transaction, *id).await?;
-    assignments::delete_unfinished(&mut transaction, *id, &request.user_ids).await?;
+    let kept_user_ids = [request.user_ids.as_slice(), &[admin.id]].concat();
+    assignments::delete_unfinished(&mut transaction, *id, &kept_user_ids).await?;
     assignments::assign_new_learners(&mut transaction, &admin, *id, &request).await?;
     let deleted_document_ids =
         replace_attachments(&mut transaction, &admin, *id, &request.attachment_ids).await?;
@@ -88,7 +89,7 @@ async fn save_learning_material(
     audit::insert_event(&mut transaction, &admin, action, *id).await?;
     let learner_ids = [previous_learner_ids.as_slice(), &request.user_ids].concat();
     publish_change(&mut transaction, admin.program_id, &learner_ids);
-    let material = materials::load_material(&mut transaction, admin.program_id, *id).await?;
+    let material = materials::load_material(&mut transaction, &admin, *id).await?;
     transaction.commit().await?;
 
     remove_files(&config, &deleted_document_ids).await;

@@ -1,6 +1,7 @@
 //! Queries for the materials that administrators write.
 //!
-//! Progress leaves out deactivated people who had not finished, since they never will.
+//! Progress leaves out deactivated people who had not finished, since they never will, and the
+//! administrator who asks, who has only a learner's rights on their own assignment.
 
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
@@ -9,13 +10,14 @@ use uuid::Uuid;
 use super::models::{
     LearnerProgress, LearningMaterial, LearningMaterialSummary, SaveLearningMaterialRequest,
 };
+use crate::auth::CurrentUser;
 use crate::documents::attachments::list_attachments;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageRequest};
 
 pub async fn list_materials(
     pool: &PgPool,
-    program_id: Uuid,
+    admin: &CurrentUser,
     page: &PageRequest<(DateTime<Utc>, Uuid)>,
 ) -> sqlx::Result<Page<LearningMaterialSummary>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
@@ -28,16 +30,18 @@ pub async fn list_materials(
                SELECT count(*) AS assigned_count, count(completed_at) AS completed_count
                FROM learning_assignments
                JOIN users ON users.id = user_id
-               WHERE material_id = material.id AND (users.is_active OR completed_at IS NOT NULL)
+               WHERE material_id = material.id AND user_id <> $5
+                 AND (users.is_active OR completed_at IS NOT NULL)
            ) AS progress
            WHERE material.program_id = $1
              AND ($2::timestamptz IS NULL OR (due_at, material.id) < ($2, $3))
            ORDER BY due_at DESC, material.id DESC
            LIMIT $4"#,
-        program_id,
+        admin.program_id,
         cursor_at,
         cursor_id,
-        page.row_limit
+        page.row_limit,
+        admin.id
     )
     .fetch_all(pool)
     .await?;
@@ -47,7 +51,7 @@ pub async fn list_materials(
 
 pub async fn load_material(
     connection: &mut PgConnection,
-    program_id: Uuid,
+    admin: &CurrentUser,
     id: Uuid,
 ) -> ApiResult<LearningMaterial> {
     let material = sqlx::query!(
@@ -55,7 +59,7 @@ pub async fn load_material(
          FROM learning_materials
          WHERE id = $1 AND program_id = $2",
         id,
-        program_id
+        admin.program_id
     )
     .fetch_optional(&mut *connection)
     .await?
@@ -68,22 +72,24 @@ pub async fn load_material(
         body: material.body,
         due_at: material.due_at,
         attachments: list_attachments(connection, id).await?,
-        learners: list_learners(connection, id).await?,
+        learners: list_learners(connection, id, admin.id).await?,
     })
 }
 
 async fn list_learners(
     connection: &mut PgConnection,
     material_id: Uuid,
+    excluded_user_id: Uuid,
 ) -> sqlx::Result<Vec<LearnerProgress>> {
     sqlx::query_as!(
         LearnerProgress,
         "SELECT assignment.id AS assignment_id, user_id, display_name, note, completed_at
          FROM learning_assignments AS assignment
          JOIN users ON users.id = user_id
-         WHERE material_id = $1 AND (users.is_active OR completed_at IS NOT NULL)
+         WHERE material_id = $1 AND user_id <> $2 AND (users.is_active OR completed_at IS NOT NULL)
          ORDER BY completed_at IS NOT NULL, display_name, user_id",
-        material_id
+        material_id,
+        excluded_user_id
     )
     .fetch_all(connection)
     .await

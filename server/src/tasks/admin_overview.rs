@@ -96,7 +96,7 @@ async fn load_overview(pool: &PgPool, admin: &AdminUser) -> sqlx::Result<AdminOv
                (SELECT count(*) FROM learning_materials AS material
                 WHERE program_id = $1 AND EXISTS (
                     SELECT FROM learning_assignments
-                    WHERE material_id = material.id AND completed_at IS NULL
+                    WHERE material_id = material.id AND user_id <> $2 AND completed_at IS NULL
                 )
                ) AS "open_learning_count!",
                (SELECT count(*) FROM conferences
