@@ -45,3 +45,8 @@ body {
 .textAnnotation img {
   visibility: hidden;
 }
+
+/* So is the spinner of a page that takes long to draw. */
+.pdfViewer .page.loadingIcon::after {
+  background: none;
+}
