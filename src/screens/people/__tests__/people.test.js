@@ -182,3 +182,11 @@ describe('one person', () => {
     expect(await screen.findByText(/A program needs an administrator/)).toBeOnTheScreen();
   });
 });
+
+test('an administrator can add to a faculty member’s portfolio', async () => {
+  await openPerson(await program.addFaculty());
+
+  await pressButton('Portfolio');
+
+  expect(await screen.findByRole('button', { name: 'Add document' })).toBeOnTheScreen();
+});
