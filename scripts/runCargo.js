@@ -19,8 +19,10 @@ function runCargo(cargoArguments, { capturesOutput = false } = {}) {
   return stdout;
 }
 
-/** Builds the server and returns the path of its executable. */
+/** Builds the server and returns the path of its executable. `SERVER_EXECUTABLE` skips the build. */
 function buildServer({ profile = 'dev' } = {}) {
+  if (process.env.SERVER_EXECUTABLE) return path.resolve(process.env.SERVER_EXECUTABLE);
+
   const output = runCargo(
     ['build', '--profile', profile, '--message-format', 'json-render-diagnostics'],
     { capturesOutput: true },
