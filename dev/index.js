@@ -2,7 +2,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { App } from '../App';
 import { createFakePush } from './fakePush';
@@ -32,7 +32,7 @@ const adapters = {
 const navigationRef = createNavigationContainerRef();
 
 // For the screenshot script, the benchmarks and the debugger's console.
-globalThis.precepta = { adapters, navigationRef };
+globalThis.precepta = { adapters, navigationRef, Dimensions };
 
 function DevelopmentApp() {
   return <App adapters={adapters} navigationRef={navigationRef} />;

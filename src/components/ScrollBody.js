@@ -23,6 +23,8 @@ export function ScrollBody({ gap = 'md', onRefresh, contentStyle, children }) {
   return (
     <ScrollView
       ref={scrollViewRef}
+      // Lets a hardware keyboard scroll content that has no control.
+      focusable
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

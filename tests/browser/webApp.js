@@ -12,9 +12,12 @@ const { runExpo } = require('../../scripts/runExpo');
 // Expo requires the output directory to be inside the project root, which is dev/.
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.local/web');
 
-/** Returns `{ appUrl, server, stopWebApp }`. `serverOptions` go to `startTemporaryServer`. */
-async function startWebApp(serverOptions = {}) {
-  runExpo(['export', '-p', 'web', '--output-dir', OUTPUT_DIRECTORY, 'dev']);
+/**
+ * Returns `{ appUrl, server, stopWebApp }`. With `reusesBuild`, it serves the previous build.
+ * `serverOptions` go to `startTemporaryServer`.
+ */
+async function startWebApp({ reusesBuild = false, ...serverOptions } = {}) {
+  if (!reusesBuild) runExpo(['export', '-p', 'web', '--output-dir', OUTPUT_DIRECTORY, 'dev']);
 
   const serveFile = serveStatic(OUTPUT_DIRECTORY);
   const fileServer = http.createServer((request, response) =>

@@ -1,15 +1,16 @@
-// `npm run screenshots`: captures and audits the scenarios in scenarios/ against the seeded program.
-//   --only TEXT (part of a file or scenario name)   --theme light|dark   --width 390|320
-// Each of those can be repeated. --scale 2 doubles the resolution.
+// `npm run screenshots`: captures and audits the scenarios in scenarios/, and the states derived
+// from them, against the seeded program. docs/testing.md describes the options.
+const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
 
 const { chromium } = require('@playwright/test');
 
-const { auditPage } = require('./auditPage');
+const { captureScenario } = require('./captureScenario');
+const { deriveScenarios } = require('./deriveScenarios');
+const { listRouteNames } = require('./listRouteNames');
 const { loadScenarios } = require('./loadScenarios');
-const { listRouteNames, openScenario, waitUntilSettled } = require('./openScenario');
 const { seedDatabase } = require('../../dev/seed');
 const { getChromiumLaunchOptions } = require('../../scripts/chromium');
 const { LOCAL_DIRECTORY } = require('../../scripts/environment');
@@ -17,97 +18,126 @@ const { runScript } = require('../../scripts/runScript');
 const { startWebApp } = require('../browser/webApp');
 
 const OUTPUT_DIRECTORY = path.join(LOCAL_DIRECTORY, 'screenshots');
-const HEIGHTS_BY_WIDTH = { 390: 844, 320: 640 };
-const PARALLEL_PAGE_COUNT = Math.min(os.availableParallelism(), 4);
+const MAX_DEFAULT_WORKER_COUNT = 4;
+// Large text is last, because a page cannot return from it.
+const VARIANTS = [
+  { name: 'light-390', theme: 'light', width: 390, fontScale: 1 },
+  { name: 'light-320', theme: 'light', width: 320, fontScale: 1 },
+  { name: 'dark-390', theme: 'dark', width: 390, fontScale: 1 },
+  { name: 'dark-320', theme: 'dark', width: 320, fontScale: 1 },
+  { name: 'large-text', theme: 'light', width: 390, fontScale: 2 },
+];
 
 const { values: options } = parseArgs({
   options: {
     only: { type: 'string', multiple: true },
     theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
     width: { type: 'string', multiple: true, default: ['390', '320'] },
+    'font-scale': { type: 'string', multiple: true, default: ['1', '2'] },
     scale: { type: 'string', default: '1' },
+    workers: {
+      type: 'string',
+      default: String(Math.min(os.availableParallelism(), MAX_DEFAULT_WORKER_COUNT)),
+    },
+    'reuse-build': { type: 'boolean', default: false },
   },
 });
 
 function selectScenarios() {
-  return loadScenarios().filter(
-    ({ name }) => !options.only || options.only.some((text) => name.includes(text)),
+  const writtenScenarios = loadScenarios();
+  const scenarios = [...writtenScenarios, ...deriveScenarios(writtenScenarios)].filter(
+    ({ name }) => !options.only || options.only.some((pattern) => new RegExp(pattern).test(name)),
   );
+  if (scenarios.length === 0) throw new Error('No scenario name matches --only');
+  return scenarios;
 }
 
-/** Saves the open page in each theme and width, and returns the problems that it has. */
-async function captureVariants(page, scenario) {
-  const problems = [];
-  for (const width of options.width) {
-    for (const theme of options.theme) {
-      await page.setViewportSize({
-        width: Number(width),
-        height: scenario.height ?? HEIGHTS_BY_WIDTH[width],
-      });
-      await page.emulateMedia({ colorScheme: theme });
-      await waitUntilSettled(page);
+function selectVariants() {
+  const variants = VARIANTS.filter(
+    ({ theme, width, fontScale }) =>
+      options.theme.includes(theme) &&
+      options.width.includes(String(width)) &&
+      options['font-scale'].includes(String(fontScale)),
+  );
+  if (variants.length === 0)
+    throw new Error('No variant has this combination of --theme, --width and --font-scale');
+  return variants;
+}
 
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${theme}-${width}`, `${scenario.name}.png`),
-        animations: 'disabled',
-      });
-      if (width === options.width[0]) problems.push(...(await auditPage(page)));
+function getWorkerCount() {
+  const workerCount = Number(options.workers);
+  if (!Number.isInteger(workerCount) || workerCount < 1)
+    throw new Error(`--workers must be a positive integer, not "${options.workers}"`);
+  return workerCount;
+}
+
+/** Prints each problem as it is found. Returns `{ scenario, problems, isSkipped }` for each. */
+async function captureInParallel(run, scenarios) {
+  const remainingScenarios = scenarios.values();
+  const results = [];
+
+  async function runWorker() {
+    for (const scenario of remainingScenarios) {
+      const result = await captureScenario(run, scenario);
+      result.problems.forEach((problem) => console.error(`${scenario.name}: ${problem}`));
+      results.push({ scenario, ...result });
     }
   }
-  return problems;
+
+  await Promise.all(Array.from({ length: run.workerCount }, runWorker));
+  return results;
 }
 
-async function captureScenario(browser, webApp, seed, scenario) {
-  const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
-    deviceScaleFactor: Number(options.scale),
-  });
-  const page = await context.newPage();
-  const problems = [];
-  page.on('pageerror', (error) => problems.push(`uncaught error: ${error.message}`));
+/** Loading states go first, because a route without one has no error or empty state either. */
+async function captureScenarios(run, scenarios) {
+  const isLoading = (scenario) => scenario.network === 'loading';
+  const loadingResults = await captureInParallel(run, scenarios.filter(isLoading));
 
-  try {
-    await openScenario(page, webApp, seed, scenario);
-    problems.push(...(await captureVariants(page, scenario)));
-  } catch (error) {
-    problems.push(error.message);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'failed', `${scenario.name}.png`) });
-  }
-
-  await context.close();
-  return [...new Set(problems)].map((problem) => `${scenario.name}: ${problem}`);
+  const staticRouteNames = loadingResults
+    .filter((result) => result.isSkipped)
+    .map((result) => result.scenario.route);
+  const otherScenarios = scenarios
+    .filter((scenario) => !isLoading(scenario))
+    .filter(({ needsServerData, route }) => !needsServerData || !staticRouteNames.includes(route));
+  return [...loadingResults, ...(await captureInParallel(run, otherScenarios))];
 }
 
-async function listUncoveredRoutes(browser, webApp, seed, scenarios) {
-  const routeNames = await listRouteNames(browser, webApp, seed);
-  return routeNames
-    .filter((name) => !scenarios.some((scenario) => scenario.route === name))
-    .map((name) => `route ${name} has no scenario`);
+async function checkRouteCoverage(run, scenarios) {
+  const uncoveredNames = (await listRouteNames(run)).filter(
+    (name) => !scenarios.some((scenario) => scenario.route === name),
+  );
+  if (uncoveredNames.length > 0)
+    throw new Error(`Routes without a scenario: ${uncoveredNames.join(', ')}`);
+}
+
+function reportResults(results) {
+  const capturedCount = results.filter((result) => !result.isSkipped).length;
+  const problemCount = results.flatMap((result) => result.problems).length;
+
+  console.log(`Captured ${capturedCount} scenarios in ${OUTPUT_DIRECTORY}`);
+  if (problemCount > 0) throw new Error(`Problems found: ${problemCount}`);
 }
 
 runScript(async () => {
   const scenarios = selectScenarios();
-  const webApp = await startWebApp();
+  const settings = {
+    variants: selectVariants(),
+    workerCount: getWorkerCount(),
+    deviceScaleFactor: Number(options.scale),
+    outputDirectory: OUTPUT_DIRECTORY,
+  };
+  const webApp = await startWebApp({ reusesBuild: options['reuse-build'] });
   const browser = await chromium.launch(getChromiumLaunchOptions());
-  const problems = [];
 
   try {
-    const seed = await seedDatabase(webApp.server);
-    const remainingScenarios = scenarios.values();
-    const captureRemaining = async () => {
-      for (const scenario of remainingScenarios) {
-        problems.push(...(await captureScenario(browser, webApp, seed, scenario)));
-      }
-    };
-    await Promise.all(Array.from({ length: PARALLEL_PAGE_COUNT }, captureRemaining));
-
-    if (!options.only)
-      problems.push(...(await listUncoveredRoutes(browser, webApp, seed, scenarios)));
+    const run = { ...settings, browser, webApp, seed: await seedDatabase(webApp.server) };
+    if (!options.only) {
+      await checkRouteCoverage(run, scenarios);
+      fs.rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+    }
+    reportResults(await captureScenarios(run, scenarios));
   } finally {
     await browser.close();
     await webApp.stopWebApp();
   }
-
-  console.log(`Captured ${scenarios.length} scenarios in ${OUTPUT_DIRECTORY}`);
-  if (problems.length > 0) throw new Error(problems.join('\n'));
 });

@@ -10,6 +10,7 @@ function loadScenarios() {
     const featureScenarios = require(path.join(SCENARIO_DIRECTORY, fileName));
     return featureScenarios.map((scenario) => ({
       ...scenario,
+      featureName,
       name: `${featureName}-${scenario.name}`,
     }));
   });

@@ -57,8 +57,6 @@ const form = { username: 'dbrooks', route: 'ConferenceForm', height: 1400 };
 
 module.exports = [
   { ...detail, name: 'detail-open' },
-  { ...detail, name: 'detail-offline', network: 'offline' },
-  { ...detail, name: 'detail-loading', network: 'loading' },
   { ...detail, name: 'detail-attended', username: 'ykim' },
   { ...detail, name: 'detail-cancelled', getParams: buildParamsGetter(findCancelled) },
   {
@@ -76,19 +74,14 @@ module.exports = [
     prepare: (page) => tapButton(page, 'Cancel conference'),
   },
   { ...scanner, name: 'scanner' },
-  { ...scanner, name: 'scanner-offline', network: 'offline' },
   { ...scanner, name: 'scanner-repeated', username: 'nkapoor', prepare: buildScanStep(findOpen) },
   { ...scanner, name: 'scanner-not-open', prepare: buildScanStep(findFuture) },
   { ...scanner, name: 'scanner-foreign', prepare: (page) => scanText(page, 'Cafeteria menu') },
   { ...scanner, name: 'scanner-invalid', prepare: (page) => tapButton(page, 'Check in with code') },
   { ...scanner, name: 'scanner-denied', prepare: buildCameraStatusStep('denied') },
   { name: 'history', username: 'arivera', route: 'AttendanceHistory' },
-  { name: 'history-empty', username: 'pstone', route: 'AttendanceHistory' },
   { name: 'cme', username: 'ohaddad', route: 'CmeHistory' },
-  { name: 'cme-empty', username: 'pstone', route: 'CmeHistory' },
-  { name: 'cme-error', username: 'ohaddad', route: 'CmeHistory', network: 'error' },
   { name: 'list', username: 'dbrooks', route: 'ProgramConferences' },
-  { name: 'list-empty', username: 'pstone', route: 'ProgramConferences' },
   { ...form, name: 'form-invalid', prepare: submitEmptySeries },
   {
     ...form,

@@ -21,10 +21,6 @@ module.exports = [
   { name: 'home-trainee-whole', username: 'arivera', route: 'Home', height: 1700 },
   { name: 'home-faculty', username: 'ohaddad', route: 'Home' },
   { name: 'home-nurse', username: 'koneill', route: 'Home' },
-  { name: 'home-empty', username: 'pstone', route: 'Home' },
-  { name: 'home-loading', username: 'arivera', route: 'Home', network: 'loading' },
-  { name: 'home-error', username: 'arivera', route: 'Home', network: 'error' },
-  { name: 'home-offline', username: 'arivera', route: 'Home', network: 'offline' },
 
   { name: 'tasks', username: 'arivera', route: 'Tasks' },
   {
@@ -33,15 +29,12 @@ module.exports = [
     route: 'Tasks',
     prepare: (page) => tapControl(page, 'tab', 'Completed'),
   },
-  { name: 'tasks-empty', username: 'pstone', route: 'Tasks' },
   {
     name: 'tasks-no-matches',
     username: 'tberg',
     route: 'Tasks',
     getParams: () => ({ type: 'procedure' }),
   },
-  { name: 'tasks-loading', username: 'arivera', route: 'Tasks', network: 'loading' },
-  { name: 'tasks-error', username: 'arivera', route: 'Tasks', network: 'error' },
 
   { name: 'settings', username: 'arivera', route: 'AccountSettings' },
   {
@@ -53,6 +46,5 @@ module.exports = [
   { name: 'change-password', username: 'arivera', route: 'ChangePassword' },
 
   { name: 'admin', username: 'mchen', route: 'Admin' },
-  { name: 'admin-loading', username: 'mchen', route: 'Admin', network: 'loading' },
   { name: 'program-settings', username: 'mchen', route: 'ProgramSettings' },
 ];

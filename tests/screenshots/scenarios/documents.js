@@ -62,10 +62,6 @@ module.exports = [
   { name: 'handouts-offline', ...handouts, username: 'arivera', network: 'offline', height: 900 },
   { name: 'handouts-managed', ...handouts, username: 'dbrooks', height: 1100 },
   { name: 'portfolio', ...ownPortfolio },
-  { name: 'portfolio-empty', ...ownPortfolio, username: 'pstone' },
-  { name: 'portfolio-loading', ...ownPortfolio, network: 'loading' },
-  { name: 'portfolio-error', ...ownPortfolio, network: 'error' },
-  { name: 'portfolio-offline', ...ownPortfolio, network: 'offline' },
   { name: 'portfolio-managed', ...managedPortfolio },
   {
     name: 'portfolio-uploading',
@@ -93,18 +89,6 @@ module.exports = [
     prepare: buildContentWait('.textView'),
   },
   { name: 'viewer-office', ...viewer, getParams: buildPortfolioParamsGetter('.docx') },
-  {
-    name: 'viewer-downloading',
-    ...viewer,
-    getParams: buildPortfolioParamsGetter('.pdf'),
-    network: 'loading',
-  },
-  {
-    name: 'viewer-offline',
-    ...viewer,
-    getParams: buildPortfolioParamsGetter('.pdf'),
-    network: 'offline',
-  },
   {
     name: 'viewer-interrupted',
     ...ownPortfolio,

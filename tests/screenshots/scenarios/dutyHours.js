@@ -79,9 +79,7 @@ module.exports = [
   },
   { name: 'entry-review', ...admin, route: 'DutyEntry', getParams: getPendingParams },
   { name: 'suggestions', ...trainee, route: 'SuggestedHours' },
-  { name: 'suggestions-empty', ...emptyProgram, route: 'SuggestedHours' },
   { name: 'leave', ...trainee, route: 'LeavePeriods' },
-  { name: 'leave-empty', ...emptyProgram, route: 'LeavePeriods' },
   {
     name: 'leave-form',
     ...trainee,
@@ -95,7 +93,6 @@ module.exports = [
     route: 'OwnViolations',
     prepare: (page) => tapButton(page, 'Add an explanation'),
   },
-  { name: 'own-violations-empty', ...emptyProgram, route: 'OwnViolations' },
   { name: 'violation', ...admin, route: 'Violation', getParams: buildParamsGetter('/violations') },
   { name: 'violations', ...admin, route: 'Violations' },
   {
@@ -104,8 +101,6 @@ module.exports = [
     route: 'Violations',
     prepare: buildTabOpener(/^At risk/),
   },
-  { name: 'violations-empty', ...emptyProgram, route: 'Violations' },
-  { name: 'violations-offline', ...admin, route: 'Violations', network: 'offline' },
   { name: 'verification', ...admin, route: 'HourVerification' },
   {
     name: 'verification-reject',
@@ -123,7 +118,6 @@ module.exports = [
     route: 'HourVerification',
     prepare: buildTabOpener('No hours'),
   },
-  { name: 'verification-empty', ...emptyProgram, route: 'HourVerification' },
   {
     name: 'person',
     ...admin,

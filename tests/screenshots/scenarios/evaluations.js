@@ -38,20 +38,6 @@ module.exports = [
     getParams: getDraftParams,
     prepare: (page) => tapButton(page, 'Submit'),
   },
-  {
-    name: 'form-offline',
-    username: 'ohaddad',
-    route: 'Evaluation',
-    getParams: getDraftParams,
-    network: 'offline',
-  },
-  {
-    name: 'form-loading',
-    username: 'ohaddad',
-    route: 'Evaluation',
-    getParams: getDraftParams,
-    network: 'loading',
-  },
   { name: 'form-returned', username: 'ohaddad', route: 'Evaluation', getParams: getReturnedParams },
   {
     name: 'sign',
@@ -79,11 +65,8 @@ module.exports = [
     prepare: (page) => tapButton(page, 'Return to evaluator'),
   },
   { name: 'history', username: 'arivera', route: 'EvaluationHistory' },
-  { name: 'history-empty', username: 'pstone', route: 'EvaluationHistory' },
   { name: 'inbox', username: 'dbrooks', route: 'DirectorInbox' },
   { name: 'inbox-selecting', username: 'dbrooks', route: 'DirectorInbox', prepare: selectAllRows },
-  { name: 'inbox-empty', username: 'pstone', route: 'DirectorInbox' },
-  { name: 'inbox-offline', username: 'dbrooks', route: 'DirectorInbox', network: 'offline' },
   { name: 'review', username: 'dbrooks', route: 'EvaluationReview' },
   { name: 'outstanding', username: 'dbrooks', route: 'OutstandingEvaluations' },
   {

@@ -18,16 +18,9 @@ const form = { username: 'dbrooks', route: 'LearningMaterialForm' };
 
 module.exports = [
   { name: 'assignment', ...buildAssignmentScenario('open'), height: 1000 },
-  { name: 'assignment-offline', ...buildAssignmentScenario('open'), network: 'offline' },
-  { name: 'assignment-loading', ...buildAssignmentScenario('open'), network: 'loading' },
-  { name: 'assignment-error', ...buildAssignmentScenario('open'), network: 'error' },
   { name: 'assignment-complete', ...buildAssignmentScenario('overdue') },
   { name: 'list', ...list },
-  { name: 'list-empty', ...list, username: 'pstone' },
-  { name: 'list-loading', ...list, network: 'loading' },
-  { name: 'list-offline', ...list, network: 'offline' },
   { name: 'progress', ...buildMaterialScenario('overdue'), height: 1000 },
-  { name: 'progress-error', ...buildMaterialScenario('overdue'), network: 'error' },
   {
     name: 'content',
     ...buildMaterialScenario('open'),

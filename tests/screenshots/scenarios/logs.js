@@ -73,9 +73,6 @@ module.exports = [
     name: 'procedures-no-matches',
     prepare: (page) => page.getByRole('searchbox').fill('bronchoscopy'),
   },
-  { ...logsTab, name: 'procedures-empty', username: 'pstone' },
-  { ...logsTab, name: 'procedures-loading', network: 'loading' },
-  { ...logsTab, name: 'procedures-error', network: 'error' },
   { ...logsTab, name: 'patients', getParams: () => ({ segment: 'patients' }) },
 
   {
@@ -89,7 +86,7 @@ module.exports = [
     prepare: (page) => tapButton(page, 'Supervisor: All'),
   },
   { ...procedureForm, name: 'procedure-form-invalid', username: 'pstone', prepare: tapSave },
-  { ...patientForm, name: 'patient-form', network: 'offline' },
+  { ...patientForm, name: 'patient-form' },
   { ...patientForm, name: 'patient-form-invalid', prepare: tapSave },
 
   { ...ownProcedure, name: 'procedure-pending' },
@@ -98,7 +95,6 @@ module.exports = [
     name: 'procedure-rejected',
     getParams: buildFirstItemGetter('/procedure-logs?status=rejected'),
   },
-  { ...ownProcedure, name: 'procedure-error', network: 'error' },
   { ...supervisedProcedure, name: 'procedure-review' },
   {
     ...supervisedProcedure,
@@ -126,7 +122,6 @@ module.exports = [
     prepare: selectSupervisedLogs,
   },
   { name: 'pending', username: 'dbrooks', route: 'PendingLogs' },
-  { name: 'pending-empty', username: 'pstone', route: 'PendingLogs' },
   {
     name: 'person',
     username: 'dbrooks',
@@ -152,10 +147,8 @@ module.exports = [
     getParams: (_, { accounts }) => ({ userId: accounts.awhitfield.id }),
   },
   { ...ownReport, name: 'competency-no-person', username: 'koneill' },
-  { ...ownReport, name: 'competency-error', network: 'error' },
 
   { name: 'procedure-types', username: 'dbrooks', route: 'ProcedureTypes' },
-  { name: 'procedure-types-empty', username: 'pstone', route: 'ProcedureTypes' },
   {
     name: 'procedure-type-form',
     username: 'dbrooks',

@@ -52,14 +52,12 @@ const forgotPasswordForm = { route: 'ForgotPassword', getParams: getAccountParam
 module.exports = [
   { name: 'inbox', username: 'arivera', route: 'Threads' },
   { name: 'inbox-admin', username: 'dbrooks', route: 'Threads' },
-  { name: 'inbox-empty', username: 'pstone', route: 'Threads' },
   {
     name: 'inbox-filtered-empty',
     username: 'jmunoz',
     route: 'Threads',
     prepare: (page) => tapControl(page, 'tab', 'Unread'),
   },
-  { name: 'inbox-error', username: 'arivera', route: 'Threads', network: 'error' },
 
   { ...retreatThread, name: 'thread' },
   { ...retreatThread, name: 'thread-author', username: 'dbrooks' },
@@ -70,8 +68,6 @@ module.exports = [
     prepare: (page) => tapButton(page, /^Read by/),
   },
   { ...retreatThread, name: 'thread-offline', network: 'offline', prepare: sendReply },
-  { ...retreatThread, name: 'thread-loading', network: 'loading' },
-  { ...retreatThread, name: 'thread-error', network: 'error' },
   {
     name: 'thread-closed',
     username: 'arivera',
@@ -85,20 +81,12 @@ module.exports = [
 
   { name: 'notifications-bell', username: 'arivera', route: 'Home' },
   { name: 'notifications', username: 'arivera', route: 'Notifications' },
-  { name: 'notifications-empty', username: 'pstone', route: 'Notifications' },
-  { name: 'notifications-loading', username: 'mchen', route: 'Notifications', network: 'loading' },
   { name: 'notification-settings', username: 'arivera', route: 'NotificationSettings' },
   {
     name: 'notification-settings-denied',
     username: 'arivera',
     route: 'Notifications',
     prepare: openSettingsWithoutPermission,
-  },
-  {
-    name: 'notification-settings-error',
-    username: 'arivera',
-    route: 'NotificationSettings',
-    network: 'error',
   },
 
   {

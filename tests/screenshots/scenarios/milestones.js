@@ -27,11 +27,7 @@ async function openLevelDescriptions(page) {
 module.exports = [
   { ...ownReport, name: 'own' },
   { ...ownReport, name: 'own-figures', prepare: showOldestFigures },
-  { ...ownReport, name: 'own-offline', network: 'offline' },
-  { ...ownReport, name: 'own-loading', network: 'loading' },
-  { ...ownReport, name: 'own-error', network: 'error' },
   { ...ownReport, name: 'self-assessment', prepare: openLevelDescriptions },
-  { name: 'empty', username: 'pstone', route: 'Milestones' },
   {
     name: 'of-trainee',
     username: 'dbrooks',
@@ -41,9 +37,7 @@ module.exports = [
   buildTrendScenario('trend', 'PC3'),
   buildTrendScenario('trend-equal-levels', 'MK2'),
   { name: 'trainees', username: 'dbrooks', route: 'TraineeMilestones' },
-  { name: 'trainees-empty', username: 'pstone', route: 'TraineeMilestones' },
   { name: 'subcompetencies', username: 'dbrooks', route: 'Subcompetencies' },
-  { name: 'subcompetencies-empty', username: 'pstone', route: 'Subcompetencies' },
   {
     name: 'subcompetency-edit',
     username: 'dbrooks',

@@ -23,21 +23,13 @@ async function submitEmptyTrainee(page) {
 }
 
 module.exports = [
-  { name: 'checklist', username: 'pstone', route: 'Admin' },
   { name: 'list', username: 'dbrooks', route: 'People' },
-  { name: 'list-new-program', username: 'pstone', route: 'People' },
   {
     name: 'list-no-matches',
     username: 'dbrooks',
     route: 'People',
     prepare: (page) => page.getByRole('searchbox').fill('Zimmer'),
   },
-  ...['loading', 'error', 'offline'].map((network) => ({
-    name: `list-${network}`,
-    username: 'dbrooks',
-    route: 'People',
-    network,
-  })),
   buildPersonScenario('trainee', 'awhitfield', { height: 960 }),
   buildPersonScenario('invited', 'lmarino'),
   buildPersonScenario('deactivated', 'tnguyen'),
@@ -55,6 +47,5 @@ module.exports = [
     route: 'AdvanceYear',
     prepare: (page) => tapControl(page, 'radio', 'PGY-3'),
   },
-  { name: 'advance-year-empty', username: 'pstone', route: 'AdvanceYear' },
   { name: 'change-email', username: 'arivera', route: 'ChangeEmail' },
 ];

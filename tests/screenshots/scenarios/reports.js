@@ -15,7 +15,4 @@ module.exports = [
     route: 'TraineeSummary',
     getParams: async (_account, seed) => ({ userId: seed.accounts.lwen.id }),
   },
-  { name: 'summary-empty', username: 'pstone', route: 'TraineeSummary' },
-  { name: 'summary-loading', username: 'arivera', route: 'TraineeSummary', network: 'loading' },
-  { name: 'summary-offline', username: 'arivera', route: 'TraineeSummary', network: 'offline' },
 ];

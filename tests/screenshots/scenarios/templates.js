@@ -34,8 +34,6 @@ module.exports = [
     route: 'Templates',
     prepare: (page) => page.getByRole('searchbox').fill('dermatology'),
   },
-  { name: 'list-empty', username: 'pstone', route: 'Templates' },
-  { name: 'list-error', username, route: 'Templates', network: 'error' },
   { name: 'new', username, route: 'NewTemplate', height: 1000 },
   { name: 'detail', username, route: 'Template', getParams: getRotationParams },
   {
@@ -44,15 +42,7 @@ module.exports = [
     route: 'Template',
     getParams: (_account, seed) => ({ id: seed.archivedTemplate.id }),
   },
-  {
-    name: 'detail-offline',
-    username,
-    route: 'Template',
-    getParams: getRotationParams,
-    network: 'offline',
-  },
   { ...rotationEditor, name: 'editor' },
-  { ...rotationEditor, name: 'editor-loading', network: 'loading' },
   { ...rotationEditor, name: 'editor-preview', prepare: (page) => tapButton(page, 'Preview') },
   {
     name: 'editor-starter',
