@@ -1,4 +1,4 @@
-import { invalidateResources } from './queryClient';
+import { dependsOnResources, invalidateMatchingQueries } from './queryClient';
 
 const COALESCING_DELAY_MS = 100;
 
@@ -35,7 +35,6 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
   }
 
   async function runRound() {
-    if (hasGap) await waitForInitialLoads(queryClient);
     if (canRefetch()) await refetchQueries();
 
     timeoutId = null;
@@ -43,14 +42,17 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
   }
 
   function refetchQueries() {
-    const refetches = [
-      invalidateResources(queryClient, [...changedResources]),
-      // Queries that are not on screen go stale by age.
-      hasGap && queryClient.invalidateQueries({ type: 'active' }),
-    ];
+    const resources = [...changedResources];
+    // After a gap, queries that are not on screen go stale by age.
+    const includesActiveQueries = hasGap;
     changedResources.clear();
     hasGap = false;
-    return Promise.all(refetches);
+
+    return invalidateMatchingQueries(
+      queryClient,
+      (query) =>
+        (includesActiveQueries && query.isActive()) || dependsOnResources(query, resources),
+    );
   }
 
   return {
@@ -68,12 +70,4 @@ export function createLiveRefetcher({ queryClient, syncQueueStore }) {
       unsubscribeFromQueue();
     },
   };
-}
-
-/** Invalidation does not restart a query's first fetch, whose response may date from the gap. */
-function waitForInitialLoads(queryClient) {
-  const loadingQueries = queryClient
-    .getQueryCache()
-    .findAll({ fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined });
-  return Promise.allSettled(loadingQueries.map((query) => query.promise));
 }

@@ -51,16 +51,21 @@ export function createQueryClient(apiClient) {
 }
 
 /**
- * Marks every query that depends on one of `resources` as stale, and refetches those on screen.
+ * @param {import('@tanstack/react-query').Query} query
+ * @param {string[]} resources
+ */
+export function dependsOnResources(query, resources) {
+  return resources.some((resource) => query.meta?.resources.includes(resource));
+}
+
+/**
+ * Marks every query that matches `predicate` as stale, and refetches those on screen.
  *
  * @param {QueryClient} queryClient
- * @param {string[]} resources
+ * @param {(query: import('@tanstack/react-query').Query) => boolean} predicate
  * @returns {Promise<void>}
  */
-export function invalidateResources(queryClient, resources) {
-  const predicate = (query) =>
-    resources.some((resource) => query.meta?.resources.includes(resource));
-
+export function invalidateMatchingQueries(queryClient, predicate) {
   // TanStack does not restart a query's first fetch, whose response may predate the change.
   queryClient
     .getQueryCache()
@@ -71,6 +76,15 @@ export function invalidateResources(queryClient, resources) {
     });
 
   return queryClient.invalidateQueries({ predicate });
+}
+
+/**
+ * @param {QueryClient} queryClient
+ * @param {string[]} resources
+ * @returns {Promise<void>}
+ */
+export function invalidateResources(queryClient, resources) {
+  return invalidateMatchingQueries(queryClient, (query) => dependsOnResources(query, resources));
 }
 
 /**
