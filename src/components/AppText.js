@@ -1,26 +1,34 @@
-import { Text } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../constants/designTokens';
-import { useColor } from '../hooks/useDesignTokens';
+import { useStyles } from '../hooks/useStyles';
+import { buildPropertyStyles, getToneColors } from '../utils/styles';
 
 /** `color` is the name of a tone or of a colour token. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'textPrimary',
   isCentered = false,
   style,
   ...textProps
 }) {
-  const ownStyle = {
-    color: useColor(color),
-    textAlign: isCentered ? 'center' : undefined,
-    flexShrink: 1,
-  };
+  const colorStyle = useStyles(createColorStyles)[color];
+
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_VARIANTS[variant], ownStyle, style]}
+      style={[styles.text, styles[variant], colorStyle, isCentered && styles.centered, style]}
       {...textProps}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
+
+const createColorStyles = ({ colors, tones }) =>
+  buildPropertyStyles('color', { ...colors, ...getToneColors(tones, 'text') });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { RADIUS } from '../constants/designTokens';
-import { useDesignTokens } from '../hooks/useDesignTokens';
+import { useTintStyle } from '../hooks/useTintStyle';
 import { formatInitials } from '../utils/people';
 
 const AVATAR_TONES = ['accent', 'info', 'violet', 'success', 'warning'];
@@ -17,14 +17,11 @@ function getAvatarTone(name) {
 }
 
 export const Avatar = memo(function Avatar({ name, size = 40 }) {
-  const { tones } = useDesignTokens();
   const tone = getAvatarTone(name);
+  const tintStyle = useTintStyle(tone);
 
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: tones[tone].tint }]}
-    >
+    <View aria-hidden style={[styles.circle, tintStyle, { width: size, height: size }]}>
       <AppText variant="label" color={tone} maxFontSizeMultiplier={1}>
         {formatInitials(name)}
       </AppText>

@@ -4,18 +4,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../constants/designTokens';
-import { useDesignTokens } from '../hooks/useDesignTokens';
+import { useTintStyle } from '../hooks/useTintStyle';
 
 /** A one-line status strip. `detail` stands at its end, and names the action if it has one. */
 export function Banner({ tone, icon, message, detail, onPress, style }) {
-  const { tones } = useDesignTokens();
+  const tintStyle = useTintStyle(tone);
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container
-      onPress={onPress}
-      style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
-    >
+    <Container onPress={onPress} style={[styles.banner, tintStyle, style]}>
       <Icon name={icon} size={18} color={tone} />
       <AppText variant="label" color={tone} style={styles.message}>
         {message}

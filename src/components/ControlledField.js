@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useRef } from 'react';
+import { memo, useContext, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { ScrollToViewContext } from './ScrollBody';
  * Binds a field to react-hook-form. `component` gets `value`, `onChange`, `error` and the other
  * props, and scrolls into view when it is the form's first invalid field.
  */
-export function ControlledField({ control, name, rules, component: Field, ...fieldProps }) {
+export function ControlledField({ control, name, rules, ...fieldProps }) {
   const {
     field: { ref: registerField, value, onChange },
     fieldState,
@@ -20,7 +20,17 @@ export function ControlledField({ control, name, rules, component: Field, ...fie
 
   return (
     <View ref={viewRef} collapsable={false}>
-      <Field value={value} onChange={onChange} error={fieldState.error?.message} {...fieldProps} />
+      <MemoizedField
+        value={value}
+        onChange={onChange}
+        error={fieldState.error?.message}
+        {...fieldProps}
+      />
     </View>
   );
 }
+
+// react-hook-form renders a form again when it has mounted, and at each step of a submission.
+const MemoizedField = memo(function MemoizedField({ component: Field, ...fieldProps }) {
+  return <Field {...fieldProps} />;
+});

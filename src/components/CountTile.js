@@ -5,19 +5,15 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 import { RADIUS, SPACE } from '../constants/designTokens';
-import { useDesignTokens } from '../hooks/useDesignTokens';
+import { useTintStyle } from '../hooks/useTintStyle';
 
 const MAX_SHOWN_COUNT = 99;
 
 export function CountTile({ count, label, icon, tone, onPress }) {
-  const { tones } = useDesignTokens();
+  const tintStyle = useTintStyle(tone);
 
   return (
-    <Touchable
-      aria-label={`${label}: ${count}`}
-      onPress={onPress}
-      style={[styles.tile, { backgroundColor: tones[tone].tint }]}
-    >
+    <Touchable aria-label={`${label}: ${count}`} onPress={onPress} style={[styles.tile, tintStyle]}>
       <Row gap="none" justify="space-between">
         <AppText variant="statistic" color={tone}>
           {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}

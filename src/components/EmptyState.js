@@ -5,15 +5,15 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { RADIUS, SPACE } from '../constants/designTokens';
-import { useDesignTokens } from '../hooks/useDesignTokens';
+import { useTintStyle } from '../hooks/useTintStyle';
 
 /** `action` is an optional `{ label, onPress }`. */
 export function EmptyState({ icon, tone = 'accent', title, message, action }) {
-  const { tones } = useDesignTokens();
+  const tintStyle = useTintStyle(tone);
 
   return (
     <Column align="center" style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
+      <View style={[styles.circle, tintStyle]}>
         <Icon name={icon} size={36} color={tone} />
       </View>
       <Column gap="xs" style={styles.text}>

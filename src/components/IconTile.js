@@ -1,18 +1,19 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { RADIUS } from '../constants/designTokens';
-import { useDesignTokens } from '../hooks/useDesignTokens';
+import { useTintStyle } from '../hooks/useTintStyle';
 
-export function IconTile({ icon, tone = 'neutral' }) {
-  const { tones } = useDesignTokens();
+export const IconTile = memo(function IconTile({ icon, tone = 'neutral' }) {
+  const tintStyle = useTintStyle(tone);
 
   return (
-    <View style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.tile, tintStyle]}>
       <Icon name={icon} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

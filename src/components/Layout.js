@@ -1,17 +1,23 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../constants/designTokens';
+import { buildPropertyStyles } from '../utils/styles';
 
-const FILL_STYLE = { flex: 1, minWidth: 0 };
+const ALIGNMENTS = ['flex-start', 'center', 'flex-end', 'baseline', 'stretch'];
+const JUSTIFICATIONS = [
+  'flex-start',
+  'center',
+  'flex-end',
+  'space-between',
+  'space-around',
+  'space-evenly',
+];
 
 /** `gap` is a key of `SPACE`, or "none". `fill` takes the parent's remaining space. */
 export function Column({ gap = 'md', align, fill = false, style, ...viewProps }) {
   return (
-    <View
-      style={[{ gap: SPACE[gap], alignItems: align }, fill && FILL_STYLE, style]}
-      {...viewProps}
-    />
+    <View style={[gapStyles[gap], alignStyles[align], fill && styles.fill, style]} {...viewProps} />
   );
 }
 
@@ -20,15 +26,24 @@ export function Row({
   align = 'center',
   justify,
   wrap = false,
+  fill = false,
   style,
-  ...columnProps
+  ...viewProps
 }) {
-  const rowStyle = {
-    flexDirection: 'row',
-    justifyContent: justify,
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  };
-  return <Column gap={gap} align={align} style={[rowStyle, style]} {...columnProps} />;
+  return (
+    <View
+      style={[
+        styles.row,
+        gapStyles[gap],
+        alignStyles[align],
+        justifyStyles[justify],
+        wrap && styles.wrap,
+        fill && styles.fill,
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
 }
 
 /** Lays `children` out in equal columns. */
@@ -43,7 +58,7 @@ export function Grid({ columnCount, gap = 'sm', children }) {
       {rowStartIndexes.map((startIndex) => (
         <Row key={startIndex} gap={gap} align="stretch">
           {Array.from({ length: columnCount }, (_, columnIndex) => (
-            <View key={columnIndex} style={FILL_STYLE}>
+            <View key={columnIndex} style={styles.fill}>
               {cells[startIndex + columnIndex]}
             </View>
           ))}
@@ -52,3 +67,19 @@ export function Grid({ columnCount, gap = 'sm', children }) {
     </Column>
   );
 }
+
+function createKeywordStyles(property, keywords) {
+  return StyleSheet.create(
+    Object.fromEntries(keywords.map((keyword) => [keyword, { [property]: keyword }])),
+  );
+}
+
+const gapStyles = StyleSheet.create(buildPropertyStyles('gap', SPACE));
+const alignStyles = createKeywordStyles('alignItems', ALIGNMENTS);
+const justifyStyles = createKeywordStyles('justifyContent', JUSTIFICATIONS);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1, minWidth: 0 },
+});

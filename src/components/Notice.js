@@ -5,16 +5,16 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { RADIUS, SPACE } from '../constants/designTokens';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useDesignTokens } from '../hooks/useDesignTokens';
+import { useTintStyle } from '../hooks/useTintStyle';
 
 /** A tinted explanation inside a page, such as why a record is read-only. */
 export function Notice({ tone = 'neutral', icon, title, message, children }) {
-  const { tones } = useDesignTokens();
+  const tintStyle = useTintStyle(tone);
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert && title);
 
   return (
-    <Column style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
+    <Column style={[styles.notice, tintStyle]}>
       <Row align="flex-start">
         <Icon name={icon} size={19} color={tone} />
         <Column gap="none" fill>

@@ -20,11 +20,11 @@ export function RowGroup({ children }) {
 }
 
 /** One row's slice of the card, which lets a virtualized list look like a `RowGroup`. */
-export function RowGroupCell({ isFirst, isLast, children }) {
+export function RowGroupCell({ isFirst, isLast, style, children }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell, style]}>
       {children}
       {!isLast && <View style={styles.divider} />}
     </View>
