@@ -5,17 +5,17 @@ const TAB_ROUTE_NAMES = ['Home', 'Logs', 'Schedules', 'Admin'];
 
 /** Opens the app. With `account`, it starts as if that user had chosen Remember me. */
 async function openApp(page, { appUrl, server }, account) {
-  await page.addInitScript(
-    ({ apiBaseUrl, credentials }) => {
-      globalThis.preceptaApiBaseUrl = apiBaseUrl;
-      const isFirstLoad = window === window.top && localStorage.length === 0;
-      if (credentials && isFirstLoad)
-        localStorage.setItem('precepta-dev-credentials', JSON.stringify(credentials));
-    },
-    { apiBaseUrl: server.baseUrl, credentials: account && buildStoredCredentials(account) },
+  await page.addInitScript((apiBaseUrl) => {
+    globalThis.preceptaApiBaseUrl = apiBaseUrl;
+  }, server.baseUrl);
+  const credentialsScript = await page.addInitScript(
+    (json) => localStorage.setItem('precepta-dev-credentials', json),
+    JSON.stringify(account ? buildStoredCredentials(account) : null),
   );
 
   await page.goto(appUrl);
+  // A reload must find the credentials that the app has stored since.
+  await credentialsScript.dispose();
   await page.waitForFunction(() => globalThis.precepta?.navigationRef.isReady());
 }
 

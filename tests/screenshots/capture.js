@@ -11,6 +11,7 @@ const { captureScenario } = require('./captureScenario');
 const { deriveScenarios } = require('./deriveScenarios');
 const { listRouteNames } = require('./listRouteNames');
 const { loadScenarios } = require('./loadScenarios');
+const { createWorkerPage, resetWorkerPage } = require('./workerPage');
 const { seedDatabase } = require('../../dev/seed');
 const { getChromiumLaunchOptions } = require('../../scripts/chromium');
 const { LOCAL_DIRECTORY } = require('../../scripts/environment');
@@ -77,14 +78,18 @@ async function captureInParallel(run, scenarios) {
   const results = [];
 
   async function runWorker() {
+    const page = await createWorkerPage(run);
     for (const scenario of remainingScenarios) {
-      const result = await captureScenario(run, scenario);
+      const result = await captureScenario(page, run, scenario);
       result.problems.forEach((problem) => console.error(`${scenario.name}: ${problem}`));
       results.push({ scenario, ...result });
+      await resetWorkerPage(page, run.webApp);
     }
+    await page.close();
   }
 
-  await Promise.all(Array.from({ length: run.workerCount }, runWorker));
+  const workerCount = Math.min(run.workerCount, scenarios.length);
+  await Promise.all(Array.from({ length: workerCount }, runWorker));
   return results;
 }
 

@@ -8,22 +8,15 @@ const { scaleText } = require('./scaleText');
 const { waitUntilSettled } = require('../browser/pageActivity');
 
 const HEIGHTS_BY_WIDTH = { 390: 844, 320: 640 };
-const ACTION_TIMEOUT_MS = 90_000;
-
-function getViewport({ width }, scenario) {
-  return { width, height: scenario.height ?? HEIGHTS_BY_WIDTH[width] };
-}
 
 function saveScreenshot(page, directory, scenario) {
   const filePath = path.join(directory, `${scenario.name}.png`);
   return page.screenshot({ path: filePath, animations: 'disabled' });
 }
 
-async function applyVariant(page, variant, scenario) {
-  await page.setViewportSize(getViewport(variant, scenario));
-  await page.emulateMedia({ colorScheme: variant.theme });
-  if (variant.fontScale !== 1) await scaleText(page, variant.fontScale);
-  await waitUntilSettled(page);
+async function emulateDevice(page, { width, theme }, scenario) {
+  await page.setViewportSize({ width, height: scenario.height ?? HEIGHTS_BY_WIDTH[width] });
+  await page.emulateMedia({ colorScheme: theme });
 }
 
 /** Saves the open page in each variant, and returns the problems that it has. */
@@ -33,7 +26,9 @@ async function captureVariants(page, { variants, outputDirectory }, scenario) {
   const auditedThemes = new Set([variants[0].theme]);
 
   for (const variant of variants) {
-    await applyVariant(page, variant, scenario);
+    await emulateDevice(page, variant, scenario);
+    if (variant.fontScale !== 1) await scaleText(page, variant.fontScale);
+    await waitUntilSettled(page);
     await saveScreenshot(page, path.join(outputDirectory, variant.name), scenario);
 
     const variantProblems = [];
@@ -49,14 +44,8 @@ async function captureVariants(page, { variants, outputDirectory }, scenario) {
  * Returns `{ problems, isSkipped }`. A derived loading or error state is skipped if the route
  * sends no request and does not show that state.
  */
-async function captureScenario(run, scenario) {
-  const [firstVariant] = run.variants;
-  const page = await run.browser.newPage({
-    viewport: getViewport(firstVariant, scenario),
-    colorScheme: firstVariant.theme,
-    deviceScaleFactor: run.deviceScaleFactor,
-  });
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+async function captureScenario(page, run, scenario) {
+  await emulateDevice(page, run.variants[0], scenario);
   const problems = [];
   page.on('pageerror', (error) => problems.push(`uncaught error: ${error.message}`));
 
@@ -70,8 +59,6 @@ async function captureScenario(run, scenario) {
   } catch (error) {
     problems.push(error.message);
     await saveScreenshot(page, path.join(run.outputDirectory, 'failed'), scenario);
-  } finally {
-    await page.close();
   }
   return { problems: [...new Set(problems)], isSkipped: false };
 }

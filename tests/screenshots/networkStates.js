@@ -27,12 +27,8 @@ function isDataUrl(server, url) {
   return url.origin === server.baseUrl && !url.pathname.startsWith('/auth/');
 }
 
-async function holdDataRequests(page, server) {
-  // On a busy machine, the app's request timeout would end the state before its last capture.
-  await page.addInitScript(() =>
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
-  );
-  await page.route(
+function holdDataRequests(page, server) {
+  return page.route(
     (url) => isDataUrl(server, url),
     () => {},
   );
