@@ -39,3 +39,9 @@ export const TASK_TYPES = {
     countField: 'patientLogsToVerify',
   },
 };
+
+/** The counts on Home and the filters of the Task list. The API lists messages apart from tasks. */
+export const TASK_FILTERS = {
+  ...TASK_TYPES,
+  message: { icon: 'mail-outline', tone: 'neutral', countField: 'unreadMessages' },
+};

@@ -40,7 +40,7 @@ export const dutyStrings = {
   date: 'Date',
   start: 'Start',
   end: 'End',
-  endDay: 'Ends',
+  endDay: 'End day',
   endDayOffsets: ['Same day', 'Next day', 'In 2 days'],
   days: 'Days with this shift',
   weekdays: 'Mon–Fri',
@@ -52,10 +52,6 @@ export const dutyStrings = {
   saved: 'Hours saved',
 
   entryTitle: 'Duty hours',
-  lockedMessage: 'Verified hours can’t be changed.',
-  rejectedHint: 'Rejected hours don’t count. Edit them to send them again.',
-  formatVerifiedBy: (name, date) => `Verified by ${name} on ${date}`,
-  formatRejectedBy: (name) => `Rejected by ${name}`,
   deleteTitle: 'Delete these hours?',
   deleted: 'Hours deleted',
 };

@@ -75,19 +75,10 @@ export const logStrings = {
   deleteTitle: 'Delete this log?',
   deleteMessage: 'This can’t be undone.',
   deleted: 'Log deleted',
-  awaitingAdministrator: 'Waiting for a program administrator',
-  editableMessage: 'You can edit or delete this log until it’s verified.',
-  unsentTitle: 'Saved on this phone',
-  unsentMessage: 'It will be sent as soon as the server can be reached.',
-  importedTitle: 'Imported as verified',
-  lockedMessage: 'A verified log is locked.',
 
   formatShowAll: (label) => `${label}: All`,
   formatAge: (ageBand) => `Age ${ageBand.toLowerCase()}`,
   formatCorrectedRole: (role, loggedRole) => `${role} (logged as ${loggedRole.toLowerCase()})`,
-  formatAwaiting: (name) => `Waiting for ${name}`,
-  formatVerifiedBy: (name, date) => `Verified by ${name} on ${date}`,
-  formatRejectedBy: (name, date) => `Rejected by ${name} on ${date}`,
 };
 
 export const logReviewStrings = {

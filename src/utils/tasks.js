@@ -2,6 +2,7 @@ import { formatDate, formatDueDate, isPast } from './dates';
 import { joinDetails } from './text';
 import { LOG_TYPES } from '../constants/logTypes';
 import { taskStrings } from '../i18n/tasks';
+import { verificationStrings } from '../i18n/verification';
 
 function isVerificationTask(task) {
   return task.type in LOG_TYPES && !task.isWaiting;
@@ -17,9 +18,14 @@ export function formatTaskTitle(task) {
   return isVerificationTask(task) ? taskStrings.formatVerificationTitle(task.title) : task.title;
 }
 
-export function formatTaskSubtitle({ personName, questionCount, dueAt, completedAt, isWaiting }) {
-  const description =
-    personName ?? (questionCount && taskStrings.formatQuestionCount(questionCount));
-  const date = completedAt ? formatDate(completedAt) : formatDueDate(dueAt);
-  return joinDetails(description, !isWaiting && date);
+function formatTaskDescription({ type, personName, questionCount }) {
+  if (personName) return personName;
+  return questionCount ? taskStrings.formatQuestionCount(questionCount) : taskStrings.filters[type];
+}
+
+export function formatTaskSubtitle(task) {
+  if (task.isWaiting) return verificationStrings.formatAwaiting(task.personName);
+
+  const date = task.completedAt ? formatDate(task.completedAt) : formatDueDate(task.dueAt);
+  return joinDetails(formatTaskDescription(task), date);
 }

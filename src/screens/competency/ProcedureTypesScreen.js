@@ -7,9 +7,10 @@ import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { procedureTypeStrings } from '../../i18n/competency';
 import { getProcedureTypesQuery } from '../../services/competencyApi';
+import { moveMatchesLast } from '../../utils/collections';
 
 function moveArchivedTypesLast(types) {
-  return [...types].sort((first, second) => Number(first.isArchived) - Number(second.isArchived));
+  return moveMatchesLast(types, (type) => type.isArchived);
 }
 
 export function ProcedureTypesScreen({ navigation }) {

@@ -1,19 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { EntryReviewActions } from './components/EntryReviewActions';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { OwnerActions } from '../../components/OwnerActions';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { SyncFailureNotice } from '../../components/SyncFailureNotice';
 import { VerificationBadges } from '../../components/VerificationBadges';
 import { RESOURCES } from '../../constants/resources';
 import { ROUTE_NAMES } from '../../constants/routeNames';
@@ -22,7 +18,6 @@ import { useLog } from '../../hooks/useLog';
 import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useSession } from '../../hooks/useSession';
 import { dutyStrings } from '../../i18n/dutyHours';
-import { formatDate } from '../../utils/dates';
 import {
   formatHours,
   formatShiftInstant,
@@ -30,6 +25,7 @@ import {
   getShiftHours,
 } from '../../utils/dutyHours';
 import { formatRoles } from '../../utils/people';
+import { LogStatusNotice } from '../logs/components/LogStatusNotice';
 
 export function DutyEntryScreen({ route }) {
   const { user } = useSession();
@@ -38,13 +34,14 @@ export function DutyEntryScreen({ route }) {
 
   // An entry that exists only in the queue has no `userId` yet.
   const isOwn = (entry.userId ?? user.id) === user.id;
+  const isOnServer = query.isEnabled;
 
   function renderFooter() {
     if (!isOwn)
       return (
         entry.status !== VERIFICATION_STATUSES.rejected && <EntryReviewActions entry={entry} />
       );
-    if (entry.status === VERIFICATION_STATUSES.verified) return null;
+    if (entry.status === VERIFICATION_STATUSES.verified || entry.syncFailure) return null;
 
     return (
       <OwnerActions
@@ -60,8 +57,9 @@ export function DutyEntryScreen({ route }) {
 
   return (
     <Screen title={dutyStrings.entryTitle} footer={renderFooter()}>
-      <ScrollBody onRefresh={query.refetch}>
+      <ScrollBody onRefresh={isOnServer ? query.refetch : undefined}>
         {hasRefetchError(query) && <RefetchErrorBanner query={query} />}
+        <LogStatusNotice log={entry} isOwner={isOwn} formRouteName={ROUTE_NAMES.dutyEntryForm} />
         <EntryDetail entry={entry} isOwn={isOwn} />
       </ScrollBody>
     </Screen>
@@ -69,19 +67,10 @@ export function DutyEntryScreen({ route }) {
 }
 
 function EntryDetail({ entry, isOwn }) {
-  const navigation = useNavigation();
   const owner = usePeopleOptions().people.find((person) => person.id === entry.userId);
 
   return (
     <>
-      {entry.syncFailure && (
-        <SyncFailureNotice
-          recordId={entry.id}
-          failure={entry.syncFailure}
-          onDiscarded={navigation.goBack}
-        />
-      )}
-      <ReviewNotice entry={entry} />
       <Card gap="sm">
         <VerificationBadges record={isOwn ? entry : { status: entry.status }} />
         <Row align="baseline" wrap>
@@ -108,25 +97,6 @@ function EntryDetail({ entry, isOwn }) {
           subtitle={dutyStrings.end}
         />
       </RowGroup>
-      {isOwn && entry.status === VERIFICATION_STATUSES.rejected && (
-        <AppText variant="caption" color="textMuted">
-          {dutyStrings.rejectedHint}
-        </AppText>
-      )}
     </>
   );
-}
-
-function ReviewNotice({ entry: { status, reviewerName, reviewedAt, rejectionReason } }) {
-  if (status === VERIFICATION_STATUSES.verified) {
-    const title = dutyStrings.formatVerifiedBy(reviewerName, formatDate(reviewedAt));
-    return (
-      <Notice tone="success" icon="lock-closed" title={title} message={dutyStrings.lockedMessage} />
-    );
-  }
-  if (status === VERIFICATION_STATUSES.rejected) {
-    const title = dutyStrings.formatRejectedBy(reviewerName);
-    return <Notice tone="danger" icon="close-circle" title={title} message={rejectionReason} />;
-  }
-  return null;
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 
 import { RecordLinks } from './components/RecordLinks';
+import { RejectedLogs } from './components/RejectedLogs';
 import { Shortcuts } from './components/Shortcuts';
 import { TaskCounts } from './components/TaskCounts';
 import { UrgentAction } from './components/UrgentAction';
@@ -14,23 +15,26 @@ import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TARGET_SIZE } from '../../constants/designTokens';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useToday } from '../../hooks/useCurrentTime';
 import { useSession } from '../../hooks/useSession';
 import { homeStrings } from '../../i18n/home';
 import { getHomeQuery } from '../../services/homeApi';
 import { formatShortName } from '../../utils/people';
-import { HomeDutyAlerts } from '../dutyHours/components/HomeDutyAlerts';
+import { ForecastBanner } from '../dutyHours/components/ForecastBanner';
+import { SuggestionsLink } from '../dutyHours/components/SuggestionsLink';
 import { HomeFeedbackShortcuts } from '../feedback/components/HomeFeedbackShortcuts';
 import { NotificationButton } from '../notifications/components/NotificationButton';
 import { TodaySchedule } from '../schedules/components/TodaySchedule';
 
 export function HomeScreen({ navigation }) {
   const { user, isTrainee } = useSession();
+  const today = useToday();
   const query = useQuery(getHomeQuery());
 
   return (
     <Screen
       isTab
-      eyebrow={dayjs().format('dddd, MMMM D')}
+      eyebrow={dayjs(today).format('dddd, MMMM D')}
       title={homeStrings.formatGreeting(formatShortName(user.displayName))}
       headerRight={
         <Row>
@@ -49,8 +53,10 @@ export function HomeScreen({ navigation }) {
           {(home) => (
             <>
               <UrgentAction home={home} />
-              <HomeDutyAlerts />
+              {isTrainee && <ForecastBanner />}
               <TaskCounts counts={home.counts} />
+              {isTrainee && <SuggestionsLink />}
+              {isTrainee && <RejectedLogs />}
             </>
           )}
         </QueryView>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useToday } from '../../hooks/useCurrentTime';
 import { commonStrings } from '../../i18n/common';
 import { logStrings } from '../../i18n/logs';
 import { buildOptions } from '../../utils/collections';
@@ -19,9 +20,12 @@ const FORM_ROUTE_NAMES = {
 
 export function LogsScreen({ navigation, route }) {
   const segment = route.params?.segment ?? 'procedures';
+  const today = useToday();
 
   return (
+    // A tab stays mounted overnight. The key renews its "Today" and "This week" labels.
     <Screen
+      key={today}
       isTab
       title={commonStrings.tabs.logs}
       headerRight={

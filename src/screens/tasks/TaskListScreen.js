@@ -1,61 +1,30 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { TaskRow } from './components/TaskRow';
+import { MessageTaskList } from './components/MessageTaskList';
+import { TaskList } from './components/TaskList';
 import { TaskTypeFilter } from './components/TaskTypeFilter';
+import { useEmptyTaskState } from './hooks/useEmptyTaskState';
 import { ListRow } from '../../components/ListRow';
-import { QueryList } from '../../components/QueryList';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { LOG_TYPES } from '../../constants/logTypes';
-import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useSelection } from '../../hooks/useSelection';
 import { useSession } from '../../hooks/useSession';
 import { logReviewStrings } from '../../i18n/logs';
 import { taskStrings } from '../../i18n/tasks';
 import { getSupervisedPendingLogsQuery } from '../../services/logsApi';
-import { getTasksQuery } from '../../services/tasksApi';
 import { buildOptions } from '../../utils/collections';
-import { DAYS_PER_WEEK, countDaysFromToday } from '../../utils/dates';
-import { isTaskOverdue } from '../../utils/tasks';
 import { PendingLogReview } from '../logs/components/PendingLogReview';
 
 const STATUS_OPTIONS = buildOptions(taskStrings.statuses);
 
-const EMPTY_STATES = {
-  open: {
-    icon: 'checkmark-done-outline',
-    tone: 'success',
-    title: taskStrings.emptyTitle,
-    message: taskStrings.emptyMessage,
-  },
-  completed: {
-    icon: 'time-outline',
-    title: taskStrings.noCompletedTitle,
-    message: taskStrings.noCompletedMessage,
-  },
-};
-
-function getSectionTitle(task) {
-  const { sections } = taskStrings;
-  if (task.completedAt) return null;
-  if (task.isWaiting) return sections.waiting;
-  if (isTaskOverdue(task)) return sections.overdue;
-  return countDaysFromToday(task.dueAt) <= DAYS_PER_WEEK ? sections.thisWeek : sections.later;
-}
-
-function moveWaitingTasksLast(tasks) {
-  return (
-    tasks && [...tasks].sort((first, second) => Number(first.isWaiting) - Number(second.isWaiting))
-  );
-}
-
-export function TaskListScreen({ navigation, route }) {
-  const { isTrainee, isFaculty } = useSession();
+export function TaskListScreen({ route }) {
+  const { isFaculty } = useSession();
   const [status, setStatus] = useState('open');
   const [type, setType] = useState(route.params?.type ?? null);
-  const query = useInfiniteQuery(getTasksQuery({ type, status }));
+  const emptyState = useEmptyTaskState({ type, status, onClearFilter: () => setType(null) });
   const pendingLogsQuery = useInfiniteQuery({
     ...getSupervisedPendingLogsQuery(),
     enabled: isFaculty,
@@ -84,11 +53,6 @@ export function TaskListScreen({ navigation, route }) {
       />
     </RowGroup>
   );
-  const feedbackAction = {
-    label: isTrainee ? taskStrings.requestFeedback : taskStrings.giveFeedback,
-    onPress: () =>
-      navigation.navigate(isTrainee ? ROUTE_NAMES.requestFeedback : ROUTE_NAMES.startFeedback),
-  };
 
   return (
     <Screen
@@ -100,16 +64,11 @@ export function TaskListScreen({ navigation, route }) {
         </>
       }
     >
-      <QueryList
-        query={query}
-        items={moveWaitingTasksLast(query.data)}
-        header={batchReviewLink}
-        renderItem={(task) => <TaskRow task={task} />}
-        getSectionTitle={getSectionTitle}
-        hasMinorSections
-        empty={{ ...EMPTY_STATES[status], action: feedbackAction }}
-        onClearFilter={type && (() => setType(null))}
-      />
+      {type === 'message' ? (
+        <MessageTaskList status={status} empty={emptyState} />
+      ) : (
+        <TaskList type={type} status={status} header={batchReviewLink} empty={emptyState} />
+      )}
     </Screen>
   );
 }

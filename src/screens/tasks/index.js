@@ -1,6 +1,7 @@
 import { TaskListScreen } from './TaskListScreen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { TASK_TYPES } from '../../constants/taskTypes';
+import { getThreadsQuery } from '../../services/messagesApi';
 import { prefetchOpenTasks } from '../../services/tasksApi';
 
 export const tasksFeature = {
@@ -8,5 +9,6 @@ export const tasksFeature = {
 
   prefetchData({ queryClient }) {
     [null, ...Object.keys(TASK_TYPES)].forEach((type) => prefetchOpenTasks(queryClient, type));
+    queryClient.prefetchInfiniteQuery(getThreadsQuery(true));
   },
 };

@@ -4,11 +4,11 @@ import { CountTile } from '../../../components/CountTile';
 import { Grid } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
-import { TASK_TYPES } from '../../../constants/taskTypes';
+import { TASK_FILTERS } from '../../../constants/taskTypes';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { homeStrings } from '../../../i18n/home';
 
-const COUNTED_TASK_TYPES = ['evaluation', 'signature', 'quiz', 'learning', 'procedure'];
+const COUNTED_TASK_TYPES = ['evaluation', 'signature', 'quiz', 'learning', 'procedure', 'message'];
 
 export function TaskCounts({ counts }) {
   const navigation = useNavigation();
@@ -27,20 +27,13 @@ export function TaskCounts({ counts }) {
         {COUNTED_TASK_TYPES.map((type) => (
           <CountTile
             key={type}
-            count={counts[TASK_TYPES[type].countField]}
+            count={counts[TASK_FILTERS[type].countField]}
             label={homeStrings.counts[type]}
-            icon={TASK_TYPES[type].icon}
-            tone={TASK_TYPES[type].tone}
+            icon={TASK_FILTERS[type].icon}
+            tone={TASK_FILTERS[type].tone}
             onPress={() => navigation.navigate(ROUTE_NAMES.tasks, { type })}
           />
         ))}
-        <CountTile
-          count={counts.unreadMessages}
-          label={homeStrings.counts.messages}
-          icon="mail-outline"
-          tone="neutral"
-          onPress={() => navigation.navigate(ROUTE_NAMES.threads)}
-        />
       </Grid>
     </>
   );

@@ -14,13 +14,14 @@ import { formatTaskSubtitle, isTaskOverdue } from '../../../utils/tasks';
 import { findOpenCheckIn } from '../../conferences/checkInWindow';
 import { CheckInPanel } from '../../conferences/components/CheckInPanel';
 import { useHomeSchedule } from '../../schedules/hooks/useHomeSchedule';
+import { useNextTask } from '../hooks/useNextTask';
 
 /** Shows the one most urgent action for the user's roles. */
 export function UrgentAction({ home }) {
   const { isAdmin } = useSession();
   const overviewQuery = useQuery({ ...getAdminOverviewQuery(), enabled: isAdmin });
   const { openViolationCount, inboxCount } = (isAdmin && overviewQuery.data) || {};
-  const { nextTask } = home;
+  const nextTask = useNextTask(home);
   const { entries, now } = useHomeSchedule(home);
   const openCheckIn = findOpenCheckIn(entries, now);
 
@@ -59,13 +60,15 @@ export function UrgentAction({ home }) {
 function TaskPanel({ task, eyebrow }) {
   const navigation = useNavigation();
   const openTask = () => navigation.navigate(TASK_TYPES[task.type].routeName, { id: task.id });
+  const isStarted = ['draft', 'returned'].includes(task.evaluationStatus);
+  const label = isStarted ? taskStrings.continueDraft : taskStrings.actions[task.type];
 
   return (
     <ActionPanel
       eyebrow={eyebrow}
       title={task.title}
       subtitle={formatTaskSubtitle(task)}
-      action={{ label: taskStrings.actions[task.type], onPress: openTask }}
+      action={{ label, onPress: openTask }}
     />
   );
 }

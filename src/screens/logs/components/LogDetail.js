@@ -38,7 +38,7 @@ export function LogDetail({ title, logType, log, query, facts, verifiedRole, fol
     <Screen title={title} footer={renderFooter()}>
       <ScrollBody onRefresh={isOnServer ? query.refetch : undefined}>
         {hasRefetchError(query) && <RefetchErrorBanner query={query} />}
-        <LogStatusNotice logType={logType} log={log} isOwner={isOwner} />
+        <LogStatusNotice log={log} isOwner={isOwner} formRouteName={logType.formRouteName} />
         <LogCard logType={logType} log={log} isOwner={isOwner} facts={facts} />
         {children}
         {canUnverify && <UnverifyButton resource={logType.resource} log={log} />}

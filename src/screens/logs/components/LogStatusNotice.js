@@ -3,55 +3,63 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../../components/Notice';
 import { SyncFailureNotice } from '../../../components/SyncFailureNotice';
 import { VERIFICATION_STATUSES } from '../../../constants/verification';
-import { logStrings } from '../../../i18n/logs';
+import { verificationStrings } from '../../../i18n/verification';
 import { SYNC_STATES } from '../../../sync/queueRules';
 import { formatDate } from '../../../utils/dates';
 
-export function LogStatusNotice({ logType, log, isOwner }) {
+function getNoticeProps(log, isOwner) {
+  const { status, reviewerName, reviewedAt } = log;
+
+  if (status === VERIFICATION_STATUSES.verified) {
+    const title = log.isImported
+      ? verificationStrings.importedTitle
+      : verificationStrings.formatVerifiedBy(reviewerName, formatDate(reviewedAt));
+    return {
+      tone: 'success',
+      icon: 'lock-closed',
+      title,
+      message: verificationStrings.lockedMessage,
+    };
+  }
+
+  if (status === VERIFICATION_STATUSES.rejected) {
+    const title = verificationStrings.formatRejectedBy(reviewerName, formatDate(reviewedAt));
+    return { tone: 'danger', icon: 'close-circle', title, message: log.rejectionReason };
+  }
+
+  if (!isOwner) return null;
+
+  if (log.syncState === SYNC_STATES.local) {
+    return {
+      icon: 'phone-portrait-outline',
+      title: verificationStrings.unsentTitle,
+      message: verificationStrings.unsentMessage,
+    };
+  }
+
+  return {
+    tone: 'info',
+    icon: 'time-outline',
+    title: verificationStrings.formatAwaiting(log.supervisorName),
+    message: verificationStrings.editableMessage,
+  };
+}
+
+/** The sync or verification status of `log`: a procedure, a patient log or a duty entry. */
+export function LogStatusNotice({ log, isOwner, formRouteName }) {
   const navigation = useNavigation();
-  const { id, status, reviewerName, reviewedAt, supervisorName } = log;
 
   if (log.syncFailure) {
     return (
       <SyncFailureNotice
-        recordId={id}
+        recordId={log.id}
         failure={log.syncFailure}
-        onEdit={() => navigation.navigate(logType.formRouteName, { id })}
+        onEdit={() => navigation.navigate(formRouteName, { id: log.id })}
         onDiscarded={() => navigation.goBack()}
       />
     );
   }
 
-  if (status === VERIFICATION_STATUSES.verified) {
-    const title = log.isImported
-      ? logStrings.importedTitle
-      : logStrings.formatVerifiedBy(reviewerName, formatDate(reviewedAt));
-    return (
-      <Notice tone="success" icon="lock-closed" title={title} message={logStrings.lockedMessage} />
-    );
-  }
-
-  if (status === VERIFICATION_STATUSES.rejected) {
-    const title = logStrings.formatRejectedBy(reviewerName, formatDate(reviewedAt));
-    return <Notice tone="danger" icon="close-circle" title={title} message={log.rejectionReason} />;
-  }
-
-  if (log.syncState === SYNC_STATES.local) {
-    return (
-      <Notice
-        icon="phone-portrait-outline"
-        title={logStrings.unsentTitle}
-        message={logStrings.unsentMessage}
-      />
-    );
-  }
-
-  if (!isOwner) return null;
-
-  const title = supervisorName
-    ? logStrings.formatAwaiting(supervisorName)
-    : logStrings.awaitingAdministrator;
-  return (
-    <Notice tone="info" icon="time-outline" title={title} message={logStrings.editableMessage} />
-  );
+  const noticeProps = getNoticeProps(log, isOwner);
+  return noticeProps && <Notice {...noticeProps} />;
 }

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { SelectionToggle } from '../../../components/SelectionControls';
 import { LOG_TYPES } from '../../../constants/logTypes';
 import { logReviewStrings, logStrings } from '../../../i18n/logs';
+import { verificationStrings } from '../../../i18n/verification';
 import { formatRelativeDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
@@ -60,7 +61,7 @@ function PendingLogRow({ log, showsSupervisor, ...rowProps }) {
       {showsSupervisor && (
         <AppText variant="caption" color={supervisorName ? 'textMuted' : 'warning'}>
           {supervisorName
-            ? logStrings.formatAwaiting(supervisorName)
+            ? verificationStrings.formatAwaiting(supervisorName)
             : logReviewStrings.noSupervisor}
         </AppText>
       )}

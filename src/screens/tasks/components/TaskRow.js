@@ -4,20 +4,15 @@ import { TASK_TYPES } from '../../../constants/taskTypes';
 import { useQueuedRecord } from '../../../hooks/useSyncedRecords';
 import { commonStrings } from '../../../i18n/common';
 import { taskStrings } from '../../../i18n/tasks';
-import { mergeRecord } from '../../../sync/mergeRecords';
+import { getFailure } from '../../../sync/queueRules';
 import { formatTaskSubtitle, formatTaskTitle, isTaskOverdue } from '../../../utils/tasks';
-
-const FINISHED_STATUSES = ['submitted', 'declined'];
+import { getQueuedStatus, isFinishedLocally } from '../queuedTasks';
 
 function getBadgeProps(task, queuedRecord) {
-  const localRecord = mergeRecord(undefined, queuedRecord);
-  const isDiscarded = queuedRecord && !localRecord;
-  const status = localRecord?.status ?? task.evaluationStatus;
+  const status = getQueuedStatus(queuedRecord) ?? task.evaluationStatus;
 
-  if (localRecord?.syncFailure) return { label: taskStrings.notSent, tone: 'danger' };
-  if (isDiscarded || FINISHED_STATUSES.includes(localRecord?.status))
-    return { label: taskStrings.waitingToSend, tone: 'warning' };
-  if (task.isWaiting) return { label: taskStrings.pending };
+  if (getFailure(queuedRecord)) return { label: taskStrings.notSent, tone: 'danger' };
+  if (isFinishedLocally(queuedRecord)) return { label: taskStrings.waitingToSend, tone: 'warning' };
   if (status === 'returned') return { label: taskStrings.returned, tone: 'warning' };
   if (isTaskOverdue(task)) return { label: commonStrings.overdue, tone: 'danger' };
   return status === 'draft' ? { label: taskStrings.draft } : null;
