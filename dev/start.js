@@ -4,6 +4,7 @@ const { randomBytes } = require('node:crypto');
 const { once } = require('node:events');
 const fs = require('node:fs');
 const net = require('node:net');
+const os = require('node:os');
 const path = require('node:path');
 
 const {
@@ -22,8 +23,9 @@ const { TEST_INSTITUTION_CODE, TEST_LOGINS, TEST_PASSWORD } = require('./testLog
 
 const API_PORT = process.env.API_PORT ?? '8080';
 const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
+const EVERY_INTERFACE = '0.0.0.0';
 // Every interface by default, so that a phone on the same network can reach the API.
-const API_HOST = process.env.API_HOST ?? '0.0.0.0';
+const API_HOST = process.env.API_HOST ?? EVERY_INTERFACE;
 const SERVER_LOG_PATH = path.join(LOCAL_DIRECTORY, 'server.log');
 
 async function checkPortIsFree(port, variableName) {
@@ -34,6 +36,16 @@ async function checkPortIsFree(port, variableName) {
     );
   });
   await once(listener.close(), 'close');
+}
+
+/** Returns the address at which a phone on the same network reaches the API. */
+function getPublicHost() {
+  if (API_HOST !== EVERY_INTERFACE) return API_HOST;
+
+  const networkInterface = Object.values(os.networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return networkInterface?.address ?? 'localhost';
 }
 
 function printMail({ to, subject, text }) {
@@ -51,7 +63,7 @@ async function startDevelopmentServer(smtpUrl) {
     onLogEntry: (entry) => logStream.write(`${JSON.stringify(entry)}\n`),
     variables: {
       BIND_ADDRESS: `${API_HOST}:${API_PORT}`,
-      PUBLIC_URL: process.env.PUBLIC_URL ?? `http://localhost:${API_PORT}`,
+      PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${getPublicHost()}:${API_PORT}`,
       JWT_SECRET: randomBytes(32).toString('hex'),
       DOCUMENTS_DIRECTORY: path.join(LOCAL_DIRECTORY, 'documents'),
       SMTP_URL: smtpUrl,
