@@ -10,6 +10,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { ConfirmationModal } from './src/components/ConfirmationModal';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { Snackbar } from './src/components/Snackbar';
+import { SyncAnnouncer } from './src/components/SyncAnnouncer';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { createServices } from './src/createServices';
 import { ServicesContext } from './src/hooks/useServices';
@@ -35,6 +36,7 @@ export function App({ adapters, navigationRef }) {
               <AppNavigator navigationRef={navigationRef} />
             </CrashBoundary>
             <Snackbar />
+            <SyncAnnouncer />
             <ConfirmationModal />
           </ThemeProvider>
         </SafeAreaProvider>

@@ -5,6 +5,7 @@ import { BrowserDocumentViewer } from './BrowserDocumentViewer';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { browserScreenReader } from './browserScreenReader';
 import { browserShareSheet } from './browserShareSheet';
 import { StandInQrScanner } from './StandInQrScanner';
 import { TypedDateTimePicker } from './TypedDateTimePicker';
@@ -17,6 +18,7 @@ export function createBrowserAdapters(apiBaseUrl) {
     credentialStore: browserCredentialStore,
     filePicker: browserFilePicker,
     fileStore: browserFileStore,
+    screenReader: browserScreenReader,
     shareSheet: browserShareSheet,
     DateTimePicker: TypedDateTimePicker,
     DocumentViewer: BrowserDocumentViewer,

@@ -7,6 +7,7 @@ import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { createNetworkMonitor } from './networkMonitor';
 import { QrScanner } from './QrScanner';
+import { screenReader } from './screenReader';
 import { shareSheet } from './shareSheet';
 
 /**
@@ -23,6 +24,7 @@ export function createDeviceAdapters(apiBaseUrl) {
     credentialStore,
     filePicker,
     fileStore,
+    screenReader,
     shareSheet,
     DateTimePicker,
     DocumentViewer,

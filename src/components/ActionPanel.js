@@ -10,7 +10,7 @@ export function ActionPanel({ eyebrow, title, subtitle, action }) {
 
   return (
     <Row gap="md" wrap style={styles.panel}>
-      <Column gap="none" style={styles.text}>
+      <Column accessible gap="none" style={styles.text}>
         <AppText variant="overline" color="onPanelAccent">
           {eyebrow}
         </AppText>

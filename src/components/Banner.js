@@ -12,7 +12,7 @@ export function Banner({ tone, icon, message, detail, onPress, style }) {
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} style={[styles.banner, tintStyle, style]}>
+    <Container accessible onPress={onPress} style={[styles.banner, tintStyle, style]}>
       <Icon name={icon} size={18} color={tone} />
       <AppText variant="label" color={tone} style={styles.message}>
         {message}

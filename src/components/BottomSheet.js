@@ -1,10 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { FontScaleProvider } from './FontScaleProvider';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { RADIUS, SPACE } from '../constants/designTokens';
+import { Overlay } from './Overlay';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SPACE } from '../constants/designTokens';
 import { useStyles } from '../hooks/useStyles';
 import { commonStrings } from '../i18n/common';
 
@@ -18,14 +20,7 @@ export function BottomSheet({ title, onClose, isTall = false, toolbar, footer, c
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -34,12 +29,16 @@ export function BottomSheet({ title, onClose, isTall = false, toolbar, footer, c
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Column
           gap="none"
+          onAccessibilityEscape={onClose}
+          collapsable={false}
           style={[styles.sheet, isTall && styles.tallSheet, { paddingBottom: insets.bottom }]}
         >
           <Row justify="space-between" style={styles.section}>
-            <AppText role="heading" variant="stackTitle" numberOfLines={2}>
-              {title}
-            </AppText>
+            <FontScaleProvider maxFontScale={MAX_HEADER_FONT_SCALE}>
+              <AppText role="heading" variant="stackTitle" numberOfLines={2}>
+                {title}
+              </AppText>
+            </FontScaleProvider>
             <IconButton icon="close" label={commonStrings.close} onPress={onClose} />
           </Row>
           {toolbar && <Column style={styles.section}>{toolbar}</Column>}
@@ -51,7 +50,7 @@ export function BottomSheet({ title, onClose, isTall = false, toolbar, footer, c
           )}
         </Column>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

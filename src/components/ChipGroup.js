@@ -6,7 +6,7 @@ import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
-import { RADIUS, SPACE } from '../constants/designTokens';
+import { MIN_TARGET_SIZE, SPACE } from '../constants/designTokens';
 import { useStyles } from '../hooks/useStyles';
 
 /** A selected chip is outlined in a form, and filled with `isFilter`. */
@@ -114,7 +114,9 @@ const createStyles = ({ colors, tones }) => ({
     gap: 6,
     maxWidth: 256,
     paddingHorizontal: 14,
-    borderRadius: RADIUS.full,
+    paddingVertical: SPACE.xs,
+    // Not RADIUS.full, whose curve would cut into a label of two lines.
+    borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1.5,
     borderColor: colors.divider,
     backgroundColor: colors.card,

@@ -1,10 +1,12 @@
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
 import { SPACE } from '../constants/designTokens';
 import { useServices } from '../hooks/useServices';
 import { useStyles } from '../hooks/useStyles';
@@ -13,6 +15,7 @@ import { commonStrings } from '../i18n/common';
 /** Shows the dialog of `requestConfirmation`. iOS cannot present it over an open `BottomSheet`. */
 export function ConfirmationModal() {
   const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
   const { feedbackStore } = useServices();
   const confirmation = useStore(feedbackStore, (state) => state.confirmation);
   if (!confirmation) return null;
@@ -30,21 +33,22 @@ export function ConfirmationModal() {
     confirmation.resolve(isConfirmed);
   }
 
+  const cancelDialog = () => closeDialog(false);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => closeDialog(false)}
-    >
+    <Overlay title={title} onClose={cancelDialog}>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.backdrop}
       >
-        <Card testID="confirmation" gap="xl" style={styles.dialog}>
+        <Card
+          testID="confirmation"
+          gap="xl"
+          onAccessibilityEscape={cancelDialog}
+          collapsable={false}
+          style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
+        >
           <Column gap="sm">
             <AppText role="heading" variant="stackTitle">
               {title}
@@ -52,12 +56,7 @@ export function ConfirmationModal() {
             <AppText color="textSecondary">{message}</AppText>
           </Column>
           <Row wrap>
-            <Button
-              variant="outlined"
-              fill
-              label={cancelLabel}
-              onPress={() => closeDialog(false)}
-            />
+            <Button variant="outlined" fill label={cancelLabel} onPress={cancelDialog} />
             <Button
               variant={isDestructive ? 'destructive' : 'filled'}
               fill
@@ -67,7 +66,7 @@ export function ConfirmationModal() {
           </Row>
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -17,7 +17,7 @@ export function EmptyState({ icon, tone = 'accent', title, message, action }) {
         <Icon name={icon} size={36} color={tone} />
       </View>
       <Column gap="xs" style={styles.text}>
-        <AppText variant="stackTitle" isCentered>
+        <AppText role="heading" variant="stackTitle" isCentered>
           {title}
         </AppText>
         {Boolean(message) && (

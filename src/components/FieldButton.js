@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
@@ -18,11 +20,17 @@ export function FieldButton({
 }) {
   const styles = useStyles(createStyles);
 
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Touchable
         aria-label={`${label}: ${text || placeholder}`}
-        onPress={onPress}
+        accessibilityHint={error || hint || undefined}
+        onPress={openPicker}
         style={[styles.box, error && styles.invalidBox]}
       >
         {icon && <Icon name={icon} />}

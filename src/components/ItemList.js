@@ -65,6 +65,8 @@ export function ItemList({
       windowSize={RENDER_WINDOW_SIZE}
       // On Android, clipping a cell dismisses its open sheet and takes the focus from its text field.
       removeClippedSubviews={false}
+      // Lets a hardware keyboard scroll a list that has no control.
+      focusable
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...flatListProps}

@@ -2,6 +2,7 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../constants/designTokens';
+import { useFontScale } from '../hooks/useFontScale';
 import { buildPropertyStyles } from '../utils/styles';
 
 const ALIGNMENTS = ['flex-start', 'center', 'flex-end', 'baseline', 'stretch'];
@@ -46,8 +47,9 @@ export function Row({
   );
 }
 
-/** Lays `children` out in equal columns. */
-export function Grid({ columnCount, gap = 'sm', children }) {
+/** Lays `children` out in equal columns, and with large text in half as many. */
+export function Grid({ columnCount: maxColumnCount, gap = 'sm', children }) {
+  const columnCount = Math.ceil(maxColumnCount / Math.round(useFontScale()));
   const cells = Children.toArray(children);
   const rowStartIndexes = cells
     .map((_, index) => index)

@@ -3,13 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 import { SPACE } from '../constants/designTokens';
+import { useFontScale } from '../hooks/useFontScale';
+
+// One long word of a title, at the default text size.
+const MIN_TEXT_WIDTH = 104;
 
 /**
  * `leading` replaces the icon tile and `trailing` the chevron; `children` go under the subtitle.
+ * `trailing` moves under the text where it would leave the text too little width.
  * With `isChecked` set, the row is a checkbox, or a radio button if `role` says so.
+ * A screen reader cannot reach a control in `children`, or with `onPress` in `trailing`.
  */
 export function ListRow({
   title,
@@ -23,23 +29,39 @@ export function ListRow({
   children,
   ...touchableProps
 }) {
+  const fontScale = useFontScale();
   const isCheckable = isChecked !== undefined;
+
+  const text = (
+    <Column
+      accessible={!onPress}
+      gap="none"
+      fill={!trailing}
+      style={trailing && { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}
+    >
+      <AppText variant="bodyStrong" numberOfLines={3}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant="caption" color="textMuted" numberOfLines={3}>
+          {subtitle}
+        </AppText>
+      )}
+      {children}
+    </Column>
+  );
 
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <Column gap="none" fill>
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textMuted" numberOfLines={3}>
-            {subtitle}
-          </AppText>
-        )}
-        {children}
-      </Column>
-      {trailing}
+      {trailing ? (
+        <Row gap="none" wrap fill style={styles.textAndTrailing}>
+          {text}
+          {trailing}
+        </Row>
+      ) : (
+        text
+      )}
       {isCheckable && (
         <Icon
           name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
@@ -74,4 +96,5 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: SPACE.md,
   },
+  textAndTrailing: { columnGap: SPACE.md, rowGap: SPACE.xs },
 });

@@ -11,13 +11,13 @@ import { useTintStyle } from '../hooks/useTintStyle';
 export function Notice({ tone = 'neutral', icon, title, message, children }) {
   const tintStyle = useTintStyle(tone);
   const isAlert = tone === 'danger';
-  useAnnouncement(isAlert && title);
+  useAnnouncement(isAlert && title, message);
 
   return (
     <Column style={[styles.notice, tintStyle]}>
       <Row align="flex-start">
         <Icon name={icon} size={19} color={tone} />
-        <Column gap="none" fill>
+        <Column accessible gap="none" fill>
           <AppText variant="label" color={tone} role={isAlert ? 'alert' : undefined}>
             {title}
           </AppText>

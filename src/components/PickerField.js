@@ -49,6 +49,7 @@ export function PickerChip({ allLabel, options, value, ...sheetProps }) {
     <>
       <Chip
         label={formatSelection({ options, value }) || allLabel}
+        accessibilityHint={commonStrings.filterHint}
         trailingIcon="chevron-down"
         isFilter
         isSelected={value !== null}

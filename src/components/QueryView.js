@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { commonStrings } from '../i18n/common';
 import { getErrorMessage } from '../services/errors';
 
@@ -20,29 +23,33 @@ export function QueryView({ query, data = query.data, skeleton, children }) {
 }
 
 export function QueryPlaceholder({ query, skeleton = <Skeleton /> }) {
-  if (!query.isError || query.isFetching) return skeleton;
+  return query.isError && !query.isFetching ? <LoadErrorState query={query} /> : skeleton;
+}
+
+function describeLoadError(error) {
+  if (error.isOffline) {
+    return {
+      icon: 'cloud-offline-outline',
+      tone: 'warning',
+      title: commonStrings.offlineTitle,
+      message: commonStrings.offlineMessage,
+    };
+  }
+  return {
+    icon: 'alert-circle-outline',
+    tone: 'danger',
+    title: commonStrings.loadFailedTitle,
+    message: getErrorMessage(error),
+  };
+}
+
+function LoadErrorState({ query }) {
+  const description = describeLoadError(query.error);
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && description.title, description.message);
 
   const action = { label: commonStrings.retry, onPress: () => query.refetch() };
-  if (query.error.isOffline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={commonStrings.offlineTitle}
-        message={commonStrings.offlineMessage}
-        action={action}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title={commonStrings.loadFailedTitle}
-      message={getErrorMessage(query.error)}
-      action={action}
-    />
-  );
+  return <EmptyState {...description} action={action} />;
 }
 
 /** Being offline does not count, because the connection banner already says so. */

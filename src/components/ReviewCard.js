@@ -20,7 +20,7 @@ export function ReviewCard({
     <Card>
       <Row gap="md">
         {leading ?? <Avatar name={personName} />}
-        <Column gap="none" fill>
+        <Column accessible gap="none" fill>
           <AppText variant="bodyStrong">{title}</AppText>
           {Boolean(subtitle) && (
             <AppText variant="caption" color="textMuted">

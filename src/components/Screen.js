@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
 import { ConnectionBanner } from './ConnectionBanner';
-import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
+import { ScreenHeader } from './ScreenHeader';
 import { SPACE } from '../constants/designTokens';
 import { useStyles } from '../hooks/useStyles';
-import { commonStrings } from '../i18n/common';
 
 /**
  * The frame of every screen: header, connection banner, safe areas and keyboard avoidance.
@@ -34,28 +32,14 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
+      // VoiceOver's back gesture. It reaches only a view that is not flattened.
+      onAccessibilityEscape={isTab ? undefined : () => navigation.goBack()}
+      collapsable={false}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <Row gap="md" style={styles.header}>
-        {!isTab && (
-          <IconButton
-            icon={isModal ? 'close' : 'chevron-back'}
-            label={isModal ? commonStrings.close : commonStrings.back}
-            onPress={navigation.goBack}
-          />
-        )}
-        <Column gap="none" fill>
-          {Boolean(eyebrow) && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {eyebrow}
-            </AppText>
-          )}
-          <AppText role="heading" variant={isTab ? 'tabTitle' : 'stackTitle'} numberOfLines={2}>
-            {title}
-          </AppText>
-        </Column>
+      <ScreenHeader title={title} eyebrow={eyebrow} isTab={isTab} isModal={isModal}>
         {headerRight}
-      </Row>
+      </ScreenHeader>
       <ConnectionBanner style={styles.toolbar} />
       {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
 
@@ -72,12 +56,6 @@ export function Screen({
 
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: {
-    minHeight: 64,
-    paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
-  },
   toolbar: { marginHorizontal: SPACE.lg, marginBottom: SPACE.md },
   body: { flex: 1 },
   footer: {

@@ -8,31 +8,43 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../constants/designTokens';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useServices } from '../hooks/useServices';
 import { useStyles } from '../hooks/useStyles';
+import { commonStrings } from '../i18n/common';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 88;
 
+function describeSnackbar({ message, action }) {
+  return action ? commonStrings.formatAvailableAction(message, action.label) : message;
+}
+
+async function getDurationMs({ action, isError }, screenReader) {
+  if (action) return screenReader.getActionTimeoutMs(LONG_DURATION_MS);
+  return isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+}
+
 export function Snackbar() {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const { feedbackStore } = useServices();
+  const { adapters, feedbackStore } = useServices();
+  const { screenReader } = adapters;
   const snackbar = useStore(feedbackStore, (state) => state.snackbar);
-  useAnnouncement(snackbar?.message);
 
   useEffect(() => {
     if (!snackbar) return undefined;
+    screenReader.announceMessage(describeSnackbar(snackbar));
 
-    const durationMs = snackbar.action || snackbar.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timeoutId = setTimeout(() => feedbackStore.setState({ snackbar: null }), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [feedbackStore, snackbar]);
+    const hideSnackbar = () => feedbackStore.setState({ snackbar: null });
+    const timeoutIdPromise = getDurationMs(snackbar, screenReader).then((durationMs) =>
+      setTimeout(hideSnackbar, durationMs),
+    );
+    return () => timeoutIdPromise.then(clearTimeout);
+  }, [feedbackStore, screenReader, snackbar]);
 
   if (!snackbar) return null;
   const { message, action, isError } = snackbar;
@@ -44,6 +56,7 @@ export function Snackbar() {
 
   return (
     <Row
+      testID="snackbar"
       style={[styles.snackbar, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}
     >
       <View style={styles.message}>

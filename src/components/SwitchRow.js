@@ -17,7 +17,7 @@ export function SwitchRow({ label, hint, icon, tone, value, error, onChange, dis
       role="switch"
       aria-label={label}
       aria-checked={value}
-      accessibilityHint={hint}
+      accessibilityHint={error || hint || undefined}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}

@@ -37,6 +37,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           multiline={multiline}
           // iOS keeps the caret above the keyboard only if the page scrolls and the field does not.
           scrollEnabled={!multiline}

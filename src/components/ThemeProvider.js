@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
+import { FontScaleProvider } from './FontScaleProvider';
 import { DARK_TOKENS, LIGHT_TOKENS } from '../constants/designTokens';
 import { DesignTokensContext } from '../hooks/useDesignTokens';
 import { useServices } from '../hooks/useServices';
@@ -14,7 +15,7 @@ export function ThemeProvider({ children }) {
   return (
     <DesignTokensContext value={isDark ? DARK_TOKENS : LIGHT_TOKENS}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {children}
+      <FontScaleProvider>{children}</FontScaleProvider>
     </DesignTokensContext>
   );
 }

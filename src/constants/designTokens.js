@@ -5,6 +5,15 @@ export const RADIUS = { card: 18, tile: 14, control: 12, choice: 10, badge: 7, f
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 50;
 export const MAX_FONT_SCALE = 2;
+// As in the platforms' own type scales, text that is already large grows less.
+export const MAX_FONT_SCALES_BY_VARIANT = {
+  statistic: 1.4,
+  tabTitle: 1.4,
+  stackTitle: 1.6,
+  section: 1.8,
+};
+// A header does not scroll, so it must leave room for the content.
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 export const FONTS = {
   regular: 'Inter_400Regular',

@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it appears or changes. */
-export function useAnnouncement(message) {
+import { useServices } from './useServices';
+
+/** Has the screen reader speak `message`, and then any `detail`, whenever it appears or changes. */
+export function useAnnouncement(message, detail) {
+  const { screenReader } = useServices().adapters;
+
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) screenReader.announceMessage(detail ? `${message}. ${detail}` : message);
+  }, [detail, message, screenReader]);
 }

@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+/** Returns the distance from the screen's bottom to the keyboard's top, or 0 while it is closed. */
 export function useKeyboardHeight() {
+  const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
@@ -12,5 +15,6 @@ export function useKeyboardHeight() {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return height;
+  // Android reports the height above the navigation bar.
+  return Platform.OS === 'android' && height > 0 ? height + insets.bottom : height;
 }

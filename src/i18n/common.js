@@ -18,6 +18,7 @@ export const commonStrings = {
   save: 'Save',
   search: 'Search',
   clearSearch: 'Clear search',
+  filterHint: 'Changes the filter',
   select: 'Select',
   selectAll: 'Select all',
   undo: 'Undo',
@@ -26,6 +27,7 @@ export const commonStrings = {
   overdue: 'Overdue',
 
   offlineBanner: 'Offline – will sync',
+  backOnline: 'Back online',
   serverBusy: 'Server busy, try again',
   needsConnection: 'This needs a connection. Try again when you’re online.',
   storageFailed: 'Couldn’t save on this phone. Free up some space and try again.',
@@ -61,6 +63,8 @@ export const commonStrings = {
   relativeDays: { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' },
   dueDatePresets: { 7: 'In 1 week', 14: 'In 2 weeks' },
 
+  formatAvailableAction: (message, label) => `${message}. ${label} is at the end of the screen.`,
+  formatPosition: (number, count) => `${number} of ${count}`,
   formatDue: (day) => `due ${day}`,
   formatPgyLevel: (level) => `PGY-${level}`,
   formatTooLong: (maxLength) => `Use at most ${maxLength.toLocaleString('en-US')} characters`,

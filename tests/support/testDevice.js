@@ -48,6 +48,11 @@ export function createTestDevice(account, adapterOverrides) {
     pushService: createFakePush(),
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
     filePicker: { pickFile: jest.fn(), removePickedFiles: jest.fn() },
+    screenReader: {
+      announceMessage: jest.fn(),
+      focusView: jest.fn(),
+      getActionTimeoutMs: jest.fn(async (defaultTimeoutMs) => defaultTimeoutMs),
+    },
     shareSheet: {
       shareContent: jest.fn().mockResolvedValue(),
       shareFile: jest.fn().mockResolvedValue(),
