@@ -56,7 +56,11 @@ export async function prefetchUpcomingConferences(queryClient) {
  * @param {string} id
  */
 export function getManagedConferenceQuery(id) {
-  return defineQuery({ path: `/admin/conferences/${id}`, resources });
+  return defineQuery({
+    path: `/admin/conferences/${id}`,
+    resources,
+    listReference: { id, listPaths: ['/admin/conferences'] },
+  });
 }
 
 /**

@@ -118,7 +118,11 @@ export function getProgramViolationsQuery(filter) {
  * @param {string} id
  */
 export function getViolationQuery(id) {
-  return defineQuery({ path: `/violations/${id}`, resources: HISTORY_RESOURCES });
+  return defineQuery({
+    path: `/violations/${id}`,
+    resources: HISTORY_RESOURCES,
+    listReference: { id, listPaths: ['/violations', '/admin/violations'] },
+  });
 }
 
 /**

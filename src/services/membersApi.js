@@ -28,7 +28,11 @@ export function getMembersQuery(params) {
  * @param {string} id
  */
 export function getMemberQuery(id) {
-  return defineQuery({ path: `/admin/users/${id}`, resources: MEMBER_RESOURCES });
+  return defineQuery({
+    path: `/admin/users/${id}`,
+    resources: MEMBER_RESOURCES,
+    listReference: { id, listPaths: ['/admin/users'] },
+  });
 }
 
 /** Data: {@link import('./apiTypes').AcademicYearPreview} */

@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient, noop } from '@tanstack/react-query';
 
 import { ERROR_CODES } from './errors';
-import { QUERY_SHAPES } from './queryDefinitions';
+import { QUERY_SHAPES, flattenPages, isPagedQuery } from './queryDefinitions';
 import { MAX_PAGE_SIZE } from '../constants/limits';
 
 const STALE_TIME_MS = 30_000;
@@ -97,4 +97,39 @@ export function invalidateResources(queryClient, resources) {
 export function storeQueryData(queryClient, queryOptions, data) {
   queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(queryOptions));
   queryClient.setQueryData(queryOptions.queryKey, data);
+}
+
+/**
+ * Fetches those of `queries` that have no data, one at a time, so that the request of a screen
+ * that the user opens does not queue behind them.
+ *
+ * @param {QueryClient} queryClient
+ * @param {{ queryKey: unknown[] }[]} queries
+ * @param {AbortSignal} signal Skips the queries that have not started.
+ * @returns {Promise<void>}
+ */
+export async function prefetchUncachedQueries(queryClient, queries, signal) {
+  for (const query of queries) {
+    if (signal.aborted) return;
+    if (queryClient.getQueryData(query.queryKey)) continue;
+
+    if (isPagedQuery(query)) await queryClient.prefetchInfiniteQuery(query);
+    else await queryClient.prefetchQuery(query);
+  }
+}
+
+/**
+ * @param {QueryClient} queryClient
+ * @param {import('./queryDefinitions').ListReference} reference
+ * @returns {object | undefined} The record's copy in the most recently fetched list that has one.
+ */
+export function findListedRecord(queryClient, { id, listPaths }) {
+  const getItems = ({ state: { data } }) => (data.pages ? flattenPages(data) : data);
+
+  return listPaths
+    .flatMap((path) => queryClient.getQueryCache().findAll({ queryKey: [path] }))
+    .filter((query) => query.state.data)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(getItems)
+    .find((item) => item.id === id);
 }

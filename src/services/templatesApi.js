@@ -21,7 +21,11 @@ export function getTemplatesQuery({ isArchived = false } = {}) {
  * @param {string} id
  */
 export function getTemplateQuery(id) {
-  return defineQuery({ path: `/admin/templates/${id}`, resources });
+  return defineQuery({
+    path: `/admin/templates/${id}`,
+    resources,
+    listReference: { id, listPaths: ['/admin/templates'] },
+  });
 }
 
 /**

@@ -1,9 +1,9 @@
 import { storeQueryData } from '../services/queryClient';
-import { QUERY_SHAPES } from '../services/queryDefinitions';
+import { flattenPages, isPagedQuery } from '../services/queryDefinitions';
 import { SYNC_PATHS, getSyncedListQuery, getSyncedRecordQuery } from '../services/syncApi';
 
 function containsItem(data, id) {
-  return data.pages.some((page) => page.items.some((item) => item.id === id));
+  return flattenPages(data).some((item) => item.id === id);
 }
 
 // Both updaters return undefined for no change, so that the list is not persisted again.
@@ -33,10 +33,7 @@ function insertItem(data, record) {
  */
 export async function cacheServerRecord(queryClient, { resource, id }, record) {
   const recordQuery = getSyncedRecordQuery(resource, id);
-  const listFilter = {
-    queryKey: [SYNC_PATHS[resource]],
-    predicate: (query) => query.queryKey.at(-1) === QUERY_SHAPES.paged,
-  };
+  const listFilter = { queryKey: [SYNC_PATHS[resource]], predicate: isPagedQuery };
 
   // A fetch that started before the write would bring the old record back.
   await Promise.all([

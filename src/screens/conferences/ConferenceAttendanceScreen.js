@@ -14,6 +14,7 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useListedRecordQuery } from '../../hooks/useListedRecordQuery';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { attendanceStrings, programConferenceStrings } from '../../i18n/conferences';
 import {
@@ -27,7 +28,7 @@ import { joinDetails } from '../../utils/text';
 
 export function ConferenceAttendanceScreen({ navigation, route }) {
   const { id } = route.params;
-  const conferenceQuery = useQuery(getManagedConferenceQuery(id));
+  const conferenceQuery = useListedRecordQuery(getManagedConferenceQuery(id));
   const attendeesQuery = useQuery(getConferenceAttendanceQuery(id));
   const refetchQueries = () => Promise.all([attendeesQuery.refetch(), conferenceQuery.refetch()]);
   const conference = conferenceQuery.data;

@@ -18,6 +18,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton } from '../../components/Skeleton';
 import { RADIUS } from '../../constants/designTokens';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useListedRecordQuery } from '../../hooks/useListedRecordQuery';
 import { useServices } from '../../hooks/useServices';
 import { programConferenceStrings } from '../../i18n/conferences';
 import { getManagedConferenceQuery } from '../../services/conferencesApi';
@@ -38,7 +39,7 @@ function useQrCodeSvg(conference) {
 export function ConferenceCodeScreen({ route }) {
   // People queue to scan this screen, so it must not dim.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const query = useQuery(getManagedConferenceQuery(route.params.id));
+  const query = useListedRecordQuery(getManagedConferenceQuery(route.params.id));
   const conference = query.data;
   const qrCodeSvg = useQrCodeSvg(conference);
   const isPrintable = Boolean(qrCodeSvg) && !conference.isCancelled;

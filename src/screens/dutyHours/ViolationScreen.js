@@ -1,15 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { ViolationCard } from './components/ViolationCard';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton } from '../../components/Skeleton';
+import { useListedRecordQuery } from '../../hooks/useListedRecordQuery';
 import { violationStrings } from '../../i18n/dutyHours';
 import { getViolationQuery } from '../../services/dutyHoursApi';
 
 export function ViolationScreen({ route }) {
-  const query = useQuery(getViolationQuery(route.params.id));
+  const query = useListedRecordQuery(getViolationQuery(route.params.id));
 
   return (
     <Screen title={violationStrings.detailTitle}>

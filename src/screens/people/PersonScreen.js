@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { AccountActions } from './components/AccountActions';
 import { AccountStatusBadge } from './components/AccountStatusBadge';
 import { LabeledValue } from './components/LabeledValue';
@@ -13,6 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useListedRecordQuery } from '../../hooks/useListedRecordQuery';
 import { useSession } from '../../hooks/useSession';
 import { commonStrings } from '../../i18n/common';
 import { peopleStrings } from '../../i18n/people';
@@ -21,7 +20,7 @@ import { formatRoles } from '../../utils/people';
 
 export function PersonScreen({ route, navigation }) {
   const { user } = useSession();
-  const query = useQuery(getMemberQuery(route.params.id));
+  const query = useListedRecordQuery(getMemberQuery(route.params.id));
 
   return (
     <Screen

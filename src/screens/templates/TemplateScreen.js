@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { TemplatePreview } from './components/TemplatePreview';
 import { describeTemplate } from './descriptions';
 import { TEMPLATE_KINDS } from './templateKinds';
@@ -14,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { RESOURCES } from '../../constants/resources';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useListedRecordQuery } from '../../hooks/useListedRecordQuery';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useServices } from '../../hooks/useServices';
 import { commonStrings } from '../../i18n/common';
@@ -25,7 +24,7 @@ export function TemplateScreen({ navigation, route }) {
   const { id } = route.params;
   const { queryClient } = useServices();
   const { requestConfirmation } = useFeedback();
-  const query = useQuery(getTemplateQuery(id));
+  const query = useListedRecordQuery(getTemplateQuery(id));
   const archiveMutation = useServerMutation({
     sendRequest: setTemplateArchived,
     resources: [RESOURCES.templates],
