@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { ControlledField } from './ControlledField';
 import { DateChips } from './DateFields';
+import { assignmentStrings } from '../i18n/assignments';
 import { formatApiDate } from '../utils/dates';
 
 const DUE_DAY_OFFSETS = [7, 14];
@@ -16,6 +17,7 @@ export function DueDateField(fieldProps) {
     <ControlledField
       name="dueAt"
       component={DateChips}
+      label={assignmentStrings.dueDate}
       dayOffsets={DUE_DAY_OFFSETS}
       {...fieldProps}
     />

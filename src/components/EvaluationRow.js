@@ -19,9 +19,13 @@ const STATUS_TONES = {
   declined: 'warning',
 };
 
+function hasStatusBadge({ status, dueAt }) {
+  return status !== 'assigned' || isPast(dueAt);
+}
+
 export function EvaluationStatusBadge({ evaluation }) {
   const { status, dueAt } = evaluation;
-  if (status === 'assigned' && !isPast(dueAt)) return null;
+  if (!hasStatusBadge(evaluation)) return null;
   if (isAwaitingSignature(evaluation))
     return <Badge tone="violet" label={evaluationStrings.needsSignature} />;
   if (isUnfinished(evaluation) && status !== 'returned' && isPast(dueAt))
@@ -48,7 +52,8 @@ export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, .
       title={name}
       subtitle={joinDetails(title, submittedAt ? formatDate(submittedAt) : formatDueDate(dueAt))}
       trailing={
-        !isCompact && (
+        !isCompact &&
+        hasStatusBadge(evaluation) && (
           <Column gap="xs" align="flex-end">
             {badges}
           </Column>
@@ -63,7 +68,7 @@ export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, .
           {detail}
         </AppText>
       )}
-      {isCompact && (
+      {isCompact && hasStatusBadge(evaluation) && (
         <Row gap="xs" wrap style={{ paddingTop: SPACE.xs }}>
           {badges}
         </Row>

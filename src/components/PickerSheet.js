@@ -20,6 +20,7 @@ const MIN_SEARCHABLE_OPTION_COUNT = 8;
  * A searchable list of `options`, each `{ value, label, description?, icon?, hasAvatar? }`.
  * With `isMultiple`, `value` is an array, and each of `groups` (`{ label, values }`) selects many
  * options at once. `query` is the options' source, whose states show while there are none.
+ * `emptyAction` (`{ label, onPress }`) closes an empty sheet and leads to where options are created.
  */
 export function PickerSheet({
   title,
@@ -27,6 +28,7 @@ export function PickerSheet({
   groups = [],
   query,
   emptyMessage,
+  emptyAction,
   isMultiple = false,
   value,
   onChange,
@@ -54,6 +56,11 @@ export function PickerSheet({
   });
   const chooseOption = useCallback((optionValue) => latestHandlerRef.current(optionValue), []);
 
+  function runEmptyAction() {
+    onClose();
+    emptyAction.onPress();
+  }
+
   function renderEmptyState() {
     if (query && !query.data) return <QueryPlaceholder query={query} />;
     if (searchText) return <NoMatchesState onClear={() => setSearchText('')} />;
@@ -63,6 +70,7 @@ export function PickerSheet({
         tone="neutral"
         title={commonStrings.noOptionsTitle}
         message={emptyMessage}
+        action={emptyAction && { ...emptyAction, onPress: runEmptyAction }}
       />
     );
   }

@@ -23,7 +23,7 @@ export const evaluationStrings = {
   waitingToSend: 'Waiting to send',
   returnedTitle: 'Returned for changes',
   administratorsSeeName: 'Program administrators will see your name',
-  administratorsSeeAnswers: 'Rate yourself. Program administrators will see your answers.',
+  administratorsSeeAnswers: 'Program administrators will see your answers',
   readOnly: 'Read-only',
   readOnlyReasons: {
     submitted: 'This evaluation has been submitted.',
@@ -49,6 +49,8 @@ export const evaluationStrings = {
   sign: 'Sign',
   signWithComment: 'Add a comment',
   signHint: 'Signing says that you read this, not that you agree.',
+  signingNeedsConnection: 'Signing needs a connection',
+  awaitingOwnSignature: 'Waiting for you to sign',
   signTitle: 'Sign with a comment',
   signMessage: 'Your evaluator and program administrators will see it.',
   comment: 'Comment',
@@ -76,6 +78,7 @@ export const evaluationStrings = {
   formatSignedBy: (name) => `Signed by ${name}`,
   formatAwaitingSignature: (name) => `Waiting for ${name} to sign`,
   formatAcknowledgedBy: (name) => `Acknowledged by ${name}`,
+  formatObservedOn: (date) => `Observed ${date}`,
   formatDueOn: (date) => `Due ${date}`,
 };
 
@@ -97,30 +100,26 @@ export const reviewStrings = {
     completed: 'Submitted evaluations will appear here.',
     withdrawn: 'Declined and voided evaluations will appear here.',
   },
-  everyone: 'Everyone',
+  anySubject: 'About anyone',
 
   outstandingTitle: 'Outstanding',
   outstandingEmptyTitle: 'Nothing outstanding',
   outstandingEmptyMessage: 'Evaluations stay here from assignment until they are submitted.',
 
   assignTitle: 'Assign evaluations',
-  assign: 'Assign',
   form: 'Form',
   formRequired: 'Choose a form',
-  noForms: 'Create a form under Forms and quizzes first.',
   subject: 'About',
   subjectHint: 'The person being evaluated.',
   subjectRequired: 'Choose who this is about',
   noSubject: 'Not about a person',
   noSubjectHint: 'For feedback on a rotation or the program',
   evaluators: 'Evaluators',
-  evaluatorsRequired: 'Choose at least one evaluator',
-  dueDate: 'Due date',
   observedOn: 'Date observed',
   observedOnPlaceholder: 'Same as the due date',
   observedOnHint: 'Decides the review period that the evaluation counts in.',
 
-  manage: 'Review',
+  returnShortLabel: 'Return',
   changeDueDate: 'Change due date',
   dueDateChanged: 'Due date changed',
   removeFlag: 'Remove flag',
@@ -138,7 +137,7 @@ export const reviewStrings = {
     message: 'It becomes a draft again. The evaluator will see your comment.',
     label: 'Comment',
     requiredMessage: 'Say what should change',
-    confirmLabel: 'Return',
+    confirmLabel: 'Return for changes',
     successMessage: 'Evaluation returned',
   },
   void: {
@@ -157,10 +156,11 @@ export const reviewStrings = {
 
 export const rotationAssignmentStrings = {
   title: 'Assign by rotation',
-  hint: 'A whole block at once, from the schedule',
+  hint: 'A whole block from the schedule',
   rotation: 'Rotation',
   rotationRequired: 'Choose a rotation',
-  noRotations: 'Add rotations under Program schedule first.',
+  noRotations: 'Put people on rotations in the program schedule first.',
+  openSchedule: 'Open the schedule',
   blocks: 'Recent blocks',
   startDate: 'First day',
   endDate: 'Last day',
@@ -174,8 +174,7 @@ export const rotationAssignmentStrings = {
   pairs: 'Who worked together',
   alreadyAssigned: 'Assigned',
   noPairsTitle: 'Nobody overlaps',
-  noPairsMessage:
-    'Put both trainees and faculty on this rotation under Program schedule, or choose other dates.',
+  noPairsMessage: 'Put both trainees and faculty on this rotation, or choose other dates.',
 
   formatSubjectSection: (name) => `About ${name}`,
   formatPair: (evaluatorName, subjectName) => `${evaluatorName} about ${subjectName}`,

@@ -31,6 +31,7 @@ export const notificationStrings = {
 };
 
 export const reminderStrings = {
+  remind: 'Remind',
   send: 'Send reminder',
   confirm: 'Send',
   explanation:

@@ -6,7 +6,8 @@ export const quizStrings = {
   submit: 'Submit',
   confirmTitle: 'Submit your answers?',
   confirmMessage: 'You can’t change them afterwards.',
-  keepChecking: 'Not yet',
+  submissionNeedsConnection: 'You can answer now. Submitting needs a connection.',
+  cancelSubmission: 'Not yet',
   submitted: 'Quiz submitted',
 
   score: 'Score',
@@ -19,7 +20,6 @@ export const quizStrings = {
 
   historyTitle: 'Quizzes',
   toTake: 'To take',
-  finished: 'Finished',
   historyEmptyTitle: 'No quizzes yet',
   historyEmptyMessage: 'Quizzes assigned to you will appear here, with your scores.',
 
@@ -40,25 +40,17 @@ export const quizStrings = {
   meanScore: 'Average score',
   noAttempts: 'No answers yet',
 
-  assign: 'Assign',
   assignTitle: 'Assign a quiz',
   assignThis: 'Assign this quiz',
   quizRequired: 'Choose a quiz',
-  noQuizzes: 'Write a quiz under Forms and quizzes first.',
-  learners: 'People',
   learnersHint: 'Choose people one by one, or a whole role or year.',
-  learnersRequired: 'Choose at least one person',
-  dueDate: 'Due date',
   withdraw: 'Withdraw',
   withdrawTitle: 'Withdraw this quiz?',
   withdrawn: 'Quiz withdrawn',
 
   formatScore: (score) => (score === null ? '–' : formatPercentage(score)),
   formatCorrectCount: (correctCount, totalCount) => `${correctCount} of ${totalCount} correct`,
-  formatSubmittedCount: ({ submittedCount, assignedCount }) =>
-    `${submittedCount} of ${assignedCount} finished`,
-  formatMeanScore: (score) => `average ${quizStrings.formatScore(score)}`,
-  formatOverdueCount: (count) => `${count} overdue`,
+  formatMeanScore: (score) => `Average ${quizStrings.formatScore(score)}`,
   formatSubmittedAt: (time) => `Submitted ${time}`,
   formatSkipped: (count) =>
     `You left ${formatCount(count, 'question')} blank, and can’t change your answers afterwards.`,

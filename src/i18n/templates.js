@@ -3,12 +3,11 @@ import { formatCount } from '../utils/text';
 export const templateStrings = {
   title: 'Forms and quizzes',
   form: 'Form',
-  create: 'New',
+  create: 'Create a form',
   active: 'In use',
   archived: 'Archived',
   emptyTitle: 'No forms yet',
   emptyMessage: 'Start from a ready-made form, or write your own evaluation or quiz.',
-  createFirst: 'Create a form',
   archivedEmptyTitle: 'Nothing archived',
   archivedEmptyMessage: 'Forms that you archive are kept here, and can be restored.',
 
@@ -16,7 +15,7 @@ export const templateStrings = {
     evaluation: {
       label: 'Evaluation',
       plural: 'Evaluations',
-      hint: 'About a person, a rotation or the program',
+      hint: 'About a person, rotation or program',
     },
     focused: {
       label: 'Focused evaluation',
@@ -26,12 +25,12 @@ export const templateStrings = {
     self: {
       label: 'Self-assessment',
       plural: 'Self-assessments',
-      hint: 'Every subcompetency, plus your own questions',
+      hint: 'Milestones, plus your own questions',
     },
     cme: {
       label: 'CME evaluation',
       plural: 'CME evaluations',
-      hint: 'Completed after a conference to earn credit',
+      hint: 'Earns credit after a conference',
     },
     quiz: { label: 'Quiz', plural: 'Quizzes', hint: 'Multiple choice, scored on submission' },
   },
@@ -70,7 +69,8 @@ export const templateStrings = {
   isAnonymousHint: 'The person evaluated sees only a summary of three or more responses.',
   unavailableWhenAnonymous: 'Not available on an anonymous form.',
   questions: 'Questions',
-  noQuestions: 'No questions yet. Add the first one below.',
+  noQuestionsTitle: 'No questions yet',
+  noQuestionsMessage: 'Add the first one below. You can reorder them at any time.',
   addQuestion: 'Add question',
   untitledQuestion: 'Untitled question',
   questionRemoved: 'Question removed',

@@ -1,3 +1,5 @@
+import { MAX_TEXT_LENGTH } from '../constants/limits';
+
 const DEFAULT_SCALE_POINT_COUNT = 5;
 export const MAX_MILESTONE_LEVEL = 5;
 
@@ -16,6 +18,13 @@ export function countAnswered(questions, answers) {
   return questions.filter((question) => isAnswered(answers[question.id])).length;
 }
 
-export function findFirstMissingQuestion(questions, answers) {
-  return questions.find((question) => question.required && !isAnswered(answers[question.id]));
+export function isAnswerTooLong(answer) {
+  return typeof answer === 'string' && [...answer].length > MAX_TEXT_LENGTH;
+}
+
+/** Returns the first question whose answer is required and missing, or too long to be stored. */
+export function findFirstInvalidQuestion(questions, answers) {
+  return questions.find(
+    ({ id, required }) => (required && !isAnswered(answers[id])) || isAnswerTooLong(answers[id]),
+  );
 }

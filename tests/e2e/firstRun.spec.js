@@ -90,7 +90,7 @@ test('a new program goes from the operator’s commands to a signed evaluation',
   await test.step('the coordinator builds a form', async () => {
     await tapButton(adminPage, /^Build an evaluation form/);
     await tapButton(adminPage, 'Create a form');
-    await tapButton(adminPage, /About a person, a rotation/);
+    await tapButton(adminPage, /About a person/);
     await adminPage.getByLabel('Name', { exact: true }).fill('Ward month');
     await adminPage.getByRole('switch', { name: 'Needs a signature' }).check();
     await tapButton(adminPage, 'Add question');

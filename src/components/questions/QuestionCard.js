@@ -1,33 +1,20 @@
 import { memo } from 'react';
 
+import { MilestoneInput } from './MilestoneInput';
+import { QuestionHeading } from './QuestionHeading';
+import { ScaleInput } from './ScaleInput';
 import { MAX_TEXT_LENGTH } from '../../constants/limits';
 import { useStyles } from '../../hooks/useStyles';
 import { commonStrings } from '../../i18n/common';
 import { questionStrings } from '../../i18n/questions';
-import { getMaxRating } from '../../utils/answers';
+import { isAnswerTooLong } from '../../utils/answers';
 import { buildOptions } from '../../utils/collections';
-import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
 import { ChoiceGroup } from '../ChoiceGroup';
 import { FieldError } from '../FieldFrame';
 import { TextField } from '../TextField';
-import { MilestoneInput } from './MilestoneInput';
-import { QuestionHeading } from './QuestionHeading';
 
 const YES_NO_OPTIONS = buildOptions(questionStrings.yesNo);
-
-function ScaleInput({ question, value, onChange }) {
-  const pointCount = getMaxRating(question);
-  const options = Array.from({ length: pointCount }, (_, index) => ({
-    value: index + 1,
-    label: String(index + 1),
-    spokenLabel: joinDetails(index + 1, question.options?.[index]),
-  }));
-
-  const describedOptions = value ? [options[value - 1]] : [options[0], options.at(-1)];
-  const hint = question.options && describedOptions.map((option) => option.spokenLabel).join('\n');
-  return <ChoiceGroup isFilled options={options} value={value} onChange={onChange} hint={hint} />;
-}
 
 function YesNoInput({ value, onChange }) {
   return <ChoiceGroup isFilled options={YES_NO_OPTIONS} value={value} onChange={onChange} />;
@@ -39,8 +26,6 @@ function ChoiceInput({ question, value, onChange }) {
 }
 
 function FreeTextInput({ question, value = '', onChange }) {
-  const isTooLong = [...value].length > MAX_TEXT_LENGTH;
-
   return (
     <TextField
       multiline
@@ -48,7 +33,7 @@ function FreeTextInput({ question, value = '', onChange }) {
       placeholder={questionStrings.textPlaceholder}
       value={value}
       onChange={onChange}
-      error={isTooLong && commonStrings.formatTooLong(MAX_TEXT_LENGTH)}
+      error={isAnswerTooLong(value) && commonStrings.formatTooLong(MAX_TEXT_LENGTH)}
     />
   );
 }

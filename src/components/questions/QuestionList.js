@@ -1,26 +1,26 @@
 import { useImperativeHandle, useState } from 'react';
 
-import { findFirstMissingQuestion, isAnswered } from '../../utils/answers';
-import { ItemList } from '../ItemList';
 import { QuestionCard } from './QuestionCard';
 import { useQuestionScroll } from './useQuestionScroll';
+import { findFirstInvalidQuestion, isAnswered } from '../../utils/answers';
+import { ItemList } from '../ItemList';
 
 const INITIAL_QUESTION_COUNT = 5;
 
 /**
- * The questions of a form. `ref.current.validateAnswers()` returns whether every required question
- * is answered, and otherwise highlights the first missing one and scrolls to it.
+ * The questions of a form. `ref.current.validateAnswers()` returns whether the answers can be
+ * submitted, and otherwise highlights the first invalid one and scrolls to it.
  */
 export function QuestionList({ ref, questions, answers, onAnswer, header }) {
   const { scrollToQuestion, listProps } = useQuestionScroll(questions.length);
-  const [missingQuestionId, setMissingQuestionId] = useState(null);
+  const [invalidQuestionId, setInvalidQuestionId] = useState(null);
 
   useImperativeHandle(ref, () => ({
     validateAnswers() {
-      const missingQuestion = findFirstMissingQuestion(questions, answers);
-      setMissingQuestionId(missingQuestion?.id);
-      if (missingQuestion) scrollToQuestion(questions.indexOf(missingQuestion));
-      return !missingQuestion;
+      const invalidQuestion = findFirstInvalidQuestion(questions, answers);
+      setInvalidQuestionId(invalidQuestion?.id);
+      if (invalidQuestion) scrollToQuestion(questions.indexOf(invalidQuestion));
+      return !invalidQuestion;
     },
   }));
 
@@ -36,7 +36,11 @@ export function QuestionList({ ref, questions, answers, onAnswer, header }) {
           question={question}
           index={index}
           answer={answers[question.id]}
-          isMissing={question.id === missingQuestionId && !isAnswered(answers[question.id])}
+          isMissing={
+            question.id === invalidQuestionId &&
+            question.required &&
+            !isAnswered(answers[question.id])
+          }
           onAnswer={onAnswer}
         />
       )}

@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { RotationBlockFields } from './components/RotationBlockFields';
-import { TemplateField } from './components/TemplateField';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -19,11 +18,13 @@ import { RESOURCES } from '../../constants/resources';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerMutation } from '../../hooks/useServerMutation';
+import { assignmentStrings } from '../../i18n/assignments';
 import { commonStrings } from '../../i18n/common';
 import { reviewStrings, rotationAssignmentStrings as strings } from '../../i18n/evaluations';
 import { assignRotationEvaluations, getRotationPairsQuery } from '../../services/evaluationsApi';
 import { buildOptions, toggleValue } from '../../utils/collections';
 import { getDueInstant } from '../../utils/dates';
+import { TemplateField } from '../templates/components/TemplateField';
 
 const ASSIGNABLE_KINDS = ['evaluation', 'focused'];
 const EVALUATOR_OPTIONS = buildOptions(strings.evaluatorGroups);
@@ -59,6 +60,11 @@ export function AssignByRotationScreen({ navigation }) {
     selectedPairs.length === openPairs.length
       ? { label: commonStrings.clear, onPress: () => setExcludedKeys(openPairs.map(getPairKey)) }
       : { label: commonStrings.selectAll, onPress: () => setExcludedKeys([]) };
+
+  const scheduleAction = {
+    label: strings.openSchedule,
+    onPress: () => navigation.navigate(ROUTE_NAMES.programSchedule),
+  };
 
   const assign = useServerMutation({
     sendRequest: assignRotationEvaluations,
@@ -105,7 +111,7 @@ export function AssignByRotationScreen({ navigation }) {
           label={
             selectedPairs.length > 0
               ? strings.formatAssignCount(selectedPairs.length)
-              : reviewStrings.assign
+              : assignmentStrings.assign
           }
           disabled={hasBlock && selectedPairs.length === 0}
           isBusy={assign.isPending}
@@ -124,10 +130,11 @@ export function AssignByRotationScreen({ navigation }) {
           icon: 'people-outline',
           title: strings.noPairsTitle,
           message: strings.noPairsMessage,
+          action: scheduleAction,
         }}
         header={
           <Column gap="lg">
-            <RotationBlockFields form={form} />
+            <RotationBlockFields form={form} emptyAction={scheduleAction} />
             <ControlledField
               control={control}
               name="evaluators"
@@ -136,8 +143,13 @@ export function AssignByRotationScreen({ navigation }) {
               options={EVALUATOR_OPTIONS}
               hint={strings.evaluatorHints[filter.evaluators]}
             />
-            <TemplateField control={control} kinds={ASSIGNABLE_KINDS} />
-            <DueDateField control={control} label={reviewStrings.dueDate} />
+            <TemplateField
+              control={control}
+              kinds={ASSIGNABLE_KINDS}
+              label={reviewStrings.form}
+              requiredMessage={reviewStrings.formRequired}
+            />
+            <DueDateField control={control} />
             {hasBlock && (
               <SectionHeader
                 title={strings.pairs}

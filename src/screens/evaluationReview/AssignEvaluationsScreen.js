@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { TemplateField } from './components/TemplateField';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { DateField } from '../../components/DateFields';
@@ -17,10 +16,12 @@ import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useServerMutation } from '../../hooks/useServerMutation';
+import { assignmentStrings } from '../../i18n/assignments';
 import { reviewStrings, rotationAssignmentStrings } from '../../i18n/evaluations';
 import { assignEvaluations } from '../../services/evaluationsApi';
 import { getTemplatesQuery } from '../../services/templatesApi';
 import { getDueInstant } from '../../utils/dates';
+import { TemplateField } from '../templates/components/TemplateField';
 
 const ASSIGNABLE_KINDS = ['evaluation', 'focused', 'self', 'cme'];
 const NO_SUBJECT_OPTION = {
@@ -37,7 +38,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
   const form = useForm({
     defaultValues: {
       templateId: route.params?.templateId ?? null,
-      subjectId: null,
+      subjectId: route.params?.subjectId ?? null,
       evaluatorIds: [],
       dueAt: getDefaultDueDate(),
       observedOn: null,
@@ -60,11 +61,13 @@ export function AssignEvaluationsScreen({ navigation, route }) {
     onSuccess: () => leaveScreen(),
   });
 
+  // The subject may have been chosen as an evaluator first, with a whole group for example.
+  const omitSubject = (ids) => ids.filter((id) => id !== personSubjectId);
+
   function submitForm(values) {
-    const evaluatorIds = values.evaluatorIds.filter((id) => id !== personSubjectId);
     assign.mutate({
       ...values,
-      evaluatorIds,
+      evaluatorIds: omitSubject(values.evaluatorIds),
       subjectId: personSubjectId,
       dueAt: getDueInstant(values.dueAt),
     });
@@ -76,7 +79,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
       title={reviewStrings.assignTitle}
       footer={
         <Button
-          label={reviewStrings.assign}
+          label={assignmentStrings.assign}
           isBusy={assign.isPending}
           onPress={form.handleSubmit(submitForm)}
         />
@@ -92,7 +95,12 @@ export function AssignEvaluationsScreen({ navigation, route }) {
             onPress={() => navigation.replace(ROUTE_NAMES.assignByRotation)}
           />
         </RowGroup>
-        <TemplateField control={control} kinds={ASSIGNABLE_KINDS} />
+        <TemplateField
+          control={control}
+          kinds={ASSIGNABLE_KINDS}
+          label={reviewStrings.form}
+          requiredMessage={reviewStrings.formRequired}
+        />
         {!isSelfAssessment && (
           <ControlledField
             control={control}
@@ -109,14 +117,16 @@ export function AssignEvaluationsScreen({ navigation, route }) {
         <ControlledField
           control={control}
           name="evaluatorIds"
-          rules={{ required: reviewStrings.evaluatorsRequired }}
+          rules={{
+            validate: (ids) => omitSubject(ids).length > 0 || assignmentStrings.assigneesRequired,
+          }}
           component={PeopleField}
-          label={reviewStrings.evaluators}
+          label={isSelfAssessment ? assignmentStrings.assignees : reviewStrings.evaluators}
           isMultiple
           includesInstitution={!isSelfAssessment}
           excludedId={personSubjectId}
         />
-        <DueDateField control={control} label={reviewStrings.dueDate} />
+        <DueDateField control={control} />
         <ControlledField
           control={control}
           name="observedOn"

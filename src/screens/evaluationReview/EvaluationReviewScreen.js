@@ -2,13 +2,10 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ReviewRow } from './components/ReviewRow';
-import { ChipRow } from '../../components/ChipGroup';
-import { PickerChip } from '../../components/PickerField';
+import { SubjectFilter } from './components/SubjectFilter';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { usePeopleOptions } from '../../hooks/usePeopleOptions';
-import { useSession } from '../../hooks/useSession';
 import { reviewStrings } from '../../i18n/evaluations';
 import { getProgramEvaluationsQuery } from '../../services/evaluationsApi';
 import { buildOptions } from '../../utils/collections';
@@ -16,11 +13,9 @@ import { buildOptions } from '../../utils/collections';
 const QUEUE_OPTIONS = buildOptions(reviewStrings.reviewQueues);
 
 export function EvaluationReviewScreen({ route }) {
-  const { user } = useSession();
   const [queue, setQueue] = useState(route.params?.queue ?? 'completed');
   const [subjectId, setSubjectId] = useState(null);
   const query = useInfiniteQuery(getProgramEvaluationsQuery({ queue, subjectId }));
-  const { options: subjectOptions } = usePeopleOptions({ excludedId: user.id });
 
   return (
     <Screen
@@ -28,15 +23,7 @@ export function EvaluationReviewScreen({ route }) {
       toolbar={
         <>
           <SegmentedControl options={QUEUE_OPTIONS} value={queue} onChange={setQueue} />
-          <ChipRow>
-            <PickerChip
-              title={reviewStrings.subject}
-              allLabel={reviewStrings.everyone}
-              options={subjectOptions}
-              value={subjectId}
-              onChange={setSubjectId}
-            />
-          </ChipRow>
+          <SubjectFilter value={subjectId} onChange={setSubjectId} />
         </>
       }
     >

@@ -3,6 +3,7 @@ import { AssignEvaluationsScreen } from './AssignEvaluationsScreen';
 import { DirectorInboxScreen } from './DirectorInboxScreen';
 import { EvaluationReviewScreen } from './EvaluationReviewScreen';
 import { OutstandingEvaluationsScreen } from './OutstandingEvaluationsScreen';
+import { PersonEvaluationsScreen } from './PersonEvaluationsScreen';
 import { USER_ROLES } from '../../constants/roles';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 
@@ -19,5 +20,6 @@ export const evaluationReviewFeature = {
     },
     { name: ROUTE_NAMES.directorInbox, component: DirectorInboxScreen, requiredRole },
     { name: ROUTE_NAMES.evaluationReview, component: EvaluationReviewScreen, requiredRole },
+    { name: ROUTE_NAMES.personEvaluations, component: PersonEvaluationsScreen, requiredRole },
   ],
 };

@@ -38,6 +38,7 @@ export function buildNewEvaluation({ template, evaluator, subject, topic, observ
     subjectId: subject.id,
     subjectName: subject.displayName,
     subjectPgyLevel: subject.pgyLevel,
+    observedOn,
     startFields: {
       templateId: template.id,
       questionSetId: template.questionSetId,

@@ -16,6 +16,7 @@ import { RESOURCES } from '../../constants/resources';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerMutation } from '../../hooks/useServerMutation';
+import { assignmentStrings } from '../../i18n/assignments';
 import { commonStrings } from '../../i18n/common';
 import { learningStrings } from '../../i18n/learning';
 import { ATTACHMENT_UPLOAD_PATH } from '../../services/documentsApi';
@@ -89,7 +90,7 @@ function MaterialForm({ material, isNew = false }) {
       title={isNew ? learningStrings.newAssignment : learningStrings.editAssignment}
       footer={
         <Button
-          label={isNew ? learningStrings.assign : commonStrings.save}
+          label={isNew ? assignmentStrings.assign : commonStrings.save}
           isBusy={save.isPending}
           onPress={form.handleSubmit(submitForm)}
         />
@@ -122,13 +123,13 @@ function MaterialForm({ material, isNew = false }) {
         <ControlledField
           control={control}
           name="userIds"
-          rules={{ required: learningStrings.learnersRequired }}
+          rules={{ required: assignmentStrings.assigneesRequired }}
           component={PeopleField}
-          label={learningStrings.learners}
+          label={assignmentStrings.assignees}
           hint={hasFinishedLearners && learningStrings.finishedLearnersHint}
           isMultiple
         />
-        <DueDateField control={control} label={learningStrings.dueDate} />
+        <DueDateField control={control} />
       </ScrollBody>
     </Screen>
   );

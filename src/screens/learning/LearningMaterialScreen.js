@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { LearningContent } from './components/LearningContent';
 import { LearningProgress } from './components/LearningProgress';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -33,8 +32,8 @@ export function LearningMaterialScreen({ navigation, route }) {
       title={learningStrings.materialTitle}
       headerRight={
         material && (
-          <IconButton
-            icon="create-outline"
+          <Button
+            variant="text"
             label={commonStrings.edit}
             onPress={() => navigation.navigate(ROUTE_NAMES.learningMaterialForm, { id })}
           />

@@ -1,18 +1,14 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { CompletionBar } from './components/LearningProgress';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
-import { LinkRow } from '../../components/LinkRow';
+import { AssignmentRow } from '../../components/AssignmentRow';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { assignmentStrings } from '../../i18n/assignments';
 import { learningStrings } from '../../i18n/learning';
 import { getLearningMaterialsQuery } from '../../services/learningApi';
 import { formatDate, isPast } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
-import { SendReminderButton } from '../notifications/components/SendReminderButton';
+import { AssignmentFooter } from '../admin/components/AssignmentFooter';
 
 export function LearningMaterialsScreen({ navigation }) {
   const query = useInfiniteQuery(getLearningMaterialsQuery());
@@ -24,22 +20,19 @@ export function LearningMaterialsScreen({ navigation }) {
     <Screen
       title={learningStrings.materialsTitle}
       footer={
-        <Button
-          icon="add"
-          label={learningStrings.newAssignment}
-          onPress={() => navigation.navigate(ROUTE_NAMES.learningMaterialForm)}
+        <AssignmentFooter
+          type="learning"
+          canRemind={hasOutstandingMaterial}
+          assignLabel={learningStrings.newAssignment}
+          onAssign={() => navigation.navigate(ROUTE_NAMES.learningMaterialForm)}
         />
       }
     >
       <QueryList
         query={query}
-        header={
-          hasOutstandingMaterial && (
-            <SendReminderButton type="learning" variant="outlined" isSmall />
-          )
-        }
+        hasMinorSections
         getSectionTitle={(material) =>
-          isPast(material.dueAt) ? learningStrings.past : learningStrings.upcoming
+          isPast(material.dueAt) ? learningStrings.past : assignmentStrings.upcoming
         }
         renderItem={(material) => <MaterialRow material={material} />}
         empty={{
@@ -53,26 +46,17 @@ export function LearningMaterialsScreen({ navigation }) {
 }
 
 function MaterialRow({ material: { id, title, dueAt, assignedCount, completedCount } }) {
-  const unfinishedCount = assignedCount - completedCount;
-  const isOverdue = unfinishedCount > 0 && isPast(dueAt);
-
   return (
-    <LinkRow
-      icon={unfinishedCount === 0 ? 'checkmark-done' : 'book-outline'}
-      tone={isOverdue ? 'danger' : 'success'}
+    <AssignmentRow
+      icon="book-outline"
+      tone="success"
       title={title}
+      detail={learningStrings.formatDue(formatDate(dueAt))}
+      assignedCount={assignedCount}
+      completedCount={completedCount}
+      overdueCount={isPast(dueAt) ? assignedCount - completedCount : 0}
       routeName={ROUTE_NAMES.learningMaterial}
       params={{ id }}
-    >
-      <Column gap="xs">
-        <AppText variant="caption" color={isOverdue ? 'danger' : 'textMuted'}>
-          {joinDetails(
-            learningStrings.formatDue(formatDate(dueAt)),
-            isOverdue && learningStrings.formatOverdueCount(unfinishedCount),
-          )}
-        </AppText>
-        <CompletionBar completedCount={completedCount} assignedCount={assignedCount} />
-      </Column>
-    </LinkRow>
+    />
   );
 }

@@ -89,6 +89,7 @@ function SubcompetencyForm({ subcompetency, competencyNames }) {
           rules={buildNameRules(subcompetencyStrings.nameRequired)}
           component={TextField}
           label={subcompetencyStrings.name}
+          placeholder={subcompetencyStrings.namePlaceholder}
         />
         <ControlledField
           control={control}
@@ -135,6 +136,7 @@ function CompetencyField({ names, value, onChange, error }) {
     <Column gap="sm">
       <TextField
         label={subcompetencyStrings.competency}
+        placeholder={subcompetencyStrings.competencyPlaceholder}
         hint={subcompetencyStrings.competencyHint}
         value={value}
         onChange={onChange}

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { groupByCompetency } from './competencies';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
 import { LinkRow } from '../../components/LinkRow';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -26,18 +26,25 @@ function buildRows(subcompetencies) {
 
 export function SubcompetencyListScreen({ navigation }) {
   const query = useQuery({ ...getSubcompetenciesQuery(), select: buildRows });
-  const openNewForm = () => navigation.navigate(ROUTE_NAMES.subcompetencyForm);
 
   return (
     <Screen
       title={subcompetencyStrings.title}
-      headerRight={
-        <IconButton
-          icon="add"
-          color="accent"
-          label={subcompetencyStrings.add}
-          onPress={openNewForm}
-        />
+      footer={
+        <Row gap="md" wrap>
+          <Button
+            variant="outlined"
+            icon="cloud-upload-outline"
+            label={subcompetencyStrings.importFile}
+            onPress={() => navigation.navigate(ROUTE_NAMES.imports, { kind: 'subcompetencies' })}
+          />
+          <Button
+            fill
+            icon="add"
+            label={subcompetencyStrings.add}
+            onPress={() => navigation.navigate(ROUTE_NAMES.subcompetencyForm)}
+          />
+        </Row>
       }
     >
       <QueryList
@@ -55,21 +62,10 @@ export function SubcompetencyListScreen({ navigation }) {
             params={{ id }}
           />
         )}
-        ListFooterComponent={
-          query.data && (
-            <Button
-              variant="text"
-              icon="cloud-upload-outline"
-              label={subcompetencyStrings.importFile}
-              onPress={() => navigation.navigate(ROUTE_NAMES.imports, { kind: 'subcompetencies' })}
-            />
-          )
-        }
         empty={{
           icon: 'stats-chart-outline',
           title: subcompetencyStrings.emptyTitle,
           message: subcompetencyStrings.emptyMessage,
-          action: { label: subcompetencyStrings.addFirst, onPress: openNewForm },
         }}
       />
     </Screen>

@@ -13,7 +13,7 @@ function getSectionTitle({ pgyLevel }) {
 }
 
 /** The program's trainees by year, from which an administrator opens a report. */
-export function TraineeMilestonesScreen() {
+export function TraineeMilestonesScreen({ navigation }) {
   const { people, query } = usePeopleOptions({ role: USER_ROLES.trainee });
   const trainees = [...people].sort((first, second) => first.pgyLevel - second.pgyLevel);
 
@@ -36,6 +36,10 @@ export function TraineeMilestonesScreen() {
           icon: 'people-outline',
           title: milestoneStrings.noTraineesTitle,
           message: milestoneStrings.noTraineesMessage,
+          action: {
+            label: milestoneStrings.addTrainees,
+            onPress: () => navigation.navigate(ROUTE_NAMES.people),
+          },
         }}
       />
     </Screen>

@@ -1,35 +1,23 @@
-import { useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { DueDateField, getDefaultDueDate } from '../../components/DueDateField';
 import { PeopleField } from '../../components/PeopleField';
-import { PickerField } from '../../components/PickerField';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RESOURCES } from '../../constants/resources';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerMutation } from '../../hooks/useServerMutation';
+import { assignmentStrings } from '../../i18n/assignments';
 import { quizStrings } from '../../i18n/quizzes';
-import { taskStrings } from '../../i18n/tasks';
 import { assignQuiz } from '../../services/quizzesApi';
-import { getTemplatesQuery } from '../../services/templatesApi';
 import { formatApiDate, getDueInstant } from '../../utils/dates';
+import { TemplateField } from '../templates/components/TemplateField';
 
-function buildQuizOptions(templates) {
-  return templates
-    .filter((template) => template.kind === 'quiz')
-    .map(({ id, name, questions }) => ({
-      value: id,
-      label: name,
-      description: taskStrings.formatQuestionCount(questions.length),
-      icon: 'help-circle-outline',
-    }));
-}
+const ASSIGNABLE_KINDS = ['quiz'];
 
 export function AssignQuizScreen({ route }) {
-  const optionsQuery = useQuery({ ...getTemplatesQuery(), select: buildQuizOptions });
   const form = useForm({
     defaultValues: {
       templateId: route.params?.templateId ?? null,
@@ -56,31 +44,30 @@ export function AssignQuizScreen({ route }) {
       isModal
       title={quizStrings.assignTitle}
       footer={
-        <Button label={quizStrings.assign} isBusy={assignMutation.isPending} onPress={submitForm} />
+        <Button
+          label={assignmentStrings.assign}
+          isBusy={assignMutation.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <ScrollBody gap="lg">
-        <ControlledField
+        <TemplateField
           control={control}
-          name="templateId"
-          rules={{ required: quizStrings.quizRequired }}
-          component={PickerField}
+          kinds={ASSIGNABLE_KINDS}
           label={quizStrings.quiz}
-          icon="help-circle-outline"
-          query={optionsQuery}
-          options={optionsQuery.data ?? []}
-          emptyMessage={quizStrings.noQuizzes}
+          requiredMessage={quizStrings.quizRequired}
         />
         <ControlledField
           control={control}
           name="userIds"
-          rules={{ required: quizStrings.learnersRequired }}
+          rules={{ required: assignmentStrings.assigneesRequired }}
           component={PeopleField}
-          label={quizStrings.learners}
+          label={assignmentStrings.assignees}
           hint={quizStrings.learnersHint}
           isMultiple
         />
-        <DueDateField control={control} label={quizStrings.dueDate} minDate={formatApiDate()} />
+        <DueDateField control={control} minDate={formatApiDate()} />
       </ScrollBody>
     </Screen>
   );

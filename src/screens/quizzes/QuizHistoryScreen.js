@@ -6,6 +6,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { assignmentStrings } from '../../i18n/assignments';
 import { quizStrings } from '../../i18n/quizzes';
 import { getOwnQuizAttemptsQuery } from '../../services/quizzesApi';
 
@@ -25,7 +26,7 @@ export function QuizHistoryScreen() {
         items={query.data && sortByUrgency(query.data)}
         hasMinorSections
         getSectionTitle={(attempt) =>
-          attempt.submittedAt ? quizStrings.finished : quizStrings.toTake
+          attempt.submittedAt ? assignmentStrings.finished : quizStrings.toTake
         }
         renderItem={(attempt) => (
           <LinkRow

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CompletionBar } from '../../components/CompletionBar';
 import { Column, Row } from '../../components/Layout';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -13,6 +14,7 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { assignmentStrings } from '../../i18n/assignments';
 import { quizStrings } from '../../i18n/quizzes';
 import { getQuizResultsQuery } from '../../services/quizzesApi';
 import { buildOptions } from '../../utils/collections';
@@ -78,17 +80,12 @@ function TotalsCard({ totals }) {
           <AppText variant="statistic">{quizStrings.formatScore(meanScore)}</AppText>
         </Column>
         {overdueCount > 0 && (
-          <Badge tone="danger" label={quizStrings.formatOverdueCount(overdueCount)} />
+          <Badge tone="danger" label={assignmentStrings.formatOverdueCount(overdueCount)} />
         )}
         {assignedCount === 0 && <Badge label={quizStrings.notAssigned} />}
       </Row>
       {assignedCount > 0 && (
-        <ProgressBar
-          label={quizStrings.finished}
-          value={submittedCount}
-          max={assignedCount}
-          caption={quizStrings.formatSubmittedCount(totals)}
-        />
+        <CompletionBar completedCount={submittedCount} assignedCount={assignedCount} />
       )}
     </Card>
   );

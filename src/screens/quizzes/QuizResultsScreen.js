@@ -1,69 +1,71 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
-import { LinkRow } from '../../components/LinkRow';
+import { AssignmentRow } from '../../components/AssignmentRow';
+import { IconButton } from '../../components/IconButton';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { quizStrings } from '../../i18n/quizzes';
 import { getQuizTotalsQuery } from '../../services/quizzesApi';
 import { joinDetails } from '../../utils/text';
-import { SendReminderButton } from '../notifications/components/SendReminderButton';
+import { AssignmentFooter } from '../admin/components/AssignmentFooter';
 
-function describeTotals(totals) {
-  if (totals.assignedCount === 0) return quizStrings.notAssigned;
-  return joinDetails(
-    totals.isArchived && quizStrings.archived,
-    quizStrings.formatSubmittedCount(totals),
-    totals.meanScore !== null && quizStrings.formatMeanScore(totals.meanScore),
+function describeScores({ assignedCount, meanScore }) {
+  if (assignedCount === 0) return quizStrings.notAssigned;
+  return meanScore === null
+    ? quizStrings.emptyViews.submitted.title
+    : quizStrings.formatMeanScore(meanScore);
+}
+
+function renderTotals(totals) {
+  return (
+    <AssignmentRow
+      icon="help-circle-outline"
+      tone="info"
+      title={totals.title}
+      detail={joinDetails(totals.isArchived && quizStrings.archived, describeScores(totals))}
+      assignedCount={totals.assignedCount}
+      completedCount={totals.submittedCount}
+      overdueCount={totals.overdueCount}
+      routeName={ROUTE_NAMES.quizResultDetail}
+      params={{ templateId: totals.templateId }}
+    />
   );
 }
 
 export function QuizResultsScreen({ navigation }) {
   const query = useInfiniteQuery(getQuizTotalsQuery());
-  const hasOutstandingQuiz = query.data?.some(
-    (totals) => totals.submittedCount < totals.assignedCount,
-  );
+  const hasQuizzes = query.data?.length > 0;
+  const createAction = {
+    label: quizStrings.createQuiz,
+    onPress: () => navigation.navigate(ROUTE_NAMES.templateEditor, { kind: 'quiz' }),
+  };
 
   return (
     <Screen
       title={quizStrings.resultsTitle}
+      headerRight={hasQuizzes && <IconButton icon="create-outline" {...createAction} />}
       footer={
-        query.data?.length > 0 && (
-          <Button
-            label={quizStrings.assignTitle}
-            onPress={() => navigation.navigate(ROUTE_NAMES.assignQuiz)}
+        hasQuizzes && (
+          <AssignmentFooter
+            type="quiz"
+            canRemind={query.data.some((totals) => totals.submittedCount < totals.assignedCount)}
+            assignLabel={quizStrings.assignTitle}
+            onAssign={() => navigation.navigate(ROUTE_NAMES.assignQuiz)}
           />
         )
       }
     >
       <QueryList
         query={query}
-        header={hasOutstandingQuiz && <SendReminderButton type="quiz" variant="outlined" isSmall />}
         getKey={(totals) => totals.templateId}
-        renderItem={(totals) => (
-          <LinkRow
-            title={totals.title}
-            subtitle={describeTotals(totals)}
-            trailing={
-              totals.overdueCount > 0 && (
-                <Badge tone="danger" label={quizStrings.formatOverdueCount(totals.overdueCount)} />
-              )
-            }
-            routeName={ROUTE_NAMES.quizResultDetail}
-            params={{ templateId: totals.templateId }}
-          />
-        )}
+        renderItem={renderTotals}
         empty={{
           icon: 'help-circle-outline',
           tone: 'info',
           title: quizStrings.historyEmptyTitle,
           message: quizStrings.resultsEmptyMessage,
-          action: {
-            label: quizStrings.createQuiz,
-            onPress: () => navigation.navigate(ROUTE_NAMES.templateEditor, { kind: 'quiz' }),
-          },
+          action: createAction,
         }}
       />
     </Screen>

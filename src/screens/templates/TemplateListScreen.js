@@ -19,6 +19,11 @@ const ARCHIVE_OPTIONS = [
   { value: false, label: templateStrings.active },
   { value: true, label: templateStrings.archived },
 ];
+const ACTIVE_EMPTY_STATE = {
+  icon: 'documents-outline',
+  title: templateStrings.emptyTitle,
+  message: templateStrings.emptyMessage,
+};
 const ARCHIVED_EMPTY_STATE = {
   icon: 'archive-outline',
   tone: 'neutral',
@@ -37,25 +42,15 @@ export function TemplateListScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const query = useQuery({ ...getTemplatesQuery({ isArchived }), select: sortByKind });
   const isSearchable = searchText !== '' || query.data?.length >= MIN_SEARCHABLE_TEMPLATE_COUNT;
-  const openNewTemplate = () => navigation.navigate(ROUTE_NAMES.newTemplate);
-
-  const activeEmptyState = {
-    icon: 'documents-outline',
-    title: templateStrings.emptyTitle,
-    message: templateStrings.emptyMessage,
-    action: { label: templateStrings.createFirst, onPress: openNewTemplate },
-  };
 
   return (
     <Screen
       title={templateStrings.title}
-      headerRight={
+      footer={
         <Button
-          isSmall
-          variant="tonal"
           icon="add"
           label={templateStrings.create}
-          onPress={openNewTemplate}
+          onPress={() => navigation.navigate(ROUTE_NAMES.newTemplate)}
         />
       }
       toolbar={
@@ -80,7 +75,7 @@ export function TemplateListScreen({ navigation }) {
           />
         )}
         onClearFilter={searchText ? () => setSearchText('') : undefined}
-        empty={isArchived ? ARCHIVED_EMPTY_STATE : activeEmptyState}
+        empty={isArchived ? ARCHIVED_EMPTY_STATE : ACTIVE_EMPTY_STATE}
       />
     </Screen>
   );

@@ -93,7 +93,7 @@ module.exports = [
     name: 'reminder',
     username: 'dbrooks',
     route: 'OutstandingEvaluations',
-    prepare: (page) => tapButton(page, 'Send reminder'),
+    prepare: (page) => tapButton(page, 'Remind'),
   },
 
   { ...forgotPasswordForm, name: 'forgot-password' },

@@ -52,11 +52,11 @@ test('Back leaves selection mode and keeps the PD inbox open', async () => {
 
 test.each([
   ['Flag', 'Flag for follow-up', { flagComment: 'See me' }],
-  ['Return', 'Return to evaluator', { status: 'returned', reviewComment: 'See me' }],
+  ['Return for changes', 'Return to evaluator', { status: 'returned', reviewComment: 'See me' }],
   ['Void', 'Void evaluation', { status: 'voided', voidReason: 'See me' }],
-])('%s stores the administrator’s comment', async (confirmLabel, rowLabel, expectedFields) => {
+])('%s stores the administrator’s comment', async (confirmLabel, actionLabel, expectedFields) => {
   const id = await openSubmittedEvaluation();
-  await pressButton(rowLabel);
+  await pressButton(actionLabel);
   await enterText(/^(Comment|Reason)$/, 'See me');
 
   await pressButton(confirmLabel);
@@ -69,7 +69,7 @@ test('Return needs a comment', async () => {
   await openSubmittedEvaluation();
   await pressButton('Return to evaluator');
 
-  await pressButton('Return');
+  await pressButton('Return for changes');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Say what should change');
 });
@@ -87,11 +87,25 @@ test('an outstanding assignment gets a new due date', async () => {
   expect(formatApiDate((await program.admin.api.get(`/evaluations/${id}`)).dueAt)).toBe(newDueDate);
 });
 
-test('leaving a half-filled assignment asks first', async () => {
-  await renderApp(program.admin, { route: ROUTE_NAMES.assignEvaluations });
-  await pressControl('radio', 'In 2 weeks');
+test('Remove flag clears the flag', async () => {
+  const { id } = await submitEvaluation(program);
+  await program.admin.api.post(`/admin/evaluations/${id}/flag`, { comment: 'See me' });
+  await renderApp(program.admin, { route: ROUTE_NAMES.evaluation, params: { id } });
 
-  await pressButton('Close');
+  await pressButton('Remove flag');
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  await screen.findByText('Flag removed');
+  expect(await program.admin.api.get(`/evaluations/${id}`)).toMatchObject({ flagComment: null });
+});
+
+test('outstanding evaluations narrow to one subject', async () => {
+  await assignEvaluation(program);
+  await assignEvaluation({ ...program, trainee: await program.addTrainee('Li Wen') });
+  await renderApp(program.admin, { route: ROUTE_NAMES.outstandingEvaluations });
+  await pressButton('About anyone');
+
+  await pressControl('radio', /Li Wen/);
+
+  expect(await screen.findByText('about Li Wen')).toBeOnTheScreen();
+  expect(screen.queryByText('about Ana Rivera')).not.toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ function buildBlockOption({ startDate, endDate }) {
 }
 
 /** The form's `rotationId`, `startDate` and `endDate`. A scheduled block sets both dates. */
-export function RotationBlockFields({ form: { control, setValue } }) {
+export function RotationBlockFields({ form: { control, setValue }, emptyAction }) {
   const [rotationId, startDate, endDate] = useWatch({
     control,
     name: ['rotationId', 'startDate', 'endDate'],
@@ -50,6 +50,7 @@ export function RotationBlockFields({ form: { control, setValue } }) {
         query={rotationsQuery}
         options={(rotationsQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
         emptyMessage={strings.noRotations}
+        emptyAction={emptyAction}
       />
       {blocks.length > 0 && (
         <ChipGroup

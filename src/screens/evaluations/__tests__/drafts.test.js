@@ -18,6 +18,7 @@ import {
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
 import { getTestServer } from '../../../../tests/support/testProgram';
+import { MAX_TEXT_LENGTH } from '../../../constants/limits';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;
@@ -64,6 +65,16 @@ async function causeConflict() {
 
 test('the form says who will see the evaluator’s name', async () => {
   expect(await screen.findByText('Ana and administrators will see your name')).toBeOnTheScreen();
+});
+
+test('an answer over the length limit blocks Submit', async () => {
+  await pressControl('radio', 'Yes');
+  await typeComment('a'.repeat(MAX_TEXT_LENGTH + 1));
+
+  await pressButton('Submit');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Use at most 10,000 characters');
+  expect(screen.queryByText(/^Submitted/)).not.toBeOnTheScreen();
 });
 
 test('a draft survives a killed app', async () => {

@@ -1,9 +1,18 @@
 import { EvaluationNotices } from './EvaluationNotices';
 import { EvaluationTimeline } from './EvaluationTimeline';
-import { AcknowledgeButton, ReviewActions } from './ReviewActions';
+import {
+  AcknowledgeButton,
+  DueDateButton,
+  FlagButton,
+  RemoveFlagButton,
+  ReturnButton,
+  VoidButton,
+} from './ReviewButtons';
 import { SignatureFooter } from './SignatureFooter';
 import { SubjectCard } from './SubjectCard';
 import { EvaluationStatusBadge } from '../../../components/EvaluationRow';
+import { Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { QueryList } from '../../../components/QueryList';
 import { AnswerCard } from '../../../components/questions/AnswerCard';
 import { Screen } from '../../../components/Screen';
@@ -11,29 +20,53 @@ import { useSession } from '../../../hooks/useSession';
 import { evaluationStrings } from '../../../i18n/evaluations';
 import { SYNC_STATES } from '../../../sync/queueRules';
 import { formatDate } from '../../../utils/dates';
-import { canBeAcknowledged, isAwaitingSignature } from '../../../utils/evaluations';
+import {
+  canBeAcknowledged,
+  isAwaitingSignature,
+  isCompleted,
+  isUnfinished,
+} from '../../../utils/evaluations';
 import { joinDetails } from '../../../utils/text';
 
 export function EvaluationDetail({ evaluation, query }) {
   const { user, isAdmin } = useSession();
-  const { questions, answers, observedOn, isAnonymous } = evaluation;
+  const { id, status, questions, answers, observedOn, isAnonymous, flagComment } = evaluation;
 
   const isSynced = evaluation.syncState === SYNC_STATES.synced;
   const isSubject = evaluation.subjectId === user.id;
-  const canReview = isSynced && isAdmin && evaluation.programId === user.programId && !isSubject;
+  const canReview =
+    isSynced &&
+    isAdmin &&
+    evaluation.programId === user.programId &&
+    !isSubject &&
+    status !== 'voided';
   const hasVisibleAnswers = Boolean(evaluation.submittedAt) || Object.keys(answers).length > 0;
 
   function renderFooter() {
     if (isSubject && isAwaitingSignature(evaluation))
       return <SignatureFooter evaluation={evaluation} />;
+    if (!canReview) return null;
+    if (isUnfinished(evaluation)) return <DueDateButton evaluation={evaluation} />;
+    if (isAwaitingSignature(evaluation)) return <ReturnButton fill evaluationId={id} />;
+    if (!canBeAcknowledged(evaluation)) return null;
+
     return (
-      canReview &&
-      canBeAcknowledged(evaluation) && <AcknowledgeButton evaluationId={evaluation.id} />
+      <Row gap="md" wrap>
+        {status === 'submitted' && <ReturnButton evaluationId={id} />}
+        <AcknowledgeButton evaluationId={id} />
+      </Row>
     );
   }
 
   return (
-    <Screen title={evaluation.title} footer={renderFooter()}>
+    <Screen
+      title={evaluation.title}
+      eyebrow={!isSubject && evaluation.subjectName}
+      headerRight={
+        canReview && isCompleted(evaluation) && !flagComment && <FlagButton evaluationId={id} />
+      }
+      footer={renderFooter()}
+    >
       <QueryList
         query={query}
         hasCardItems
@@ -46,18 +79,28 @@ export function EvaluationDetail({ evaluation, query }) {
             <SubjectCard
               evaluation={evaluation}
               subtitle={joinDetails(
-                formatDate(observedOn),
+                evaluationStrings.formatObservedOn(formatDate(observedOn)),
                 isAnonymous && evaluationStrings.anonymous,
               )}
               badge={isSynced && <EvaluationStatusBadge evaluation={evaluation} />}
             >
               <EvaluationTimeline evaluation={evaluation} />
             </SubjectCard>
+            {flagComment && (
+              <Notice
+                tone="violet"
+                icon="flag"
+                title={evaluationStrings.flagged}
+                message={flagComment}
+              >
+                {canReview && <RemoveFlagButton evaluationId={id} />}
+              </Notice>
+            )}
             <EvaluationNotices evaluation={evaluation} />
           </>
         }
         ListEmptyComponent={null}
-        ListFooterComponent={canReview ? <ReviewActions evaluation={evaluation} /> : null}
+        ListFooterComponent={canReview ? <VoidButton evaluationId={id} /> : null}
       />
     </Screen>
   );

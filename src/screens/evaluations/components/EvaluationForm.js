@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DeclineButton } from './DeclineButton';
+import { DeleteDraftButton } from './DeleteDraftButton';
+import { ReturnedNotice } from './ReturnedNotice';
 import { SubjectCard } from './SubjectCard';
-import { DeclineButton, DeleteDraftButton } from './WithdrawalButtons';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { AnswerProgress } from '../../../components/questions/AnswerProgress';
 import { QuestionList } from '../../../components/questions/QuestionList';
 import { Screen } from '../../../components/Screen';
@@ -58,6 +59,7 @@ export function EvaluationForm({ evaluation }) {
   return (
     <Screen
       title={title}
+      eyebrow={evaluation.subjectId !== evaluation.evaluatorId && evaluation.subjectName}
       headerRight={
         status === 'draft' &&
         !syncFailure && <Badge icon="checkmark" label={evaluationStrings.draftSaved} />
@@ -87,14 +89,7 @@ export function EvaluationForm({ evaluation }) {
             {syncFailure && (
               <SyncFailureNotice recordId={id} failure={syncFailure} onDiscarded={resetDraft} />
             )}
-            {reviewComment && (
-              <Notice
-                tone="warning"
-                icon="arrow-undo-outline"
-                title={evaluationStrings.returnedTitle}
-                message={reviewComment}
-              />
-            )}
+            {reviewComment && <ReturnedNotice comment={reviewComment} />}
             <SubjectCard
               evaluation={evaluation}
               subtitle={describeVisibility(evaluation)}

@@ -1,3 +1,4 @@
+import { ReturnedNotice } from './ReturnedNotice';
 import { Notice } from '../../../components/Notice';
 import { evaluationStrings } from '../../../i18n/evaluations';
 import { SYNC_STATES } from '../../../sync/queueRules';
@@ -5,15 +6,8 @@ import { isUnfinished } from '../../../utils/evaluations';
 
 /** Why the evaluation is read-only, and the comments that people have attached to it. */
 export function EvaluationNotices({ evaluation }) {
-  const {
-    status,
-    syncState,
-    reviewComment,
-    flagComment,
-    declineReason,
-    voidReason,
-    signatureComment,
-  } = evaluation;
+  const { status, syncState, reviewComment, declineReason, voidReason, signatureComment } =
+    evaluation;
   const readOnlyReason = evaluationStrings.readOnlyReasons[status];
 
   if (syncState === SYNC_STATES.local) {
@@ -39,14 +33,7 @@ export function EvaluationNotices({ evaluation }) {
           message={evaluationStrings.answersHiddenMessage}
         />
       )}
-      {isUnfinished(evaluation) && reviewComment && (
-        <Notice
-          tone="warning"
-          icon="arrow-undo-outline"
-          title={evaluationStrings.returnedTitle}
-          message={reviewComment}
-        />
-      )}
+      {isUnfinished(evaluation) && reviewComment && <ReturnedNotice comment={reviewComment} />}
       {declineReason && (
         <Notice
           tone="warning"
@@ -57,9 +44,6 @@ export function EvaluationNotices({ evaluation }) {
       )}
       {voidReason && (
         <Notice icon="ban-outline" title={evaluationStrings.statuses.voided} message={voidReason} />
-      )}
-      {flagComment && (
-        <Notice tone="violet" icon="flag" title={evaluationStrings.flagged} message={flagComment} />
       )}
       {signatureComment && (
         <Notice

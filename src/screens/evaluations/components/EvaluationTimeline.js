@@ -2,6 +2,7 @@ import { AppText } from '../../../components/AppText';
 import { Inset } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { useSession } from '../../../hooks/useSession';
 import { evaluationStrings } from '../../../i18n/evaluations';
 import { formatDateTime, formatWeekdayDate } from '../../../utils/dates';
 import { isAwaitingSignature, isUnfinished } from '../../../utils/evaluations';
@@ -23,6 +24,7 @@ export function EvaluationTimeline({ evaluation }) {
     acknowledgedAt,
     acknowledgedByName,
   } = evaluation;
+  const isSubject = useSession().user.id === evaluation.subjectId;
 
   return (
     <Inset gap="sm">
@@ -40,7 +42,13 @@ export function EvaluationTimeline({ evaluation }) {
         />
       )}
       {submittedAt && isAwaitingSignature(evaluation) && (
-        <Step title={evaluationStrings.formatAwaitingSignature(subjectName)} />
+        <Step
+          title={
+            isSubject
+              ? evaluationStrings.awaitingOwnSignature
+              : evaluationStrings.formatAwaitingSignature(subjectName)
+          }
+        />
       )}
       {signedAt && (
         <Step title={evaluationStrings.formatSignedBy(subjectName)} completedAt={signedAt} />

@@ -5,11 +5,13 @@ import { CommentSheet } from '../../../components/CommentSheet';
 import { Footnote } from '../../../components/Footnote';
 import { Row } from '../../../components/Layout';
 import { RESOURCES } from '../../../constants/resources';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useRecordMutation } from '../../../hooks/useRecordMutation';
 import { evaluationStrings } from '../../../i18n/evaluations';
 import { signEvaluation } from '../../../services/evaluationsApi';
 
 export function SignatureFooter({ evaluation: { id, revision } }) {
+  const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sign = useRecordMutation(RESOURCES.evaluations, {
     sendRequest: (apiClient, comment) => signEvaluation(apiClient, id, { revision, comment }),
@@ -19,7 +21,9 @@ export function SignatureFooter({ evaluation: { id, revision } }) {
 
   return (
     <>
-      <Footnote>{evaluationStrings.signHint}</Footnote>
+      <Footnote>
+        {isOffline ? evaluationStrings.signingNeedsConnection : evaluationStrings.signHint}
+      </Footnote>
       <Row gap="md" wrap>
         <Button
           variant="outlined"

@@ -1,38 +1,15 @@
 import { Linking } from 'react-native';
 
+import { LearningTitleCard } from './LearningTitleCard';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { learningStrings } from '../../../i18n/learning';
-import { formatWeekdayDate } from '../../../utils/dates';
 import { DocumentGroup } from '../../documents/components/DocumentGroup';
 import { extractLinks } from '../extractLinks';
-
-/** `material` is a learning material, or one learner's assignment of it. */
-export function LearningTitleCard({ material, badge, children }) {
-  return (
-    <Card>
-      {badge && <Row>{badge}</Row>}
-      <Column gap="xs">
-        <AppText role="heading" variant="stackTitle">
-          {material.title}
-        </AppText>
-        <Row>
-          <Icon name="calendar-outline" size={16} color="textMuted" />
-          <AppText variant="caption" color="textMuted">
-            {learningStrings.formatDue(formatWeekdayDate(material.dueAt))}
-          </AppText>
-        </Row>
-      </Column>
-      {children}
-    </Card>
-  );
-}
 
 /** What the learner reads: the instructions, their links and the attachments. */
 export function LearningContent({ material, badge }) {

@@ -1,32 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import { LearningTitleCard } from './LearningContent';
+import { LearningTitleCard } from './LearningTitleCard';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Inset } from '../../../components/Card';
+import { CompletionBar } from '../../../components/CompletionBar';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { ProgressBar } from '../../../components/ProgressBar';
 import { QueryList } from '../../../components/QueryList';
 import { SPACE } from '../../../constants/designTokens';
+import { assignmentStrings } from '../../../i18n/assignments';
 import { commonStrings } from '../../../i18n/common';
 import { learningStrings } from '../../../i18n/learning';
 import { formatDateTime, isPast } from '../../../utils/dates';
-
-export function CompletionBar({ completedCount, assignedCount }) {
-  const text = learningStrings.formatProgress(completedCount, assignedCount);
-
-  return (
-    <ProgressBar
-      value={completedCount}
-      max={assignedCount}
-      label={learningStrings.views.progress}
-      caption={text}
-      color={completedCount === assignedCount ? 'success' : 'brand'}
-    />
-  );
-}
 
 /** Who has finished the learning material of `query`, and who has not. */
 export function LearningProgress({ query }) {
@@ -40,7 +27,7 @@ export function LearningProgress({ query }) {
       items={learners}
       getKey={(learner) => learner.userId}
       getSectionTitle={(learner) =>
-        learner.completedAt ? learningStrings.finished : learningStrings.notFinished
+        learner.completedAt ? assignmentStrings.finished : learningStrings.notFinished
       }
       renderItem={(learner) => <LearnerRow learner={learner} dueAt={material.dueAt} />}
       header={

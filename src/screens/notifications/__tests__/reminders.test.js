@@ -17,7 +17,7 @@ describe('for evaluations', () => {
     const program = await createEvaluationProgram();
     await assignEvaluation(program);
     ({ device } = await renderApp(program.admin, { route: ROUTE_NAMES.outstandingEvaluations }));
-    await pressButton('Send reminder');
+    await pressButton('Remind');
   });
 
   test('reminds everyone with an outstanding evaluation', async () => {
@@ -47,7 +47,7 @@ test('reminds everyone with an outstanding quiz', async () => {
   const program = await createQuizProgram();
   await assignQuiz(program);
   await renderApp(program.admin, { route: ROUTE_NAMES.quizResults });
-  await pressButton('Send reminder');
+  await pressButton('Remind');
 
   await pressButton('Send');
 
@@ -58,7 +58,7 @@ test('reminds everyone with an outstanding learning assignment', async () => {
   const program = await createTraineeProgram();
   await assignLearningMaterial(program);
   await renderApp(program.admin, { route: ROUTE_NAMES.learningMaterials });
-  await pressButton('Send reminder');
+  await pressButton('Remind');
 
   await pressButton('Send');
 

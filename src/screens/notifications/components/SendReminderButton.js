@@ -24,7 +24,7 @@ export function SendReminderButton({ type, ...buttonProps }) {
     <>
       <Button
         icon="notifications-outline"
-        label={reminderStrings.send}
+        label={reminderStrings.remind}
         onPress={() => setIsOpen(true)}
         {...buttonProps}
       />

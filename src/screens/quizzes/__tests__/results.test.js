@@ -29,7 +29,7 @@ test('a quiz is assigned to a whole group', async () => {
   await openResults();
 
   await pressButton('Assign this quiz');
-  await pressButton('People: Choose');
+  await pressButton('Assign to: Choose');
   await pressControl('checkbox', 'Trainees');
   await pressButton(/^Done/);
   await pressButton('Assign');

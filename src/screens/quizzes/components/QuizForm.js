@@ -2,6 +2,7 @@ import { useRef } from 'react';
 
 import { AttemptBadge } from './AttemptBadge';
 import { Button } from '../../../components/Button';
+import { Footnote } from '../../../components/Footnote';
 import { IconTile } from '../../../components/IconTile';
 import { AnswerProgress } from '../../../components/questions/AnswerProgress';
 import { QuestionList } from '../../../components/questions/QuestionList';
@@ -9,6 +10,7 @@ import { ReviewCard } from '../../../components/ReviewCard';
 import { Screen } from '../../../components/Screen';
 import { RESOURCES } from '../../../constants/resources';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useServerMutation } from '../../../hooks/useServerMutation';
 import { useServices } from '../../../hooks/useServices';
 import { quizStrings } from '../../../i18n/quizzes';
@@ -21,6 +23,7 @@ export function QuizForm({ attempt, answers, onAnswer }) {
   const { id, title, questions } = attempt;
   const { queryClient } = useServices();
   const { requestConfirmation } = useFeedback();
+  const isOffline = useIsOffline();
   const questionListRef = useRef(null);
   const submitMutation = useServerMutation({
     sendRequest: submitQuizAttempt,
@@ -38,7 +41,7 @@ export function QuizForm({ attempt, answers, onAnswer }) {
       message:
         skippedCount > 0 ? quizStrings.formatSkipped(skippedCount) : quizStrings.confirmMessage,
       confirmLabel: quizStrings.submit,
-      cancelLabel: quizStrings.keepChecking,
+      cancelLabel: quizStrings.cancelSubmission,
     });
     if (isConfirmed) submitMutation.mutate({ id, answers });
   }
@@ -48,11 +51,14 @@ export function QuizForm({ attempt, answers, onAnswer }) {
       title={title}
       headerRight={<AttemptBadge attempt={attempt} />}
       footer={
-        <Button
-          label={quizStrings.submit}
-          isBusy={submitMutation.isPending}
-          onPress={confirmSubmission}
-        />
+        <>
+          {isOffline && <Footnote>{quizStrings.submissionNeedsConnection}</Footnote>}
+          <Button
+            label={quizStrings.submit}
+            isBusy={submitMutation.isPending}
+            onPress={confirmSubmission}
+          />
+        </>
       }
     >
       <QuestionList

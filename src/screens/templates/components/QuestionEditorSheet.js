@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { ChoiceOptionsEditor, ScaleLabelsEditor } from './OptionEditors';
+import { ChoiceOptionsEditor } from './ChoiceOptionsEditor';
+import { ScaleLabelsEditor } from './ScaleLabelsEditor';
 import { SubcompetencyField } from './SubcompetencyField';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -58,6 +59,7 @@ export function QuestionEditorSheet({ question, index, kind, questionCount, onAp
           component={TextField}
           label={questionEditorStrings.text}
           multiline
+          autoFocus={question.text === ''}
         />
         <ControlledField
           control={control}

@@ -5,9 +5,9 @@ import { QuestionEditorSheet } from './QuestionEditorSheet';
 import { QuestionOutlineCard } from './QuestionOutlineCard';
 import { TemplatePreview } from './TemplatePreview';
 import { TemplateSettings } from './TemplateSettings';
-import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { FieldError } from '../../../components/FieldFrame';
 import { ItemList } from '../../../components/ItemList';
 import { Row } from '../../../components/Layout';
@@ -18,7 +18,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { commonStrings } from '../../../i18n/common';
 import { templateStrings } from '../../../i18n/templates';
 import { useSaveTemplate } from '../hooks/useSaveTemplate';
-import { getMaxQuestionCount } from '../templateKinds';
+import { TEMPLATE_KINDS, getMaxQuestionCount } from '../templateKinds';
 import { buildNewQuestion, copyQuestion, insertQuestion } from '../templateValues';
 
 /** Edits the template `templateId`, or without it creates one. `defaultValues` are read once. */
@@ -33,21 +33,21 @@ export function TemplateEditor({ templateId, defaultValues }) {
   // The `{ question, index }` in the sheet. A new question's index is one past the last.
   const [openEntry, setOpenEntry] = useState(null);
   // The `{ id, error? }` of the question to bring into view.
-  const [target, setTarget] = useState(null);
+  const [scrollTarget, setScrollTarget] = useState(null);
 
   const { scrollToQuestion, scrollToTop, listProps } = useQuestionScroll(questions.length);
   const { submitForm, isSaving } = useSaveTemplate({
     templateId,
     form,
     onFieldError: scrollToTop,
-    onQuestionError: ({ id }, error) => setTarget({ id, error }),
+    onQuestionError: ({ id }, error) => setScrollTarget({ id, error }),
   });
 
   const scrollToQuestionId = useEffectEvent((id) => {
     const index = questions.findIndex((question) => question.id === id);
     if (index >= 0) scrollToQuestion(index);
   });
-  useEffect(() => scrollToQuestionId(target?.id), [target]);
+  useEffect(() => scrollToQuestionId(scrollTarget?.id), [scrollTarget]);
 
   function storeQuestion(question, index) {
     field.onChange(insertQuestion(form.getValues('questions'), question, index));
@@ -56,7 +56,7 @@ export function TemplateEditor({ templateId, defaultValues }) {
   function applySheet(question, index) {
     const isInView = index === openEntry.index && index < questions.length;
     storeQuestion(question, index);
-    setTarget(isInView ? null : { id: question.id });
+    setScrollTarget(isInView ? null : { id: question.id });
     setOpenEntry(null);
   }
 
@@ -68,14 +68,21 @@ export function TemplateEditor({ templateId, defaultValues }) {
     });
   }
 
-  function runBelowLimit(addQuestion) {
+  /** Returns whether the form can take another question, and shows the limit if it cannot. */
+  function checkQuestionLimit() {
     const maxCount = getMaxQuestionCount(kind);
-    if (questions.length < maxCount) addQuestion();
-    else showError(templateStrings.formatQuestionLimit(maxCount));
+    const isBelowLimit = questions.length < maxCount;
+    if (!isBelowLimit) showError(templateStrings.formatQuestionLimit(maxCount));
+    return isBelowLimit;
   }
 
   function openNewQuestion() {
+    if (!checkQuestionLimit()) return;
     setOpenEntry({ question: buildNewQuestion(kind, questions), index: questions.length });
+  }
+
+  function duplicateQuestion(question, index) {
+    if (checkQuestionLimit()) storeQuestion(copyQuestion(question), index + 1);
   }
 
   return (
@@ -97,7 +104,7 @@ export function TemplateEditor({ templateId, defaultValues }) {
             variant="outlined"
             icon="add"
             label={templateStrings.addQuestion}
-            onPress={() => runBelowLimit(openNewQuestion)}
+            onPress={openNewQuestion}
           />
           <Button fill label={commonStrings.save} isBusy={isSaving} onPress={submitForm} />
         </Row>
@@ -114,19 +121,23 @@ export function TemplateEditor({ templateId, defaultValues }) {
             <FieldError message={fieldState.error?.message} />
           </>
         }
-        ListEmptyComponent={<AppText color="textMuted">{templateStrings.noQuestions}</AppText>}
+        ListEmptyComponent={
+          <EmptyState
+            {...TEMPLATE_KINDS[kind]}
+            title={templateStrings.noQuestionsTitle}
+            message={templateStrings.noQuestionsMessage}
+          />
+        }
         renderItem={(question, index) => (
           <QuestionOutlineCard
             question={question}
             kind={kind}
             index={index}
             isLast={index === questions.length - 1}
-            error={target?.id === question.id && target.error}
+            error={scrollTarget?.id === question.id && scrollTarget.error}
             onEdit={() => setOpenEntry({ question, index })}
             onMove={(newIndex) => storeQuestion(question, newIndex)}
-            onDuplicate={() =>
-              runBelowLimit(() => storeQuestion(copyQuestion(question), index + 1))
-            }
+            onDuplicate={() => duplicateQuestion(question, index)}
             onRemove={() => removeQuestion(question, index)}
           />
         )}

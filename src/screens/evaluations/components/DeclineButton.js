@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { CommentSheet } from '../../../components/CommentSheet';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { commonStrings } from '../../../i18n/common';
 import { evaluationStrings } from '../../../i18n/evaluations';
 import { formatShortName } from '../../../utils/people';
 
@@ -44,32 +43,5 @@ export function DeclineButton({ evaluation: { origin, subjectName }, onDecline }
         mutation={decline}
       />
     </>
-  );
-}
-
-export function DeleteDraftButton({ onDelete }) {
-  const navigation = useNavigation();
-  const { requestConfirmation, showSuccess, showError } = useFeedback();
-
-  async function deleteDraft() {
-    const isConfirmed = await requestConfirmation({
-      title: evaluationStrings.deleteDraftTitle,
-      message: evaluationStrings.deleteDraftMessage,
-      confirmLabel: commonStrings.delete,
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
-    await onDelete();
-    showSuccess(evaluationStrings.draftDeleted);
-    navigation.goBack();
-  }
-
-  return (
-    <Button
-      variant="dangerText"
-      label={evaluationStrings.deleteDraft}
-      onPress={() => deleteDraft().catch(showError)}
-    />
   );
 }
