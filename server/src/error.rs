@@ -78,6 +78,11 @@ impl ApiError {
         self
     }
 
+    pub fn with_current_revision(mut self, revision: i32) -> Self {
+        self.current_revision = Some(revision);
+        self
+    }
+
     pub fn validation_failed(
         field: impl Into<String>,
         message: impl Into<String>,

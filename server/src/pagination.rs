@@ -2,14 +2,19 @@
 
 use base64::Engine;
 use base64::prelude::BASE64_URL_SAFE_NO_PAD;
+use chrono::{DateTime, Utc};
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 
 const DEFAULT_PAGE_SIZE: i64 = 50;
 const MAX_PAGE_SIZE: i64 = 200;
+
+/// The sort key of a list that is ordered by an instant. The record's id breaks ties.
+pub type InstantKey = (DateTime<Utc>, Uuid);
 
 #[derive(Default, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -70,6 +75,13 @@ impl<Key: Serialize> PageRequest<Key> {
     }
 }
 
+impl<SortValue: Clone + Serialize> PageRequest<(SortValue, Uuid)> {
+    /// For a list that selects its sort keys first, and then loads the records by id.
+    pub fn build_id_page(&self, sort_keys: Vec<(SortValue, Uuid)>) -> Page<Uuid> {
+        self.build_page(sort_keys, Clone::clone).map(|(_, id)| id)
+    }
+}
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Page<T> {
@@ -80,6 +92,10 @@ pub struct Page<T> {
 impl<T> Page<T> {
     pub fn map<Mapped>(self, convert: impl FnMut(T) -> Mapped) -> Page<Mapped> {
         Page { items: self.items.into_iter().map(convert).collect(), next_cursor: self.next_cursor }
+    }
+
+    pub fn with_items<Item>(self, items: Vec<Item>) -> Page<Item> {
+        Page { items, next_cursor: self.next_cursor }
     }
 }
 

@@ -1,6 +1,8 @@
 //! Conversions between instants and a program's calendar.
 
-use chrono::{DateTime, NaiveDate, NaiveDateTime, NaiveTime, Offset, TimeDelta, TimeZone, Utc};
+use chrono::{
+    DateTime, Days, NaiveDate, NaiveDateTime, NaiveTime, Offset, TimeDelta, TimeZone, Utc,
+};
 use chrono_tz::Tz;
 
 use crate::error::{ApiError, ApiResult};
@@ -27,6 +29,11 @@ pub fn resolve_local_time(local_time: NaiveDateTime, time_zone: Tz) -> DateTime<
 
 pub fn get_start_of_day(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
     resolve_local_time(date.and_time(NaiveTime::MIN), time_zone)
+}
+
+/// Returns the midnight that follows `date`.
+pub fn get_end_of_day(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
+    get_start_of_day(date + Days::new(1), time_zone)
 }
 
 #[cfg(test)]

@@ -126,6 +126,10 @@ pub fn validate_date(value: &NaiveDate, _: &()) -> garde::Result {
     )
 }
 
+pub fn validate_date_order(first_date: NaiveDate, last_date: NaiveDate) -> garde::Result {
+    require(first_date <= last_date, "The last day can’t be before the first")
+}
+
 pub fn validate_instant(value: &DateTime<Utc>, context: &()) -> garde::Result {
     // PostgreSQL stores second 60 as the next minute, which can put a start at or after its end.
     require(value.nanosecond() < NANOSECONDS_PER_SECOND, "Choose a time with 0 to 59 seconds")?;

@@ -56,10 +56,10 @@ async fn list_managed_conferences(
         None => queries::list_keys_latest_first(pool, program_id, None, &page).await?,
     };
 
-    let ids = page.build_page(sort_keys, |key| *key).map(|(_, id)| id);
+    let ids = page.build_id_page(sort_keys);
     let mut connection = pool.acquire().await?;
     let items = queries::find_managed_conferences(&mut connection, &admin, &ids.items).await?;
-    Ok(Json(Page { items, next_cursor: ids.next_cursor }))
+    Ok(Json(ids.with_items(items)))
 }
 
 /// Creates a conference, or with `repeatUntil` a weekly series, and returns the first.

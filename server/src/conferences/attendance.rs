@@ -5,12 +5,12 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::cme_evaluations;
-use super::models::{Attendance, AttendanceMethod, Conference, SortKey};
+use super::models::{Attendance, AttendanceMethod, Conference};
 use crate::auth::CurrentUser;
 use crate::changes::Resource;
 use crate::database::Transaction;
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::PageRequest;
+use crate::pagination::{InstantKey, PageRequest};
 use crate::users::directory::Person;
 
 /// Records those of `people` who have no attendance yet, and assigns their CME evaluations.
@@ -120,8 +120,8 @@ pub async fn find_record_ids(
 pub async fn list_keys_of_user(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
-    page: &PageRequest<SortKey>,
-) -> sqlx::Result<Vec<SortKey>> {
+    page: &PageRequest<InstantKey>,
+) -> sqlx::Result<Vec<InstantKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
         "SELECT start_at, attendance.id

@@ -42,7 +42,7 @@ async fn list_attendance_history(
     let owner = authorize_record_owner(pool, &user, attendee.user_id.unwrap_or(user.id)).await?;
 
     let sort_keys = attendance::list_keys_of_user(pool, owner.id, &page).await?;
-    load_page(pool, page.build_page(sort_keys, |key| *key).map(|(_, id)| id)).await
+    load_page(pool, page.build_id_page(sort_keys)).await
 }
 
 /// Lists a conference's attendees other than the caller, by name.
@@ -65,7 +65,7 @@ async fn list_conference_attendance(
     }
 
     let sort_keys = attendance::list_keys_of_conference(pool, *id, admin.id, &page).await?;
-    load_page(pool, page.build_page(sort_keys, Clone::clone).map(|(_, id)| id)).await
+    load_page(pool, page.build_id_page(sort_keys)).await
 }
 
 /// Records attendance at any time. People who are already checked in keep their record.
@@ -134,5 +134,5 @@ fn validate_other_people(admin: &AdminUser, user_ids: &[Uuid]) -> ApiResult<()> 
 
 async fn load_page(pool: &PgPool, ids: Page<Uuid>) -> ApiResult<Json<Page<Attendance>>> {
     let items = attendance::load_records(pool, &ids.items).await?;
-    Ok(Json(Page { items, next_cursor: ids.next_cursor }))
+    Ok(Json(ids.with_items(items)))
 }

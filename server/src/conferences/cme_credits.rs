@@ -8,12 +8,11 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::models::SortKey;
 use super::requests::AttendeeQuery;
 use crate::auth::CurrentUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::{Page, PageQuery};
+use crate::pagination::{InstantKey, Page, PageQuery};
 use crate::users::directory::authorize_record_owner;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -57,7 +56,7 @@ async fn list_cme_credits(
     attendee: Query<AttendeeQuery>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<CmeCredit>>> {
-    let (pool, page) = (&database.pool, page.parse::<SortKey>()?);
+    let (pool, page) = (&database.pool, page.parse::<InstantKey>()?);
     let owner = authorize_record_owner(pool, &user, attendee.user_id.unwrap_or(user.id)).await?;
 
     let (cursor_at, cursor_id) = page.cursor.unzip();

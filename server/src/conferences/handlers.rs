@@ -35,9 +35,9 @@ async fn list_upcoming_conferences(
     let sort_keys =
         queries::list_upcoming_keys(&database.pool, user.program_id, min_end, &page).await?;
 
-    let ids = page.build_page(sort_keys, |key| *key).map(|(_, id)| id);
+    let ids = page.build_id_page(sort_keys);
     let items = queries::find_conferences(&database.pool, &user, &ids.items).await?;
-    Ok(Json(Page { items, next_cursor: ids.next_cursor }))
+    Ok(Json(ids.with_items(items)))
 }
 
 /// Returns a conference of the caller's institution.

@@ -6,9 +6,6 @@ use uuid::Uuid;
 use super::check_in_window::CheckInWindow;
 use crate::evaluations::EvaluationStatus;
 
-/// A conference's start, and the id of the listed record.
-pub type SortKey = (DateTime<Utc>, Uuid);
-
 /// What anyone in the institution can read. It never holds the code or the token.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -5,11 +5,11 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::check_in_window::{CHECK_IN_DURATION_AFTER_START, CheckInWindow};
-use super::models::{Conference, ManagedConference, SortKey};
+use super::models::{Conference, ManagedConference};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::error::{ApiError, ApiResult};
 use crate::evaluations::EvaluationStatus;
-use crate::pagination::PageRequest;
+use crate::pagination::{InstantKey, PageRequest};
 
 /// Returns those of the conferences that belong to the user's institution, in the order of the ids.
 pub async fn find_conferences(
@@ -178,8 +178,8 @@ pub async fn list_upcoming_keys(
     executor: impl PgExecutor<'_>,
     program_id: Uuid,
     instant: DateTime<Utc>,
-    page: &PageRequest<SortKey>,
-) -> sqlx::Result<Vec<SortKey>> {
+    page: &PageRequest<InstantKey>,
+) -> sqlx::Result<Vec<InstantKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
         "SELECT start_at, id
@@ -204,8 +204,8 @@ pub async fn list_keys_latest_first(
     executor: impl PgExecutor<'_>,
     program_id: Uuid,
     max_start: Option<DateTime<Utc>>,
-    page: &PageRequest<SortKey>,
-) -> sqlx::Result<Vec<SortKey>> {
+    page: &PageRequest<InstantKey>,
+) -> sqlx::Result<Vec<InstantKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
         "SELECT start_at, id

@@ -9,9 +9,9 @@ use uuid::Uuid;
 use super::check_in_window::CHECK_IN_DURATION_AFTER_START;
 use crate::auth::AdminUser;
 use crate::database::Database;
+use crate::date_ranges::{DateRangeQuery, TimeBounds};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
-use crate::schedules::{DateRangeQuery, TimeBounds};
 use crate::users::Role;
 
 #[derive(Deserialize, IntoParams)]

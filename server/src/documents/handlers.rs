@@ -1,11 +1,11 @@
 //! How users list and download documents.
 
 use actix_files::NamedFile;
-use actix_web::get;
 use actix_web::http::header::{
-    Charset, ContentDisposition, DispositionParam, DispositionType, ExtendedValue,
+    CONTENT_RANGE, Charset, ContentDisposition, DispositionParam, DispositionType, ExtendedValue,
 };
 use actix_web::web::{Data, Json, Path, Query};
+use actix_web::{HttpRequest, HttpResponse, get};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -100,15 +100,33 @@ async fn download_document(
     database: Data<Database>,
     config: Data<Config>,
     id: Path<Uuid>,
-) -> ApiResult<NamedFile> {
+    request: HttpRequest,
+) -> ApiResult<HttpResponse> {
     let document =
         queries::load_readable_document(&mut *database.pool.acquire().await?, &user, *id).await?;
 
     let path = storage::get_file_path(&config, document.id);
     let file = storage::run_blocking(|| NamedFile::open(path)).await?;
-    Ok(file
+    let response = file
         .set_content_type(document.mime_type.parse().map_err(ApiError::internal)?)
-        .set_content_disposition(build_content_disposition(&document.name)))
+        .set_content_disposition(build_content_disposition(&document.name))
+        .into_response(&request);
+    Ok(add_error_body(response))
+}
+
+/// actix-files refuses a `Range` or a precondition with the file's headers and no body.
+fn add_error_body(response: HttpResponse) -> HttpResponse {
+    if !response.status().is_client_error() {
+        return response;
+    }
+
+    let mut refusal = HttpResponse::build(response.status());
+    if let Some(content_range) = response.headers().get(CONTENT_RANGE) {
+        refusal.insert_header((CONTENT_RANGE, content_range));
+    }
+    refusal.json(ApiError::malformed_request(
+        "Range, If-Match or If-Unmodified-Since is invalid or does not match the document",
+    ))
 }
 
 /// `filename` is an ASCII approximation, for clients that ignore the encoded `filename*`.

@@ -5,7 +5,6 @@ pub mod attachments;
 mod file_types;
 mod handlers;
 mod models;
-pub mod multipart;
 mod queries;
 pub mod storage;
 mod upload;

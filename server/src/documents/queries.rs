@@ -1,4 +1,4 @@
-use chrono::{DateTime, TimeDelta, Utc};
+use chrono::{TimeDelta, Utc};
 use itertools::Itertools;
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
@@ -7,9 +7,7 @@ use super::models::{ConferenceHandouts, Document, DocumentKind, UploadTarget};
 use super::upload::ReceivedFile;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::{Page, PageRequest};
-
-type SortKey = (DateTime<Utc>, Uuid);
+use crate::pagination::{InstantKey, Page, PageRequest};
 
 const UPCOMING_PERIOD_BEFORE_NOW: TimeDelta = TimeDelta::days(1);
 const UPCOMING_PERIOD_AFTER_NOW: TimeDelta = TimeDelta::days(7);
@@ -80,7 +78,7 @@ pub async fn load_conference_program_id(
 pub async fn list_portfolio(
     pool: &PgPool,
     owner_id: Uuid,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<Document>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     let ids = sqlx::query_scalar!(
@@ -104,7 +102,7 @@ pub async fn list_portfolio(
 pub async fn list_handouts(
     pool: &PgPool,
     conference_id: Uuid,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<Document>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     let ids = sqlx::query_scalar!(
@@ -124,14 +122,14 @@ pub async fn list_handouts(
     Ok(page.build_page(load_documents(pool, &ids).await?, get_sort_key))
 }
 
-fn get_sort_key(document: &Document) -> SortKey {
+fn get_sort_key(document: &Document) -> InstantKey {
     (document.created_at, document.id)
 }
 
 pub async fn list_upcoming_handouts(
     pool: &PgPool,
     program_id: Uuid,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<ConferenceHandouts>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     let conferences = sqlx::query!(

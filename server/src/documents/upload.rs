@@ -12,12 +12,12 @@ use tokio::io::AsyncWriteExt;
 use utoipa::{IntoParams, ToSchema};
 
 use super::file_types::{FileType, Format};
-use super::multipart::{
-    BYTES_PER_MIB, FILE_FIELD, build_file_size_error, build_missing_file_error, read_next,
-};
 use super::storage::{self, convert_io_error};
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::multipart::{
+    BYTES_PER_MIB, FILE_FIELD, build_file_size_error, build_missing_file_error, read_next,
+};
 use crate::validation::{check_field, require, validate_name};
 
 const MAX_FILE_BYTES: usize = 25 * BYTES_PER_MIB;

@@ -1,4 +1,4 @@
-//! Loads the input of the rules, and locks it against concurrent changes.
+//! Loads the input of the rules.
 
 use std::cmp::Reverse;
 use std::ops::RangeInclusive;
@@ -16,39 +16,6 @@ pub enum HistorySpan {
     Full,
     /// Only the shifts that can share an averaging window with today, and one window before those.
     Recent,
-}
-
-/// Serializes the changes to one user's entries, leave and violations until the transaction ends.
-pub async fn lock_user_history(
-    connection: &mut PgConnection,
-    program_id: Uuid,
-    user_id: Uuid,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT
-         FROM pg_advisory_xact_lock_shared(hashtextextended('duty_hours:' || $1::uuid, 0)),
-              pg_advisory_xact_lock(hashtextextended('duty_hours:' || $2::uuid, 0))",
-        program_id,
-        user_id
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Excludes `lock_user_history` for every member of the program until the transaction ends.
-pub async fn lock_program_histories(
-    connection: &mut PgConnection,
-    program_id: Uuid,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT
-         FROM pg_advisory_xact_lock(hashtextextended('duty_hours:' || $1::uuid, 0))",
-        program_id
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }
 
 pub async fn load_rules(

@@ -10,7 +10,7 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::history::lock_user_history;
+use super::locks::lock_user_history;
 use super::violations::reconcile_violations;
 use crate::auth::CurrentUser;
 use crate::changes::Resource;
@@ -18,7 +18,7 @@ use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery, PageRequest};
 use crate::sync::{self, DeleteQuery, SavedRecord, SyncWrite};
-use crate::validation::{check_field, require, validate_date, validate_request};
+use crate::validation::{check_field, validate_date, validate_date_order, validate_request};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -142,8 +142,7 @@ async fn delete_leave_period(
 
 fn validate_period(request: &SaveLeavePeriodRequest) -> ApiResult<()> {
     validate_request(request)?;
-    let is_ordered = request.end_date >= request.start_date;
-    check_field("endDate", require(is_ordered, "The last day can’t be before the first day"))
+    check_field("endDate", validate_date_order(request.start_date, request.end_date))
 }
 
 async fn record_change(transaction: &mut Transaction, user: &CurrentUser) -> sqlx::Result<()> {

@@ -4,6 +4,7 @@ mod entries;
 mod forecast;
 mod history;
 mod leave;
+mod locks;
 mod missing_hours;
 mod program_rules;
 pub mod rules;

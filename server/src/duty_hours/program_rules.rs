@@ -6,7 +6,8 @@ use sqlx::PgConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::history::{load_rules, lock_program_histories};
+use super::history::load_rules;
+use super::locks::lock_program_histories;
 use super::rules::DutyRules;
 use super::violations::reconcile_violations;
 use crate::audit::{self, Action};

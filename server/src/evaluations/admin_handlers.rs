@@ -7,11 +7,11 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::assignment::{Assignment, assign_as_admin, build_evaluation};
+use super::filters::ProgramEvaluationFilter;
 use super::handlers::commit_action;
-use super::lists::{self, ProgramEvaluationFilter};
 use super::models::{Evaluation, EvaluationOrigin, EvaluationSummary};
 use super::requests::{AssignEvaluationsRequest, DueDateRequest};
-use super::{queries, rules, updates};
+use super::{lists, queries, rules, updates};
 use crate::audit::Action;
 use crate::auth::AdminUser;
 use crate::database::{Database, is_constraint_violation};

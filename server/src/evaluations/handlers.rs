@@ -5,10 +5,10 @@ use actix_web::{get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::lists::{self, OwnEvaluationFilter};
+use super::filters::OwnEvaluationFilter;
 use super::models::{Evaluation, EvaluationSummary};
 use super::requests::SignRequest;
-use super::{events, queries, rules, updates};
+use super::{events, lists, queries, rules, updates};
 use crate::audit::Action;
 use crate::auth::CurrentUser;
 use crate::database::{Database, Transaction};

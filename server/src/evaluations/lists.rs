@@ -1,89 +1,19 @@
-//! The filters and order of evaluation lists.
+//! Selects and orders the pages of evaluation lists.
 
-use chrono::{DateTime, Utc};
-use serde::Deserialize;
 use sqlx::PgPool;
-use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::filters::{OwnEvaluationFilter, ProgramEvaluationFilter, Relation, ReviewQueue};
 use super::models::{EvaluationStatus, EvaluationSummary};
 use super::queries;
 use crate::auth::CurrentUser;
-use crate::pagination::{Page, PageRequest};
-
-type SortKey = (DateTime<Utc>, Uuid);
-
-#[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
-pub enum Relation {
-    Evaluator,
-    Subject,
-}
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct OwnEvaluationFilter {
-    /// The caller's part in the evaluations; both by default.
-    #[param(inline)]
-    pub relation: Option<Relation>,
-}
-
-#[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
-pub enum ReviewQueue {
-    /// Ready to acknowledge.
-    Inbox,
-    AwaitingSignature,
-    /// Not submitted yet. Ordered by due date; every other list is newest first.
-    Outstanding,
-    Flagged,
-    Completed,
-    /// Declined or voided.
-    Withdrawn,
-}
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-#[serde(rename_all = "camelCase")]
-pub struct ProgramEvaluationFilter {
-    #[param(inline)]
-    pub queue: Option<ReviewQueue>,
-    pub status: Option<EvaluationStatus>,
-    pub subject_id: Option<Uuid>,
-}
-
-impl ProgramEvaluationFilter {
-    fn list_statuses(&self) -> Vec<EvaluationStatus> {
-        use EvaluationStatus as Status;
-
-        let mut statuses = match self.queue {
-            Some(ReviewQueue::Inbox) => vec![Status::Submitted, Status::Signed],
-            Some(ReviewQueue::AwaitingSignature) => vec![Status::Submitted],
-            Some(ReviewQueue::Outstanding) => Status::UNFINISHED.to_vec(),
-            Some(ReviewQueue::Flagged | ReviewQueue::Completed) => Status::COMPLETED.to_vec(),
-            Some(ReviewQueue::Withdrawn) => Status::WITHDRAWN.to_vec(),
-            None => {
-                [Status::UNFINISHED.as_slice(), &Status::COMPLETED, &Status::WITHDRAWN].concat()
-            }
-        };
-        statuses.retain(|status| self.status.is_none_or(|requested| requested == *status));
-        statuses
-    }
-
-    fn get_awaiting_signature_filter(&self) -> Option<bool> {
-        match self.queue {
-            Some(ReviewQueue::Inbox) => Some(false),
-            Some(ReviewQueue::AwaitingSignature) => Some(true),
-            _ => None,
-        }
-    }
-}
+use crate::pagination::{InstantKey, Page, PageRequest};
 
 pub async fn list_own_evaluations(
     pool: &PgPool,
     user: &CurrentUser,
     filter: &OwnEvaluationFilter,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<EvaluationSummary>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     let sort_keys = sqlx::query!(
@@ -104,14 +34,14 @@ pub async fn list_own_evaluations(
     .fetch_all(pool)
     .await?;
 
-    load_page(pool, user, page.build_page(sort_keys, |key| *key)).await
+    load_page(pool, user, page.build_id_page(sort_keys)).await
 }
 
 /// Returns unredacted summaries of the evaluations that the trainee requested, newest first.
 pub async fn list_requested_evaluations(
     pool: &PgPool,
     trainee_id: Uuid,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<EvaluationSummary>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     let ids = sqlx::query_scalar!(
@@ -137,21 +67,21 @@ pub async fn list_program_evaluations(
     pool: &PgPool,
     admin: &CurrentUser,
     filter: &ProgramEvaluationFilter,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<EvaluationSummary>> {
     let sort_keys = match filter.queue {
         Some(ReviewQueue::Outstanding) => list_keys_by_due_date(pool, admin, filter, page).await?,
         _ => list_keys_newest_first(pool, admin, filter, page).await?,
     };
-    load_page(pool, admin, page.build_page(sort_keys, |key| *key)).await
+    load_page(pool, admin, page.build_id_page(sort_keys)).await
 }
 
 async fn list_keys_by_due_date(
     pool: &PgPool,
     admin: &CurrentUser,
     filter: &ProgramEvaluationFilter,
-    page: &PageRequest<SortKey>,
-) -> sqlx::Result<Vec<SortKey>> {
+    page: &PageRequest<InstantKey>,
+) -> sqlx::Result<Vec<InstantKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
         "SELECT due_at, id
@@ -178,8 +108,8 @@ async fn list_keys_newest_first(
     pool: &PgPool,
     admin: &CurrentUser,
     filter: &ProgramEvaluationFilter,
-    page: &PageRequest<SortKey>,
-) -> sqlx::Result<Vec<SortKey>> {
+    page: &PageRequest<InstantKey>,
+) -> sqlx::Result<Vec<InstantKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
         r#"SELECT coalesce(submitted_at, created_at) AS "sorted_at!", id
@@ -209,9 +139,8 @@ async fn list_keys_newest_first(
 async fn load_page(
     pool: &PgPool,
     user: &CurrentUser,
-    sort_keys: Page<SortKey>,
+    ids: Page<Uuid>,
 ) -> sqlx::Result<Page<EvaluationSummary>> {
-    let ids = sort_keys.map(|(_, id)| id);
     let items = queries::find_summaries(pool, user, &ids.items).await?;
-    Ok(Page { items, next_cursor: ids.next_cursor })
+    Ok(ids.with_items(items))
 }

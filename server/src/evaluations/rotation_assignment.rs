@@ -8,9 +8,8 @@ use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use itertools::Itertools;
 use serde::Deserialize;
-use sqlx::{PgConnection, PgExecutor};
+use sqlx::PgExecutor;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::assignment::{Assignment, assign_evaluations, build_evaluation, format_title};
@@ -21,16 +20,13 @@ use crate::auth::AdminUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::Page;
+use crate::schedules::resolve_rotation;
 use crate::templates::queries::resolve_template;
 use crate::templates::questions::TemplateKind;
 use crate::users::directory::resolve_people;
 use crate::validation::{
     ValidJson, check_field, require, validate_date, validate_ids, validate_instant,
 };
-
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(assign_rotation_evaluations);
-}
 
 #[derive(Clone, Copy, PartialEq, Eq, Hash, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -62,7 +58,7 @@ struct RotationAssignmentRequest {
     responses((status = OK, body = Page<EvaluationSummary>), ApiError)
 )]
 #[post("/admin/rotation-evaluations")]
-async fn assign_rotation_evaluations(
+pub async fn assign_rotation_evaluations(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<RotationAssignmentRequest>,
@@ -83,7 +79,8 @@ async fn assign_rotation_evaluations(
     let people: HashMap<_, _> = people.iter().map(|person| (person.id, person)).collect();
 
     let mut transaction = database.begin().await?;
-    let rotation_name = lock_rotation(&mut transaction, program_id, rotation_id).await?;
+    // The rotation's lock makes concurrent assignments see each other's pairs.
+    let rotation = resolve_rotation(&mut transaction, program_id, rotation_id).await?;
     let mut ids_by_pair =
         find_assigned_pairs(&mut *transaction, program_id, template_id, end_date).await?;
     let evaluations: Vec<_> = pairs
@@ -97,7 +94,7 @@ async fn assign_rotation_evaluations(
 
     let assignment = Assignment {
         template: &template,
-        title: &format_title(&template, Some(&rotation_name)),
+        title: &format_title(&template, Some(&rotation.name)),
         origin: EvaluationOrigin::Assignment,
         due_at,
         observed_on: end_date,
@@ -111,28 +108,6 @@ async fn assign_rotation_evaluations(
     let summaries = queries::find_summaries(&mut *transaction, &admin, &ids).await?;
     transaction.commit().await?;
     Ok(Json(Page::from(summaries)))
-}
-
-/// Returns the rotation's name. The lock makes concurrent assignments see each other's pairs.
-async fn lock_rotation(
-    connection: &mut PgConnection,
-    program_id: Uuid,
-    rotation_id: Uuid,
-) -> ApiResult<String> {
-    sqlx::query_scalar!(
-        "SELECT name
-         FROM rotations
-         WHERE id = $1 AND program_id = $2
-         FOR NO KEY UPDATE",
-        rotation_id,
-        program_id
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| {
-        let detail = format!("rotationId {rotation_id} is not a rotation of program {program_id}");
-        ApiError::validation_failed("rotationId", "This rotation is no longer available", detail)
-    })
 }
 
 /// Returns the evaluation id of each pair that was assigned the template for `observed_on`.

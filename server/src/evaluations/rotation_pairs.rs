@@ -2,11 +2,11 @@
 
 use actix_web::get;
 use actix_web::web::{Data, Json, Query};
-use chrono::{NaiveDate, Utc};
+use chrono::NaiveDate;
+use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::rotation_assignment::{EvaluationPair, find_assigned_pairs};
@@ -14,63 +14,10 @@ use crate::auth::AdminUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery, PageRequest};
-use crate::time_zones::get_local_date;
-use crate::validation::{check_field, require, validate_date};
-
-const MAX_BLOCK_COUNT: i64 = 4;
+use crate::validation::{check_field, validate_date, validate_date_order, validate_request};
 
 /// The subject's name and id, then the evaluator's.
 type SortKey = (String, Uuid, String, Uuid);
-
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_rotation_blocks).service(list_rotation_pairs);
-}
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-#[serde(rename_all = "camelCase")]
-struct RotationBlockFilter {
-    rotation_id: Uuid,
-}
-
-/// Dates for which trainees are scheduled on a rotation.
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct RotationBlock {
-    start_date: NaiveDate,
-    end_date: NaiveDate,
-}
-
-/// Lists the latest few blocks of a rotation that have begun, newest first.
-#[utoipa::path(
-    tag = "evaluations",
-    params(RotationBlockFilter),
-    responses((status = OK, body = Page<RotationBlock>), ApiError)
-)]
-#[get("/admin/rotation-blocks")]
-async fn list_rotation_blocks(
-    admin: AdminUser,
-    database: Data<Database>,
-    filter: Query<RotationBlockFilter>,
-) -> ApiResult<Json<Page<RotationBlock>>> {
-    let blocks = sqlx::query_as!(
-        RotationBlock,
-        r#"SELECT start_date AS "start_date!", end_date AS "end_date!"
-           FROM schedule_entries AS entry
-           JOIN users ON users.id = entry.user_id AND 'trainee' = ANY(users.roles)
-           WHERE entry.program_id = $1 AND rotation_id = $2 AND start_date <= $3
-           GROUP BY start_date, end_date
-           ORDER BY end_date DESC, start_date
-           LIMIT $4"#,
-        admin.program_id,
-        filter.rotation_id,
-        get_local_date(Utc::now(), admin.time_zone),
-        MAX_BLOCK_COUNT
-    )
-    .fetch_all(&database.pool)
-    .await?;
-    Ok(Json(Page::from(blocks)))
-}
 
 #[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -79,13 +26,16 @@ enum EvaluatorGroup {
     Trainees,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]
 #[serde(rename_all = "camelCase")]
+#[garde(allow_unvalidated)]
 struct RotationPairFilter {
     rotation_id: Uuid,
+    #[garde(custom(validate_date))]
     start_date: NaiveDate,
     /// Inclusive.
+    #[garde(custom(validate_date))]
     end_date: NaiveDate,
     /// Who evaluates the other group.
     #[param(inline)]
@@ -114,18 +64,14 @@ struct RotationPair {
     responses((status = OK, body = Page<RotationPair>), ApiError)
 )]
 #[get("/admin/rotation-pairs")]
-async fn list_rotation_pairs(
+pub async fn list_rotation_pairs(
     admin: AdminUser,
     database: Data<Database>,
     filter: Query<RotationPairFilter>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<RotationPair>>> {
-    check_field("startDate", validate_date(&filter.start_date, &()))?;
-    check_field("endDate", validate_date(&filter.end_date, &()))?;
-    check_field(
-        "endDate",
-        require(filter.start_date <= filter.end_date, "The last day can’t be before the first"),
-    )?;
+    validate_request(&*filter)?;
+    check_field("endDate", validate_date_order(filter.start_date, filter.end_date))?;
 
     let pool = &database.pool;
     let mut pairs = find_pairs(pool, admin.program_id, &filter, &page.parse()?).await?;

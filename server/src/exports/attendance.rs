@@ -1,12 +1,7 @@
-use chrono::{DateTime, Utc};
-use uuid::Uuid;
-
 use super::csv_format::{format_label, format_local_time};
 use super::scope::{ExportScope, Member};
 use super::streaming::{BATCH_SIZE, Batch, Export};
-
-/// The conference's start and the attendance's id.
-type SortKey = (DateTime<Utc>, Uuid);
+use crate::pagination::InstantKey;
 
 const HEADER: &[&str] =
     &["Person", "Conference", "Topic", "Start", "Location", "Method", "Recorded by", "Recorded at"];
@@ -18,10 +13,10 @@ pub fn export_attendance(scope: ExportScope) -> Export {
 async fn fetch_attendance(
     scope: &ExportScope,
     member: &Member,
-    after_key: Option<SortKey>,
-) -> sqlx::Result<Batch<SortKey>> {
+    after_key: Option<InstantKey>,
+) -> sqlx::Result<Batch<InstantKey>> {
     let (after_start, after_id) = after_key.unwrap_or_default();
-    let records = sqlx::query!(
+    sqlx::query!(
         r#"SELECT attendance.id, title, topic, start_at, location, method::text AS "method!",
                   recorder.display_name AS recorder_name, recorded_at
            FROM attendance
@@ -37,14 +32,8 @@ async fn fetch_attendance(
         after_id,
         BATCH_SIZE
     )
-    .fetch_all(&scope.pool)
-    .await?;
-
-    Ok(Batch::new(
-        records,
-        |record| (record.start_at, record.id),
-        |record| {
-            vec![
+    .map(|record| {
+ let cells = vec![
                 member.display_name.clone(),
                 record.title,
                 record.topic.unwrap_or_default(),
@@ -53,7 +42,10 @@ async fn fetch_attendance(
                 format_label(&record.method),
                 record.recorder_name,
                 format_local_time(record.recorded_at, scope.time_zone),
-            ]
-        },
-    ))
+            ];
+ ((record.start_at, record.id), cells)
+ })
+    .fetch_all(&scope.pool)
+    .await
+    .map(Batch::from)
 }

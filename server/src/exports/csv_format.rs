@@ -42,11 +42,6 @@ pub fn format_local_time(instant: impl Into<Option<DateTime<Utc>>>, time_zone: T
     local_time.map(|time| time.format("%Y-%m-%d %H:%M").to_string()).unwrap_or_default()
 }
 
-/// Rounds to two decimals, without trailing zeros.
-pub fn format_number(value: f64) -> String {
-    format!("{value:.2}").trim_end_matches('0').trim_end_matches('.').to_owned()
-}
-
 pub fn format_yes_no(value: bool) -> String {
     if value { "Yes" } else { "No" }.to_owned()
 }
@@ -82,10 +77,5 @@ mod tests {
         let cells = ["=1", "+1", "-1", "@a", "\ta", "\ra", "a=1"].map(str::to_owned).to_vec();
 
         assert_eq!(encode_rows(&[cells]).unwrap(), b"'=1,'+1,'-1,'@a,'\ta,\"'\ra\",a=1\r\n");
-    }
-
-    #[test]
-    fn drops_only_the_zeros_after_the_decimal_point() {
-        assert_eq!([80.0, 0.0, 7.5, 1.0 / 3.0].map(format_number), ["80", "0", "7.5", "0.33"]);
     }
 }

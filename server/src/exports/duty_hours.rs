@@ -1,12 +1,12 @@
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::NaiveDate;
 use uuid::Uuid;
 
-use super::csv_format::{format_label, format_local_time, format_number, format_yes_no};
+use super::csv_format::{format_label, format_local_time, format_yes_no};
 use super::scope::{ExportScope, Member};
 use super::streaming::{BATCH_SIZE, Batch, Export};
 use crate::duty_hours::DutyRule;
-
-const SECONDS_PER_HOUR: f64 = 3600.0;
+use crate::numbers::{convert_to_hours, format_number};
+use crate::pagination::InstantKey;
 
 const DUTY_ENTRY_HEADER: &[&str] = &[
     "Trainee",
@@ -46,10 +46,10 @@ pub fn export_violations(scope: ExportScope) -> Export {
 async fn fetch_duty_entries(
     scope: &ExportScope,
     member: &Member,
-    after_key: Option<(DateTime<Utc>, Uuid)>,
-) -> sqlx::Result<Batch<(DateTime<Utc>, Uuid)>> {
+    after_key: Option<InstantKey>,
+) -> sqlx::Result<Batch<InstantKey>> {
     let (after_start, after_id) = after_key.unwrap_or_default();
-    let entries = sqlx::query!(
+    sqlx::query!(
         r#"SELECT id, start_at, end_at, shift_type::text AS "shift_type!", status::text AS "status!",
                   reviewed_at, rejection_reason,
                   (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
@@ -64,27 +64,24 @@ async fn fetch_duty_entries(
         after_id,
         BATCH_SIZE
     )
-    .fetch_all(&scope.pool)
-    .await?;
-
-    Ok(Batch::new(
-        entries,
-        |entry| (entry.start_at, entry.id),
-        |entry| {
-            vec![
+    .map(|entry| {
+ let cells = vec![
                 member.display_name.clone(),
                 format_local_time(entry.start_at, scope.time_zone),
                 format_local_time(entry.end_at, scope.time_zone),
                 scope.time_zone.name().to_owned(),
-                format_number((entry.end_at - entry.start_at).as_seconds_f64() / SECONDS_PER_HOUR),
+                format_number(convert_to_hours(entry.end_at - entry.start_at)),
                 format_label(&entry.shift_type),
                 format_label(&entry.status),
                 entry.reviewer_name.unwrap_or_default(),
                 format_local_time(entry.reviewed_at, scope.time_zone),
                 entry.rejection_reason.unwrap_or_default(),
-            ]
-        },
-    ))
+            ];
+ ((entry.start_at, entry.id), cells)
+ })
+    .fetch_all(&scope.pool)
+    .await
+    .map(Batch::from)
 }
 
 async fn fetch_violations(
@@ -93,7 +90,7 @@ async fn fetch_violations(
     after_key: Option<(NaiveDate, Uuid)>,
 ) -> sqlx::Result<Batch<(NaiveDate, Uuid)>> {
     let (after_date, after_id) = after_key.unwrap_or_default();
-    let violations = sqlx::query!(
+    sqlx::query!(
         r#"SELECT id, rule AS "rule: DutyRule", period_start, period_end, measured_value, limit_value,
                   explanation, reviewed_at, is_resolved,
                   (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
@@ -109,14 +106,8 @@ async fn fetch_violations(
         after_id,
         BATCH_SIZE
     )
-    .fetch_all(&scope.pool)
-    .await?;
-
-    Ok(Batch::new(
-        violations,
-        |violation| (violation.period_start, violation.id),
-        |violation| {
-            vec![
+    .map(|violation| {
+ let cells = vec![
                 member.display_name.clone(),
                 violation.rule.get_label().to_owned(),
                 violation.period_start.to_string(),
@@ -128,7 +119,10 @@ async fn fetch_violations(
                 violation.reviewer_name.unwrap_or_default(),
                 format_local_time(violation.reviewed_at, scope.time_zone),
                 format_yes_no(violation.is_resolved),
-            ]
-        },
-    ))
+            ];
+ ((violation.period_start, violation.id), cells)
+ })
+    .fetch_all(&scope.pool)
+    .await
+    .map(Batch::from)
 }

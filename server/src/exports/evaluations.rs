@@ -5,10 +5,12 @@ use chrono_tz::Tz;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::csv_format::{Cells, format_label, format_local_time, format_number, format_yes_no};
+use super::csv_format::{Cells, format_label, format_local_time, format_yes_no};
 use super::scope::ExportScope;
 use super::streaming::{Batch, Export};
 use crate::evaluations::EvaluationStatus;
+use crate::numbers::format_number;
+use crate::templates::question_sets::{QuestionSets, load_question_sets};
 use crate::templates::questions::{Answer, Answers, Question, QuestionType};
 
 /// Below the other exports' batch size, because an evaluation gives up to 200 rows.
@@ -48,7 +50,7 @@ struct ExportedEvaluation {
     acknowledged_at: Option<DateTime<Utc>>,
     signature_comment: Option<String>,
     withdrawal_reason: Option<String>,
-    questions: Json<Vec<Question>>,
+    question_set_id: Uuid,
     answers: Json<Answers>,
 }
 
@@ -63,18 +65,17 @@ async fn fetch_evaluations(
     let (after_date, after_id) = after_key.unwrap_or_default();
     let evaluations = sqlx::query_as!(
         ExportedEvaluation,
-        r#"SELECT evaluations.id, title, is_anonymous, observed_on, due_at, status AS "status: _",
+        r#"SELECT id, title, is_anonymous, observed_on, due_at, status AS "status: _",
                   submitted_at, signed_at, acknowledged_at, signature_comment,
                   coalesce(void_reason, decline_reason) AS withdrawal_reason,
-                  questions AS "questions: _", answers AS "answers: _",
+                  question_set_id, answers AS "answers: _",
                   (SELECT display_name FROM users WHERE id = subject_id) AS subject_name,
                   (SELECT display_name FROM users WHERE id = evaluator_id) AS "evaluator_name!"
            FROM evaluations
-           JOIN question_sets ON question_sets.id = question_set_id
            WHERE program_id = $1 AND subject_id IS DISTINCT FROM $2
              AND ($3::uuid IS NULL OR subject_id = $3) AND daterange($4, $5, '[]') @> observed_on
-             AND (observed_on, evaluations.id) > ($6, $7)
-           ORDER BY observed_on, evaluations.id
+             AND (observed_on, id) > ($6, $7)
+           ORDER BY observed_on, id
            LIMIT $8"#,
         scope.program_id,
         scope.excluded_user_id,
@@ -87,18 +88,24 @@ async fn fetch_evaluations(
     )
     .fetch_all(&scope.pool)
     .await?;
+    let question_set_ids = evaluations.iter().map(|evaluation| evaluation.question_set_id);
+    let question_sets = load_question_sets(&scope.pool, question_set_ids).await?;
 
     let last_of_full_batch = evaluations.get(EVALUATION_BATCH_SIZE as usize - 1);
     Ok(Batch {
         next_key: last_of_full_batch.map(|evaluation| (evaluation.observed_on, evaluation.id)),
         rows: evaluations
             .into_iter()
-            .flat_map(|evaluation| format_rows(evaluation, scope.time_zone))
+            .flat_map(|evaluation| format_rows(evaluation, &question_sets, scope.time_zone))
             .collect(),
     })
 }
 
-fn format_rows(evaluation: ExportedEvaluation, time_zone: Tz) -> Vec<Cells> {
+fn format_rows(
+    evaluation: ExportedEvaluation,
+    question_sets: &QuestionSets,
+    time_zone: Tz,
+) -> Vec<Cells> {
     let mut shared_cells = vec![
         evaluation.id.to_string(),
         evaluation.title,
@@ -125,7 +132,7 @@ fn format_rows(evaluation: ExportedEvaluation, time_zone: Tz) -> Vec<Cells> {
         let question_cells = [question.text.clone(), code.unwrap_or_default(), score, answer_text];
         [shared_cells.as_slice(), &question_cells].concat()
     };
-    evaluation.questions.iter().map(format_question).collect()
+    question_sets[&evaluation.question_set_id].iter().map(format_question).collect()
 }
 
 /// Returns the "Score" and "Answer" cells.

@@ -11,8 +11,8 @@ use super::{attendance, audit_events, duty_hours, evaluations, logs};
 use crate::audit::{self, Action};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Database;
+use crate::date_ranges::DateRangeQuery;
 use crate::error::{ApiError, ApiResult};
-use crate::schedules::DateRangeQuery;
 use crate::users::directory::authorize_record_owner;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -50,7 +50,7 @@ async fn fetch_procedure_logs(
     after_key: Option<SortKey>,
 ) -> sqlx::Result<Batch<SortKey>> {
     let (after_date, after_created_at, after_id) = after_key.unwrap_or_default();
-    let logs = sqlx::query!(
+    sqlx::query!(
         r#"SELECT log.id, date, log.created_at, procedure_types.name, role::text AS "role!",
                   verified_role::text, age_band::text, notes, status::text AS "status!",
                   reviewed_at, rejection_reason,
@@ -70,29 +70,26 @@ async fn fetch_procedure_logs(
         after_id,
         BATCH_SIZE
     )
+    .map(|log| {
+        let cells = vec![
+            member.display_name.clone(),
+            log.date.to_string(),
+            log.name,
+            format_label(&log.role),
+            format_label(&log.verified_role.unwrap_or_default()),
+            log.supervisor_name.unwrap_or_default(),
+            format_label(&log.age_band.unwrap_or_default()),
+            log.notes,
+            format_label(&log.status),
+            log.reviewer_name.unwrap_or_default(),
+            format_local_time(log.reviewed_at, scope.time_zone),
+            log.rejection_reason.unwrap_or_default(),
+        ];
+        ((log.date, log.created_at, log.id), cells)
+    })
     .fetch_all(&scope.pool)
-    .await?;
-
-    Ok(Batch::new(
-        logs,
-        |log| (log.date, log.created_at, log.id),
-        |log| {
-            vec![
-                member.display_name.clone(),
-                log.date.to_string(),
-                log.name,
-                format_label(&log.role),
-                format_label(&log.verified_role.unwrap_or_default()),
-                log.supervisor_name.unwrap_or_default(),
-                format_label(&log.age_band.unwrap_or_default()),
-                log.notes,
-                format_label(&log.status),
-                log.reviewer_name.unwrap_or_default(),
-                format_local_time(log.reviewed_at, scope.time_zone),
-                log.rejection_reason.unwrap_or_default(),
-            ]
-        },
-    ))
+    .await
+    .map(Batch::from)
 }
 
 async fn fetch_patient_logs(
@@ -101,7 +98,7 @@ async fn fetch_patient_logs(
     after_key: Option<SortKey>,
 ) -> sqlx::Result<Batch<SortKey>> {
     let (after_date, after_created_at, after_id) = after_key.unwrap_or_default();
-    let logs = sqlx::query!(
+    sqlx::query!(
         r#"SELECT id, date, created_at, setting::text AS "setting!", diagnosis,
                   age_band::text AS "age_band!", status::text AS "status!", reviewed_at, rejection_reason,
                   (SELECT display_name FROM users WHERE id = supervisor_id) AS supervisor_name,
@@ -119,14 +116,8 @@ async fn fetch_patient_logs(
         after_id,
         BATCH_SIZE
     )
-    .fetch_all(&scope.pool)
-    .await?;
-
-    Ok(Batch::new(
-        logs,
-        |log| (log.date, log.created_at, log.id),
-        |log| {
-            vec![
+    .map(|log| {
+ let cells = vec![
                 member.display_name.clone(),
                 log.date.to_string(),
                 format_label(&log.setting),
@@ -137,7 +128,10 @@ async fn fetch_patient_logs(
                 log.reviewer_name.unwrap_or_default(),
                 format_local_time(log.reviewed_at, scope.time_zone),
                 log.rejection_reason.unwrap_or_default(),
-            ]
-        },
-    ))
+            ];
+ ((log.date, log.created_at, log.id), cells)
+ })
+    .fetch_all(&scope.pool)
+    .await
+    .map(Batch::from)
 }

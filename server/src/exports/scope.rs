@@ -6,8 +6,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::auth::CurrentUser;
+use crate::date_ranges::{DateRangeQuery, TimeBounds};
 use crate::error::ApiResult;
-use crate::schedules::{DateRangeQuery, TimeBounds};
 
 pub struct ExportScope {
     pub pool: PgPool,

@@ -5,8 +5,8 @@ use actix_web::HttpResponse;
 use actix_web::http::header::ContentDisposition;
 use actix_web::web::Bytes;
 use async_stream::{stream, try_stream};
-use futures_util::StreamExt;
 use futures_util::stream::LocalBoxStream;
+use futures_util::{Stream, StreamExt};
 
 use super::csv_format::{Cells, encode_file, encode_rows};
 use super::scope::{ExportScope, Member};
@@ -22,15 +22,11 @@ pub struct Batch<Key> {
     pub next_key: Option<Key>,
 }
 
-impl<Key> Batch<Key> {
-    /// Takes the records of a query with `LIMIT BATCH_SIZE`.
-    pub fn new<Record>(
-        records: Vec<Record>,
-        get_key: impl Fn(&Record) -> Key,
-        format_record: impl FnMut(Record) -> Cells,
-    ) -> Self {
-        let next_key = records.get(BATCH_SIZE as usize - 1).map(get_key);
-        Self { rows: records.into_iter().map(format_record).collect(), next_key }
+/// Takes the result of a query with `LIMIT BATCH_SIZE`: the sort key and cells of each row.
+impl<Key: Copy> From<Vec<(Key, Cells)>> for Batch<Key> {
+    fn from(keyed_rows: Vec<(Key, Cells)>) -> Self {
+        let next_key = keyed_rows.get(BATCH_SIZE as usize - 1).map(|(key, _)| *key);
+        Self { rows: keyed_rows.into_iter().map(|(_, cells)| cells).collect(), next_key }
     }
 }
 
@@ -46,17 +42,7 @@ impl Export {
         scope: ExportScope,
         fetch_batch: impl AsyncFn(&ExportScope, Option<Key>) -> sqlx::Result<Batch<Key>> + 'static,
     ) -> Self {
-        let batches = try_stream! {
-            let mut after_key = None;
-            loop {
-                let batch = fetch_batch(&scope, after_key).await?;
-                yield batch.rows;
-                after_key = batch.next_key;
-                if after_key.is_none() {
-                    break;
-                }
-            }
-        };
+        let batches = stream_batches(async move |after_key| fetch_batch(&scope, after_key).await);
         Self { header, batches: batches.boxed_local() }
     }
 
@@ -68,14 +54,10 @@ impl Export {
         + 'static,
     ) -> Self {
         let batches = try_stream! {
-            let mut members = scope.list_members().await?.into_iter().peekable();
-            let mut after_key = None;
-            while let Some(member) = members.peek() {
-                let batch = fetch_batch(&scope, member, after_key).await?;
-                yield batch.rows;
-                after_key = batch.next_key;
-                if after_key.is_none() {
-                    members.next();
+            for member in scope.list_members().await? {
+                let fetch_member_batch = async |key| fetch_batch(&scope, &member, key).await;
+                for await rows in stream_batches(fetch_member_batch) {
+                    yield rows?;
                 }
             }
         };
@@ -106,5 +88,21 @@ impl Export {
             .content_type("text/csv; charset=utf-8")
             .insert_header(ContentDisposition::attachment(file_name))
             .streaming(chunks))
+    }
+}
+
+fn stream_batches<Key>(
+    fetch_batch: impl AsyncFn(Option<Key>) -> sqlx::Result<Batch<Key>>,
+) -> impl Stream<Item = sqlx::Result<Vec<Cells>>> {
+    try_stream! {
+        let mut after_key = None;
+        loop {
+            let batch = fetch_batch(after_key).await?;
+            yield batch.rows;
+            after_key = batch.next_key;
+            if after_key.is_none() {
+                break;
+            }
+        }
     }
 }

@@ -1,31 +1,18 @@
 use actix_multipart::Multipart;
 use actix_web::post;
-use actix_web::web::{self, Data, Json, Query};
-use utoipa::ToSchema;
+use actix_web::web::{Data, Json, Query};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::models::{DateOrderQuery, DryRunQuery, ImportResult, ReplaceQuery};
-use super::reader::{self, Layout, Table, build_unreadable_file_error};
+use super::upload::{ImportForm, read_upload};
 use super::{procedures, roster, schedule, subcompetencies};
 use crate::audit::{self, Action};
 use crate::auth::AdminUser;
 use crate::config::Config;
 use crate::database::{Database, Transaction};
-use crate::documents::multipart::{
-    BYTES_PER_MIB, FILE_FIELD, build_file_size_error, build_missing_file_error, read_next,
-};
 use crate::error::{ApiError, ApiResult};
+use crate::programs::lock_program;
 use crate::users::members;
-
-const MAX_FILE_BYTES: usize = 5 * BYTES_PER_MIB;
-
-#[derive(ToSchema)]
-struct ImportForm {
-    /// CSV, TSV or XLSX, of at most 5 MiB.
-    #[schema(value_type = String, format = Binary)]
-    #[expect(dead_code, reason = "`receive_file` streams the part")]
-    file: Vec<u8>,
-}
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -147,37 +134,10 @@ async fn import_procedure_logs(
     Ok(Json(plan.into()))
 }
 
-/// The `MultipartForm` extractor panics in debug builds on a part with an empty name.
-async fn receive_file(mut upload: Multipart) -> ApiResult<Vec<u8>> {
-    let mut part = loop {
-        let part =
-            read_next(&mut upload, MAX_FILE_BYTES).await?.ok_or_else(build_missing_file_error)?;
-        if part.name() == Some(FILE_FIELD) {
-            break part;
-        }
-    };
-
-    let mut bytes = Vec::new();
-    while let Some(chunk) = read_next(&mut part, MAX_FILE_BYTES).await? {
-        if bytes.len() + chunk.len() > MAX_FILE_BYTES {
-            return Err(build_file_size_error(MAX_FILE_BYTES));
-        }
-        bytes.extend_from_slice(&chunk);
-    }
-    Ok(bytes)
-}
-
-async fn read_upload(upload: Multipart, layout: &'static Layout) -> ApiResult<Table> {
-    let bytes = receive_file(upload).await?;
-    web::block(move || reader::read_table(&bytes, layout))
-        .await
-        .map_err(build_unreadable_file_error)?
-}
-
 /// A program's imports run one at a time, so a file that is sent twice at once is stored once.
 async fn begin_import(database: &Database, admin: &AdminUser) -> sqlx::Result<Transaction> {
     let mut transaction = database.begin().await?;
-    members::lock_program(&mut transaction, admin.program_id).await?;
+    lock_program(&mut transaction, admin.program_id).await?;
     Ok(transaction)
 }
 

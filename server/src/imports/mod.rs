@@ -11,6 +11,7 @@ mod roster;
 mod samples;
 mod schedule;
 mod subcompetencies;
+mod upload;
 mod values;
 
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -135,12 +135,12 @@ fn validate_revision(edited_revision: Option<i32>, stored_revision: i32) -> ApiR
         return Ok(());
     }
 
-    let error = ApiError::new(
+    Err(ApiError::new(
         ErrorCode::RevisionConflict,
         "This assignment changed while you were editing. Save again to replace those changes.",
         format!("revision is not the stored revision {stored_revision}"),
-    );
-    Err(ApiError { current_revision: Some(stored_revision), ..error })
+    )
+    .with_current_revision(stored_revision))
 }
 
 fn publish_change(transaction: &mut Transaction, program_id: Uuid, learner_ids: &[Uuid]) {

@@ -3,7 +3,6 @@
 //! Progress leaves out deactivated people who had not finished, since they never will, and the
 //! administrator who asks, who has only a learner's rights on their own assignment.
 
-use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
@@ -13,12 +12,12 @@ use super::models::{
 use crate::auth::CurrentUser;
 use crate::documents::attachments::list_attachments;
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::{Page, PageRequest};
+use crate::pagination::{InstantKey, Page, PageRequest};
 
 pub async fn list_materials(
     pool: &PgPool,
     admin: &CurrentUser,
-    page: &PageRequest<(DateTime<Utc>, Uuid)>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<LearningMaterialSummary>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     let materials = sqlx::query_as!(

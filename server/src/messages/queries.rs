@@ -1,16 +1,13 @@
-use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::models::{Correspondent, Message, NewThread, Thread, ThreadSummary};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::PageRequest;
+use crate::pagination::{InstantKey, PageRequest};
 use crate::users::directory::find_people;
 
 const PREVIEW_LENGTH: i32 = 160;
-
-type SortKey = (DateTime<Utc>, Uuid);
 
 /// Returns false if a thread with this id exists already.
 pub async fn insert_thread(
@@ -77,7 +74,7 @@ pub async fn list_threads(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     is_unread_only: bool,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Vec<ThreadSummary>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query_as!(
@@ -124,7 +121,7 @@ pub async fn list_messages(
     user_id: Uuid,
     thread_id: Uuid,
     message_id: Option<Uuid>,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Vec<Message>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query_as!(

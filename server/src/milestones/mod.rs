@@ -9,7 +9,7 @@ mod self_assessments;
 pub mod subcompetencies;
 mod subcompetency_handlers;
 
-pub use models::{CompetencyLevels, MilestonePeriod, MilestoneRating, MilestoneReport};
+pub use models::MilestonePeriod;
 pub use periods::ReviewPeriod;
 pub use report::load_milestone_report;
 pub use self_assessments::resolve_question_set_id;

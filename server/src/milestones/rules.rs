@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::models::{CompetencyLevels, MilestonePeriod, MilestoneRating};
 use super::periods::ReviewPeriod;
 use super::subcompetencies::Subcompetency;
+use crate::numbers::compute_mean;
 use crate::templates::answers::BELOW_LEVEL_1_ANSWER;
 use crate::templates::questions::Answer;
 
@@ -87,15 +88,15 @@ fn compute_rating(
         self_assessment.into_iter().flat_map(|evaluation| evaluation.get_answers(subcompetency_id));
     let faculty_answers =
         faculty_evaluations.iter().flat_map(|evaluation| evaluation.get_answers(subcompetency_id));
-    let faculty_levels = faculty_answers.clone().filter_map(get_level).collect_vec();
+    let faculty_levels = faculty_answers.clone().filter_map(Answer::as_number).collect_vec();
 
     MilestoneRating {
         subcompetency_id,
-        self_level: compute_mean(self_answers.filter_map(get_level)),
+        self_level: compute_mean(self_answers.filter_map(Answer::as_number)),
         faculty_rating_count: faculty_levels.len(),
         faculty_level: compute_mean(faculty_levels),
         below_level_1_count: faculty_answers
-            .filter(|answer| matches!(answer, Answer::Text(text) if text == BELOW_LEVEL_1_ANSWER))
+            .filter(|answer| answer.as_text() == Some(BELOW_LEVEL_1_ANSWER))
             .count(),
     }
 }
@@ -133,18 +134,6 @@ fn abbreviate_competency(name: &str, codes: &[&str]) -> String {
         .unwrap_or_else(|| name.split([' ', '-']).filter_map(|word| word.chars().next()).collect());
 
     letters.into_iter().take(MAX_ABBREVIATION_LENGTH).flat_map(char::to_uppercase).collect()
-}
-
-fn get_level(answer: &Answer) -> Option<f64> {
-    match answer {
-        Answer::Number(level) => level.as_f64(),
-        Answer::Text(_) => None,
-    }
-}
-
-fn compute_mean(values: impl IntoIterator<Item = f64>) -> Option<f64> {
-    let values = Vec::from_iter(values);
-    (!values.is_empty()).then(|| values.iter().sum::<f64>() / values.len() as f64)
 }
 
 #[cfg(test)]

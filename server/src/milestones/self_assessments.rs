@@ -9,7 +9,7 @@ use super::subcompetencies::{Subcompetency, list_program_subcompetencies};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::templates::FormTemplate;
-use crate::templates::queries::insert_question_set;
+use crate::templates::question_sets::insert_question_set;
 use crate::templates::questions::{Question, QuestionType, SubcompetencySnapshot, TemplateKind};
 use crate::time_zones::get_local_date;
 

@@ -10,6 +10,7 @@ use crate::changes::{Audience, Resource};
 use crate::database::{Transaction, is_constraint_violation};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::PageRequest;
+use crate::programs::lock_program;
 use crate::templates::queries::refresh_subcompetency_snapshots;
 use crate::validation::{check_field, require, validate_name, validate_optional_text};
 
@@ -171,15 +172,7 @@ pub async fn propagate_subcompetency_changes(
     program_id: Uuid,
 ) -> ApiResult<()> {
     // The lock makes the count include the rows of concurrent transactions.
-    sqlx::query_scalar!(
-        "SELECT id
-         FROM programs
-         WHERE id = $1
-         FOR NO KEY UPDATE",
-        program_id
-    )
-    .fetch_one(&mut **transaction)
-    .await?;
+    lock_program(transaction, program_id).await?;
     let subcompetencies = list_program_subcompetencies(&mut **transaction, program_id).await?;
     let active_count = subcompetencies.iter().filter(|item| !item.is_archived).count();
     check_field(

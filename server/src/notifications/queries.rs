@@ -1,11 +1,10 @@
-use chrono::{DateTime, Utc};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::Notification;
 use crate::changes::{Audience, Resource};
 use crate::database::Transaction;
-use crate::pagination::PageRequest;
+use crate::pagination::{InstantKey, PageRequest};
 
 pub enum NotificationSelection {
     All,
@@ -17,7 +16,7 @@ pub enum NotificationSelection {
 pub async fn list_notifications(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
-    page: &PageRequest<(DateTime<Utc>, Uuid)>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Vec<Notification>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query_as!(

@@ -53,3 +53,17 @@ pub async fn insert_program(
     .fetch_optional(connection)
     .await
 }
+
+/// The lock does not block the insertion of rows that reference the program.
+pub async fn lock_program(connection: &mut PgConnection, program_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT id
+         FROM programs
+         WHERE id = $1
+         FOR NO KEY UPDATE",
+        program_id
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(())
+}

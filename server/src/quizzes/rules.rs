@@ -30,10 +30,6 @@ pub fn compute_score(questions: &[Question], answers: &Answers) -> f64 {
 }
 
 fn is_correct(question: &Question, answers: &Answers) -> bool {
-    match (question.correct_option, answers.get(&question.id)) {
-        (Some(correct_index), Some(Answer::Number(index))) => {
-            index.as_f64() == Some(correct_index as f64)
-        }
-        _ => false,
-    }
+    let chosen_index = answers.get(&question.id).and_then(Answer::as_number);
+    question.correct_option.is_some_and(|correct_index| chosen_index == Some(correct_index as f64))
 }

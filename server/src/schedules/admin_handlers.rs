@@ -8,14 +8,13 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{EntryContent, ProgramScheduleEntry, ScheduleKind};
-use super::requests::{
-    CreateScheduleEntriesRequest, DateRangeQuery, ProgramScheduleFilter, ScheduleEntryRequest,
-};
+use super::requests::{CreateScheduleEntriesRequest, ProgramScheduleFilter, ScheduleEntryRequest};
 use super::{queries, rotations, rules};
 use crate::audit::{self, Action};
 use crate::auth::AdminUser;
 use crate::changes::Resource;
 use crate::database::{Database, Transaction, is_constraint_violation};
+use crate::date_ranges::DateRangeQuery;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
 use crate::users::directory::resolve_people;
@@ -49,9 +48,9 @@ async fn list_program_schedule_entries(
 
     let pool = &database.pool;
     let sort_keys = queries::list_sort_keys(pool, admin.program_id, &filter, bounds, &page).await?;
-    let ids = page.build_page(sort_keys, |key| *key).map(|(_, id)| id);
+    let ids = page.build_id_page(sort_keys);
     let items = queries::find_entries(pool, admin.program_id, &ids.items).await?;
-    Ok(Json(Page { items, next_cursor: ids.next_cursor }))
+    Ok(Json(ids.with_items(items)))
 }
 
 /// Creates one entry per person. Repeating the request creates no duplicates.

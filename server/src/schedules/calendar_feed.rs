@@ -9,13 +9,13 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::calendar::format_calendar;
 use super::own_schedule::list_entries;
-use super::requests::TimeBounds;
 use crate::audit::{self, Action};
 use crate::auth::CurrentUser;
 use crate::auth::secrets::generate_token;
 use crate::changes::Resource;
 use crate::config::Config;
 use crate::database::{Database, Transaction};
+use crate::date_ranges::TimeBounds;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::PageRequest;
 

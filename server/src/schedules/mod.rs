@@ -11,9 +11,9 @@ mod rotation_handlers;
 mod rotations;
 mod rules;
 
-pub use models::{Rotation, ScheduleEntry, ScheduleKind};
+pub use models::{ScheduleEntry, ScheduleKind};
 pub use own_schedule::load_today;
-pub use requests::{DateRangeQuery, TimeBounds};
+pub use rotations::resolve_rotation;
 pub use rules::{get_rotation_instants, validate_time_range};
 use utoipa_actix_web::service_config::ServiceConfig;
 

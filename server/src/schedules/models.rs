@@ -5,9 +5,6 @@ use uuid::Uuid;
 
 use crate::conferences::check_in_window::CheckInWindow;
 
-/// An entry's start and id.
-pub type SortKey = (DateTime<Utc>, Uuid);
-
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "schedule_kind", rename_all = "snake_case")]

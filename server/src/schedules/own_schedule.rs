@@ -6,17 +6,16 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::models::{ScheduleEntry, ScheduleKind, SortKey};
-use super::requests::{DateRangeQuery, TimeBounds};
-use super::rules::get_end_of_day;
+use super::models::{ScheduleEntry, ScheduleKind};
 use crate::auth::CurrentUser;
 use crate::conferences::check_in_window::{
     CHECK_IN_DURATION_AFTER_START, CHECK_IN_DURATION_BEFORE_START, CheckInWindow,
 };
 use crate::database::Database;
+use crate::date_ranges::{DateRangeQuery, TimeBounds};
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::{Page, PageQuery, PageRequest};
-use crate::time_zones::{get_local_date, get_start_of_day};
+use crate::pagination::{InstantKey, Page, PageQuery, PageRequest};
+use crate::time_zones::{get_end_of_day, get_local_date, get_start_of_day};
 
 const MAX_TODAY_ENTRY_COUNT: i64 = 200;
 
@@ -78,7 +77,7 @@ pub async fn list_entries(
     user_id: Uuid,
     program_id: Uuid,
     bounds: TimeBounds,
-    page: &PageRequest<SortKey>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Vec<ScheduleEntry>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(

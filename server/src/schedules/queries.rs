@@ -3,10 +3,11 @@
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::models::{EntryContent, ProgramScheduleEntry, ScheduleKind, SortKey};
-use super::requests::{ProgramScheduleFilter, TimeBounds};
+use super::models::{EntryContent, ProgramScheduleEntry, ScheduleKind};
+use super::requests::ProgramScheduleFilter;
+use crate::date_ranges::TimeBounds;
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::PageRequest;
+use crate::pagination::{InstantKey, PageRequest};
 
 pub async fn find_entries(
     executor: impl PgExecutor<'_>,
@@ -45,8 +46,8 @@ pub async fn list_sort_keys(
     program_id: Uuid,
     filter: &ProgramScheduleFilter,
     bounds: TimeBounds,
-    page: &PageRequest<SortKey>,
-) -> sqlx::Result<Vec<SortKey>> {
+    page: &PageRequest<InstantKey>,
+) -> sqlx::Result<Vec<InstantKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
         "SELECT start_at, id

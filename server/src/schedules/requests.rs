@@ -1,50 +1,13 @@
 use chrono::{DateTime, NaiveDate, Utc};
-use chrono_tz::Tz;
 use garde::Validate;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::models::ScheduleKind;
-use super::rules::{get_end_of_day, validate_date_order};
-use crate::error::ApiResult;
-use crate::time_zones::get_start_of_day;
 use crate::validation::{
     validate_date, validate_ids, validate_instant, validate_name, validate_optional_name,
-    validate_request,
 };
-
-#[derive(Deserialize, Validate, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct DateRangeQuery {
-    /// The first date, in the program's time zone.
-    #[garde(inner(custom(validate_date)))]
-    pub from: Option<NaiveDate>,
-    /// The last date, inclusive.
-    #[garde(inner(custom(validate_date)))]
-    pub to: Option<NaiveDate>,
-}
-
-/// A half-open range. An absent end is unbounded.
-#[derive(Clone, Copy)]
-pub struct TimeBounds {
-    pub start: Option<DateTime<Utc>>,
-    pub end: Option<DateTime<Utc>>,
-}
-
-impl DateRangeQuery {
-    pub fn parse(&self, time_zone: Tz) -> ApiResult<TimeBounds> {
-        validate_request(self)?;
-        if let (Some(from), Some(to)) = (self.from, self.to) {
-            validate_date_order("to", from, to)?;
-        }
-
-        Ok(TimeBounds {
-            start: self.from.map(|date| get_start_of_day(date, time_zone)),
-            end: self.to.map(|date| get_end_of_day(date, time_zone)),
-        })
-    }
-}
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]

@@ -1,19 +1,14 @@
-use chrono::{DateTime, Days, NaiveDate, TimeDelta, Utc};
+use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use chrono_tz::Tz;
 
 use super::models::{EntryContent, Rotation};
 use super::requests::ScheduleEntryRequest;
 use crate::error::{ApiError, ApiResult};
-use crate::time_zones::get_start_of_day;
-use crate::validation::{check_field, require, trim_optional_text};
+use crate::time_zones::{get_end_of_day, get_start_of_day};
+use crate::validation::{check_field, require, trim_optional_text, validate_date_order};
 
 /// Allows a block of home call, and refuses a mistyped month or year.
 const MAX_DURATION_DAYS: i64 = 14;
-
-/// Returns the midnight that follows `date`.
-pub fn get_end_of_day(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
-    get_start_of_day(date + Days::new(1), time_zone)
-}
 
 /// Returns a rotation's `start_at` and `end_at`. `end_date` is inclusive.
 pub fn get_rotation_instants(
@@ -32,14 +27,6 @@ pub fn validate_time_range(start: DateTime<Utc>, end: DateTime<Utc>) -> ApiResul
 
     let message = format!("The end must be within {MAX_DURATION_DAYS} days of the start");
     check_field("end", require(duration <= TimeDelta::days(MAX_DURATION_DAYS), &message))
-}
-
-pub fn validate_date_order(
-    field: &str,
-    first_date: NaiveDate,
-    last_date: NaiveDate,
-) -> ApiResult<()> {
-    check_field(field, require(first_date <= last_date, "The last day can’t be before the first"))
 }
 
 /// Unwraps a field that the entry's `kind` makes mandatory.
@@ -75,7 +62,7 @@ pub fn build_rotation_content(
 ) -> ApiResult<EntryContent> {
     let start_date = require_value("startDate", request.start_date)?;
     let end_date = require_value("endDate", request.end_date)?;
-    validate_date_order("endDate", start_date, end_date)?;
+    check_field("endDate", validate_date_order(start_date, end_date))?;
 
     let (start, end) = get_rotation_instants(start_date, end_date, time_zone);
     Ok(EntryContent {

@@ -17,7 +17,8 @@ use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
 use crate::evaluations::pooling::MIN_BATCH_EVALUATOR_COUNT;
 use crate::pagination::{Page, PageQuery};
-use crate::templates::questions::{Answers, Question};
+use crate::templates::question_sets::{QuestionSets, load_question_sets};
+use crate::templates::questions::Answers;
 use crate::users::directory::authorize_record_owner;
 
 #[derive(Deserialize, IntoParams)]
@@ -32,7 +33,7 @@ struct PooledEvaluation {
     template_id: Uuid,
     template_name: String,
     batch_id: Uuid,
-    questions: JsonColumn<Vec<Question>>,
+    question_set_id: Uuid,
     answers: JsonColumn<Answers>,
 }
 
@@ -71,11 +72,10 @@ pub async fn load_anonymous_summaries(
     let evaluations = sqlx::query_as!(
         PooledEvaluation,
         r#"SELECT templates.id AS template_id, templates.name AS template_name, pooled.batch_id,
-                  questions AS "questions: _", pooled.answers AS "answers: _"
+                  evaluations.question_set_id, pooled.answers AS "answers: _"
            FROM evaluations
            JOIN pooled_answers AS pooled ON pooled.evaluation_id = evaluations.id
            JOIN templates ON templates.id = evaluations.template_id
-           JOIN question_sets ON question_sets.id = evaluations.question_set_id
            WHERE evaluations.subject_id = $1 AND NOT EXISTS (
                SELECT FROM pooled_answers AS sibling
                JOIN evaluations AS withdrawn ON withdrawn.id = sibling.evaluation_id
@@ -86,12 +86,14 @@ pub async fn load_anonymous_summaries(
     )
     .fetch_all(pool)
     .await?;
+    let question_set_ids = evaluations.iter().map(|evaluation| evaluation.question_set_id);
+    let question_sets = load_question_sets(pool, question_set_ids).await?;
 
     Ok(evaluations
         .iter()
         .into_group_map_by(|evaluation| evaluation.template_id)
         .into_values()
-        .map(|evaluations| summarize_template(&evaluations))
+        .map(|evaluations| summarize_template(&evaluations, &question_sets))
         .sorted_by_key(get_sort_key)
         .collect())
 }
@@ -100,21 +102,31 @@ fn get_sort_key(summary: &TemplateResults) -> (String, Uuid) {
     (summary.title.clone(), summary.template_id)
 }
 
-fn summarize_template(evaluations: &[&PooledEvaluation]) -> TemplateResults {
+fn summarize_template(
+    evaluations: &[&PooledEvaluation],
+    question_sets: &QuestionSets,
+) -> TemplateResults {
     let batches = evaluations.iter().copied().into_group_map_by(|evaluation| evaluation.batch_id);
+    let responses =
+        batches.into_values().flat_map(|batch| list_shared_responses(batch, question_sets));
     TemplateResults {
         template_id: evaluations[0].template_id,
         title: evaluations[0].template_name.clone(),
         evaluation_count: evaluations.len(),
-        questions: aggregate_responses(batches.into_values().flat_map(list_shared_responses)),
+        questions: aggregate_responses(responses),
     }
 }
 
 /// Leaves out a question that a template edit put to too few of the batch's evaluators.
-fn list_shared_responses(batch: Vec<&PooledEvaluation>) -> Vec<QuestionResponse<'_>> {
+fn list_shared_responses<'a>(
+    batch: Vec<&'a PooledEvaluation>,
+    question_sets: &'a QuestionSets,
+) -> Vec<QuestionResponse<'a>> {
     let mut responses = batch
         .into_iter()
-        .flat_map(|evaluation| list_responses(&evaluation.questions, &evaluation.answers))
+        .flat_map(|evaluation| {
+            list_responses(&question_sets[&evaluation.question_set_id], &evaluation.answers)
+        })
         .collect_vec();
 
     let evaluator_counts = responses.iter().counts_by(|response| response.key);

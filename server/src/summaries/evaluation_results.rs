@@ -8,9 +8,10 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::question_results::{TemplateResults, aggregate_responses, get_text, list_responses};
+use super::question_results::{TemplateResults, aggregate_responses, list_responses};
 use crate::milestones::ReviewPeriod;
-use crate::templates::questions::{Answers, Question, QuestionType};
+use crate::templates::question_sets::QuestionSets;
+use crate::templates::questions::{Answers, QuestionType};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -30,7 +31,7 @@ pub struct NamedEvaluation {
     template_name: String,
     evaluator_name: String,
     observed_on: NaiveDate,
-    questions: Json<Vec<Question>>,
+    pub question_set_id: Uuid,
     answers: Json<Answers>,
 }
 
@@ -44,10 +45,9 @@ pub async fn list_named_evaluations(
         NamedEvaluation,
         r#"SELECT evaluations.id, title, templates.id AS template_id, templates.name AS template_name,
                   evaluator.display_name AS evaluator_name, observed_on,
-                  questions AS "questions: _", answers AS "answers: _"
+                  evaluations.question_set_id, answers AS "answers: _"
            FROM evaluations
            JOIN templates ON templates.id = evaluations.template_id
-           JOIN question_sets ON question_sets.id = evaluations.question_set_id
            JOIN users AS evaluator ON evaluator.id = evaluator_id
            WHERE subject_id = $1 AND evaluator_id <> $1 AND NOT evaluations.is_anonymous
              AND status IN ('submitted', 'signed', 'acknowledged') AND observed_on BETWEEN $2 AND $3
@@ -61,7 +61,10 @@ pub async fn list_named_evaluations(
 }
 
 /// Aggregates every answer but free text, per template and by template name.
-pub fn aggregate_scores(evaluations: &[NamedEvaluation]) -> Vec<TemplateResults> {
+pub fn aggregate_scores(
+    evaluations: &[NamedEvaluation],
+    question_sets: &QuestionSets,
+) -> Vec<TemplateResults> {
     evaluations
         .iter()
         .into_group_map_by(|evaluation| (&evaluation.template_name, evaluation.template_id))
@@ -75,7 +78,10 @@ pub fn aggregate_scores(evaluations: &[NamedEvaluation]) -> Vec<TemplateResults>
                 group
                     .iter()
                     .flat_map(|evaluation| {
-                        list_responses(&evaluation.questions, &evaluation.answers)
+                        list_responses(
+                            &question_sets[&evaluation.question_set_id],
+                            &evaluation.answers,
+                        )
                     })
                     .filter(|response| response.question.question_type != QuestionType::Text),
             ),
@@ -83,14 +89,16 @@ pub fn aggregate_scores(evaluations: &[NamedEvaluation]) -> Vec<TemplateResults>
         .collect()
 }
 
-pub fn list_comments(evaluation: &NamedEvaluation) -> impl Iterator<Item = EvaluationComment> {
-    evaluation
-        .questions
+pub fn list_comments(
+    evaluation: &NamedEvaluation,
+    question_sets: &QuestionSets,
+) -> impl Iterator<Item = EvaluationComment> {
+    question_sets[&evaluation.question_set_id]
         .iter()
         .filter(|question| question.question_type == QuestionType::Text)
         .filter_map(|question| {
             Some(EvaluationComment {
-                text: get_text(evaluation.answers.get(&question.id)?)?.to_owned(),
+                text: evaluation.answers.get(&question.id)?.as_text()?.to_owned(),
                 question: question.text.clone(),
                 evaluation_id: evaluation.id,
                 title: evaluation.title.clone(),

@@ -7,6 +7,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::numbers::compute_mean;
 use crate::templates::questions::{Answer, Answers, Question, QuestionType};
 
 /// The aggregated evaluations of one template.
@@ -105,9 +106,7 @@ pub fn aggregate_responses<'a>(
 }
 
 fn aggregate_answers(question: &Question, mut answers: Vec<&Answer>) -> QuestionResults {
-    // The bits of non-negative floats sort as the floats do, and make 4 equal to 4.0.
-    let get_sort_key = |answer| (get_number(answer).map(f64::to_bits), get_text(answer));
-    answers.sort_by_key(|answer| get_sort_key(*answer));
+    answers.sort_by_key(|answer| get_sort_key(answer));
 
     let mut results = QuestionResults {
         question_type: question.question_type,
@@ -118,32 +117,23 @@ fn aggregate_answers(question: &Question, mut answers: Vec<&Answer>) -> Question
         comments: Vec::new(),
     };
     if question.question_type == QuestionType::Text {
-        results.comments = answers.into_iter().filter_map(get_text).map(str::to_owned).collect();
+        results.comments =
+            answers.into_iter().filter_map(Answer::as_text).map(str::to_owned).collect();
         return results;
     }
 
-    let numbers = answers.iter().copied().filter_map(get_number).collect_vec();
-    if question.question_type != QuestionType::Choice && !numbers.is_empty() {
-        results.mean = Some(numbers.iter().sum::<f64>() / numbers.len() as f64);
+    if question.question_type != QuestionType::Choice {
+        results.mean = compute_mean(answers.iter().copied().filter_map(Answer::as_number));
     }
     results.answer_counts = answers
         .into_iter()
-        .dedup_by_with_count(|first, second| get_sort_key(*first) == get_sort_key(*second))
+        .dedup_by_with_count(|first, second| get_sort_key(first) == get_sort_key(second))
         .map(|(count, answer)| AnswerCount { answer: answer.clone(), count })
         .collect();
     results
 }
 
-fn get_number(answer: &Answer) -> Option<f64> {
-    match answer {
-        Answer::Number(number) => number.as_f64(),
-        Answer::Text(_) => None,
-    }
-}
-
-pub fn get_text(answer: &Answer) -> Option<&str> {
-    match answer {
-        Answer::Number(_) => None,
-        Answer::Text(text) => Some(text),
-    }
+/// The bits of non-negative floats sort as the floats do, and make 4 equal to 4.0.
+fn get_sort_key(answer: &Answer) -> (Option<u64>, Option<&str>) {
+    (answer.as_number().map(f64::to_bits), answer.as_text())
 }

@@ -19,13 +19,14 @@ use super::trainee_queries::{self as queries, DutyTotals, QuizScore};
 use crate::auth::CurrentUser;
 use crate::conferences::{AttendanceRate, load_attendance_rates};
 use crate::database::Database;
+use crate::date_ranges::TimeBounds;
 use crate::duty_hours::{Violation, list_user_violations};
 use crate::error::{ApiError, ApiResult};
 use crate::logs::competency::{CompetencyReport, list_competency_reports};
 use crate::milestones::subcompetencies::Subcompetency;
 use crate::milestones::{MilestonePeriod, ReviewPeriod, load_milestone_report};
-use crate::schedules::TimeBounds;
-use crate::time_zones::{get_local_date, get_start_of_day};
+use crate::templates::question_sets::load_question_sets;
+use crate::time_zones::{get_end_of_day, get_local_date, get_start_of_day};
 use crate::users::directory::{Person, authorize_record_owner};
 use crate::validation::{check_field, validate_date};
 
@@ -110,13 +111,15 @@ async fn load_summary(
         ReviewPeriod::from_date(date.unwrap_or(first_date.max(today - DEFAULT_PERIOD_DELAY)));
     let bounds = TimeBounds {
         start: Some(get_start_of_day(period.start_date, user.time_zone)),
-        end: Some(get_start_of_day(period.end_date + Days::new(1), user.time_zone)),
+        end: Some(get_end_of_day(period.end_date, user.time_zone)),
     };
 
     // With the trainee as its viewer, the report leaves out anonymous evaluations.
     let trainee_viewer = CurrentUser { id: trainee.id, ..user.clone() };
     let milestones = load_milestone_report(pool, &trainee_viewer, &trainee).await?;
     let evaluations = list_named_evaluations(pool, trainee.id, period).await?;
+    let question_set_ids = evaluations.iter().map(|evaluation| evaluation.question_set_id);
+    let question_sets = load_question_sets(pool, question_set_ids).await?;
 
     Ok(TraineeSummary {
         period: period.into(),
@@ -127,8 +130,11 @@ async fn load_summary(
             .into_iter()
             .find(|rated| rated.start_date == period.start_date),
         evaluation_count: evaluations.len(),
-        scores: aggregate_scores(&evaluations),
-        comments: evaluations.iter().flat_map(list_comments).collect(),
+        scores: aggregate_scores(&evaluations, &question_sets),
+        comments: evaluations
+            .iter()
+            .flat_map(|evaluation| list_comments(evaluation, &question_sets))
+            .collect(),
         anonymous_summaries: load_anonymous_summaries(pool, trainee.id).await?,
         procedures: list_competency_reports(pool, trainee.id).await?,
         duty_totals: queries::load_duty_totals(pool, trainee.id, bounds).await?,

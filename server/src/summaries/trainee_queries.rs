@@ -5,7 +5,7 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::schedules::TimeBounds;
+use crate::date_ranges::TimeBounds;
 use crate::time_zones::get_local_date;
 
 #[derive(Serialize, ToSchema)]

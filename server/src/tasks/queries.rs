@@ -1,16 +1,15 @@
-use chrono::{DateTime, Utc};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::models::{Task, TaskCounts, TaskType};
-use crate::pagination::PageRequest;
+use crate::pagination::{InstantKey, PageRequest};
 
 /// Ordered by due date.
 pub async fn list_open_tasks(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     task_type: Option<TaskType>,
-    page: &PageRequest<(DateTime<Utc>, Uuid)>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Vec<Task>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query_as!(
@@ -41,7 +40,7 @@ pub async fn list_completed_tasks(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     task_type: Option<TaskType>,
-    page: &PageRequest<(DateTime<Utc>, Uuid)>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Vec<Task>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query_as!(

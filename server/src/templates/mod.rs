@@ -4,6 +4,7 @@ pub mod answers;
 mod handlers;
 mod models;
 pub mod queries;
+pub mod question_sets;
 pub mod questions;
 mod rules;
 

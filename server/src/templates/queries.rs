@@ -1,11 +1,11 @@
 use std::collections::HashMap;
 
-use sqlx::types::Json;
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::FormTemplate;
 use super::models::TemplateRequest;
+use super::question_sets::insert_question_set;
 use super::questions::{Question, SubcompetencySnapshot, TemplateKind};
 use super::rules::TemplateContent;
 use crate::error::{ApiError, ApiResult};
@@ -126,20 +126,6 @@ pub async fn load_subcompetency_snapshots(
     .fetch_all(executor)
     .await?;
     Ok(HashMap::from_iter(snapshots))
-}
-
-pub async fn insert_question_set(
-    connection: &mut PgConnection,
-    questions: &[Question],
-) -> sqlx::Result<Uuid> {
-    sqlx::query_scalar!(
-        "INSERT INTO question_sets (questions)
-         VALUES ($1)
-         RETURNING id",
-        Json(questions) as _
-    )
-    .fetch_one(connection)
-    .await
 }
 
 pub async fn insert_template(

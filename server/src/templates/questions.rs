@@ -68,6 +68,22 @@ pub enum Answer {
     Text(String),
 }
 
+impl Answer {
+    pub fn as_number(&self) -> Option<f64> {
+        match self {
+            Self::Number(number) => number.as_f64(),
+            Self::Text(_) => None,
+        }
+    }
+
+    pub fn as_text(&self) -> Option<&str> {
+        match self {
+            Self::Number(_) => None,
+            Self::Text(text) => Some(text),
+        }
+    }
+}
+
 /// Answers by question id.
 pub type Answers = BTreeMap<Uuid, Answer>;
 

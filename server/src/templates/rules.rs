@@ -65,14 +65,12 @@ pub fn validate_edit(template: &FormTemplate, request: &TemplateRequest) -> ApiR
     )?;
 
     match request.revision.filter(|revision| *revision != template.revision) {
-        Some(revision) => Err(ApiError {
-            current_revision: Some(template.revision),
-            ..ApiError::new(
-                ErrorCode::RevisionConflict,
-                "This form has changed since you opened it",
-                format!("revision {revision} is not the stored revision {}", template.revision),
-            )
-        }),
+        Some(revision) => Err(ApiError::new(
+            ErrorCode::RevisionConflict,
+            "This form has changed since you opened it",
+            format!("revision {revision} is not the stored revision {}", template.revision),
+        )
+        .with_current_revision(template.revision)),
         None => Ok(()),
     }
 }

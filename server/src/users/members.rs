@@ -12,6 +12,7 @@ use crate::changes::{Audience, Resource};
 use crate::database::{Database, Transaction, is_constraint_violation};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::pagination::PageRequest;
+use crate::programs::lock_program;
 use crate::validation::trim_optional_text;
 
 pub const LAST_ADMINISTRATOR_MESSAGE: &str =
@@ -27,20 +28,6 @@ pub async fn begin_roster_change(
     lock_program(&mut transaction, admin.program_id).await?;
     transaction.publish_change(Resource::Users, Audience::Institution(admin.institution_id));
     Ok(transaction)
-}
-
-/// The lock does not block the insertion of rows that reference the program.
-pub async fn lock_program(connection: &mut PgConnection, program_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT id
-         FROM programs
-         WHERE id = $1
-         FOR NO KEY UPDATE",
-        program_id
-    )
-    .fetch_one(connection)
-    .await?;
-    Ok(())
 }
 
 /// Fails if the uncommitted changes leave the program without an active administrator.

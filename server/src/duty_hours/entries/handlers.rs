@@ -10,7 +10,7 @@ use super::queries;
 use crate::auth::CurrentUser;
 use crate::changes::Resource;
 use crate::database::{Database, Transaction, is_constraint_violation};
-use crate::duty_hours::history::lock_user_history;
+use crate::duty_hours::locks::lock_user_history;
 use crate::duty_hours::violations::reconcile_violations;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::pagination::{Page, PageQuery};

@@ -1,4 +1,3 @@
-use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
@@ -6,7 +5,7 @@ use super::models::{DutyEntry, DutyEntryFilter, SaveDutyEntryRequest};
 use crate::auth::CurrentUser;
 use crate::duty_hours::ShiftType;
 use crate::error::{ApiError, ApiResult};
-use crate::pagination::PageRequest;
+use crate::pagination::{InstantKey, PageRequest};
 use crate::verification::VerificationStatus;
 
 /// Finds those of `ids` that the caller owns or administers, newest first.
@@ -68,7 +67,7 @@ pub async fn list_own_entry_ids(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     filter: &DutyEntryFilter,
-    page: &PageRequest<(DateTime<Utc>, Uuid)>,
+    page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Vec<Uuid>> {
     let (cursor_start, cursor_id) = page.cursor.unzip();
     sqlx::query_scalar!(

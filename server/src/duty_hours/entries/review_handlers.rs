@@ -14,7 +14,7 @@ use crate::audit::{self, Action};
 use crate::auth::AdminUser;
 use crate::changes::Resource;
 use crate::database::{Database, Transaction};
-use crate::duty_hours::history::lock_user_history;
+use crate::duty_hours::locks::lock_user_history;
 use crate::duty_hours::violations::reconcile_violations;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::pagination::Page;
@@ -139,13 +139,12 @@ fn validate_review(
         return Err(ApiError::forbidden(format!("duty entry {id} belongs to the caller")));
     }
     if revision != expected_revision {
-        let mut conflict = ApiError::new(
+        return Err(ApiError::new(
             ErrorCode::RevisionConflict,
             "These hours were edited just now. Check them again.",
             format!("duty entry {id} has revision {revision}, not {expected_revision}"),
-        );
-        conflict.current_revision = Some(revision);
-        return Err(conflict);
+        )
+        .with_current_revision(revision));
     }
     if status != expected_status {
         return Err(ApiError::new(

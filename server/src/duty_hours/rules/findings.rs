@@ -8,6 +8,8 @@ use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use crate::numbers::format_number;
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "duty_rule", rename_all = "snake_case")]
@@ -36,8 +38,7 @@ impl DutyRule {
 
     /// States a measured value and its limit in the user's words.
     pub fn format_detail(self, measured_value: f64, limit: f64) -> String {
-        let padded_value = format!("{measured_value:.2}");
-        let value = padded_value.trim_end_matches('0').trim_end_matches('.');
+        let value = format_number(measured_value);
         match self {
             Self::WeeklyAverage => format!("{value} h a week (limit {limit})"),
             Self::ShiftLength => format!("{value} h in one shift (limit {limit})"),

@@ -6,7 +6,6 @@ mod models;
 mod windows;
 mod work_periods;
 
-use chrono::TimeDelta;
 pub use findings::{DutyRule, Finding, match_findings};
 pub use models::{DutyHistory, DutyRules, Shift, ShiftType};
 pub use windows::{WindowTotals, get_current_window};
@@ -20,8 +19,4 @@ pub fn find_violations(history: &DutyHistory) -> Vec<Finding> {
     findings.extend(windows::find_window_violations(&history.rules, &days));
     findings.sort_by_key(|finding| finding.start);
     findings
-}
-
-pub fn convert_to_hours(duration: TimeDelta) -> f64 {
-    duration.as_seconds_f64() / TimeDelta::hours(1).as_seconds_f64()
 }

@@ -9,7 +9,8 @@ use utoipa::ToSchema;
 
 use super::calendar::{CalendarDay, build_calendar};
 use super::work_periods::build_work_periods;
-use super::{DutyHistory, DutyRule, DutyRules, Finding, convert_to_hours};
+use super::{DutyHistory, DutyRule, DutyRules, Finding};
+use crate::numbers::convert_to_hours;
 use crate::time_zones::get_local_date;
 
 pub fn find_window_violations(rules: &DutyRules, days: &[CalendarDay]) -> Vec<Finding> {

@@ -3,7 +3,8 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use itertools::Itertools;
 
-use super::{DutyHistory, DutyRule, Finding, Shift, ShiftType, convert_to_hours};
+use super::{DutyHistory, DutyRule, Finding, Shift, ShiftType};
+use crate::numbers::convert_to_hours;
 use crate::time_zones::get_local_date;
 
 const MAX_BREAK_DURATION: TimeDelta = TimeDelta::minutes(60);

@@ -9,7 +9,7 @@ use crate::audit::{self, Action};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::changes::Resource;
 use crate::database::{Database, Transaction};
-use crate::duty_hours::history::lock_user_history;
+use crate::duty_hours::locks::lock_user_history;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
 use crate::validation::{ValidJson, trim_optional_text};

@@ -17,7 +17,7 @@ use crate::imports::plan::{DETAIL_SEPARATOR, Plan};
 use crate::imports::reader::{MAX_ROW_COUNT, Row, RowError, RowResult, Table};
 use crate::imports::values::date_times::resolve_date_order;
 use crate::imports::values::dates::DateOrder;
-use crate::imports::values::text::{parse_free_text, parse_name, quote_text};
+use crate::imports::values::text::{build_title_key, parse_free_text, parse_name, quote_text};
 use crate::logs::ProcedureRole;
 use crate::time_zones::get_local_date;
 use crate::users::Role;
@@ -110,7 +110,7 @@ impl LogParser<'_> {
     }
 
     fn resolve_type(&self, text: &str) -> Result<&StoredProcedureType, String> {
-        self.procedure_types.get(&parse_name(text)?.to_lowercase()).ok_or_else(|| {
+        self.procedure_types.get(&build_title_key(&parse_name(text)?)).ok_or_else(|| {
             format!(
                 "{} isn’t one of your procedure types. Add it, or change the name.",
                 quote_text(text)

@@ -10,6 +10,7 @@ use uuid::Uuid;
 use crate::auth::CurrentUser;
 use crate::changes::Resource;
 use crate::database::Transaction;
+use crate::imports::values::text::build_title_key;
 use crate::logs::{AgeBand, ProcedureRole};
 
 /// Logs with equal keys are taken to be interchangeable.
@@ -36,7 +37,7 @@ pub struct StoredProcedureType {
     pub name: String,
 }
 
-/// Returns the program's procedure types by their lower-case name.
+/// Returns the program's procedure types by `build_title_key`.
 pub async fn load_procedure_types(
     connection: &mut PgConnection,
     program_id: Uuid,
@@ -50,7 +51,7 @@ pub async fn load_procedure_types(
     )
     .fetch_all(connection)
     .await?;
-    Ok(procedure_types.into_iter().map(|item| (item.name.to_lowercase(), item)).collect())
+    Ok(procedure_types.into_iter().map(|item| (build_title_key(&item.name), item)).collect())
 }
 
 /// Counts the logs that an import must not repeat. An imported log counts even once it has been

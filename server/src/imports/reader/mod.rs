@@ -10,8 +10,8 @@ mod workbook;
 pub use header::{Column, Layout};
 pub use table::{MAX_ROW_COUNT, Row, RowError, RowResult, Table};
 
-use crate::documents::multipart::FILE_FIELD;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::multipart::FILE_FIELD;
 
 const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
 

@@ -7,9 +7,9 @@ use zip::write::SimpleFileOptions;
 use zip::{ZipArchive, ZipWriter};
 
 use super::*;
-use crate::documents::multipart::BYTES_PER_MIB;
 use crate::imports::values::date_times::parse_time_cell;
 use crate::imports::values::dates::DateOrder;
+use crate::multipart::BYTES_PER_MIB;
 
 const NAME: Column = Column { label: "Name", aliases: &["name"] };
 const START: Column = Column { label: "Start", aliases: &["startdate", "start"] };
@@ -167,6 +167,18 @@ fn refuses_a_zip_bomb() {
     }
 
     assert_refused(writer.finish().unwrap().into_inner(), "50 MiB unpacked");
+}
+
+#[test]
+fn refuses_a_shared_string_whose_copies_in_all_sheets_exceed_the_size_limit() {
+    let bytes = build_workbook(|workbook| {
+        let text = "a".repeat(30_000);
+        for _ in 0..2 {
+            workbook.add_worksheet().write_row(0, 0, [&text; 1_000]).unwrap();
+        }
+    });
+
+    assert_refused(bytes, "50 MiB unpacked");
 }
 
 proptest! {

@@ -10,9 +10,9 @@ use zip::ZipArchive;
 
 use super::header::{Header, Layout, find_header};
 use super::{SourceRow, Table, build_file_error, build_limit_error, build_unreadable_file_error};
-use crate::documents::multipart::BYTES_PER_MIB;
 use crate::error::ApiResult;
 use crate::imports::values::text::clean_cell;
+use crate::multipart::BYTES_PER_MIB;
 
 const MAX_UNPACKED_BYTES: usize = 50 * BYTES_PER_MIB;
 const MAX_SHEET_COUNT: usize = 30;
@@ -30,15 +30,16 @@ pub fn read_table(bytes: &[u8], layout: &Layout) -> ApiResult<Table> {
     validate_archive(bytes)?;
     let mut workbook = Workbook::new(Cursor::new(bytes)).map_err(build_unreadable_file_error)?;
 
+    let mut text_byte_count = 0;
     let mut closest_header = Header::default();
     let mut data_sheet: Option<(String, Table)> = None;
     for sheet_name in list_sheet_names(&workbook)? {
         let mut cell_reader =
             workbook.worksheet_cells_reader(&sheet_name).map_err(build_unreadable_file_error)?;
-        let mut rows = group_cells(iter::from_fn(|| {
+        let cells = iter::from_fn(|| {
             cell_reader.next_cell().map_err(build_unreadable_file_error).transpose()
-        }))
-        .peekable();
+        });
+        let mut rows = group_cells(cells, &mut text_byte_count).peekable();
 
         let header = find_header(&mut rows, layout)?;
         if !header.list_missing_labels(layout).is_empty() || rows.peek().is_none() {
@@ -106,12 +107,12 @@ fn list_sheet_names(workbook: &Workbook) -> ApiResult<Vec<String>> {
     Ok(sheet_names)
 }
 
+/// Any number of cells can refer to one long shared string, so their text is limited too.
+/// `text_byte_count` is its total over the sheets that were read so far.
 fn group_cells<'strings>(
     cells: impl Iterator<Item = ApiResult<Cell<DataRef<'strings>>>>,
+    text_byte_count: &mut usize,
 ) -> impl Iterator<Item = ApiResult<SourceRow>> {
-    // Any number of cells can refer to one long shared string, so their text is measured too.
-    let mut byte_count = 0;
-
     // calamine fails if it is asked for a cell after the last one.
     cells
         .fuse()
@@ -119,8 +120,8 @@ fn group_cells<'strings>(
         .map(move |cell| {
             let cell = cell?;
             let text = format_value(cell.get_value());
-            byte_count += text.len();
-            validate_unpacked_size(byte_count)?;
+            *text_byte_count += text.len();
+            validate_unpacked_size(*text_byte_count)?;
 
             let (row_index, column_index) = cell.get_position();
             let cells = vec![(column_index as usize, clean_cell(&text))];

@@ -7,7 +7,9 @@ use crate::auth::accounts::normalize_identifier;
 use crate::imports::people::{EMAIL, FIRST_NAME, LAST_NAME, StoredUser, USERNAME, UserIndex};
 use crate::imports::reader::{Column, Layout, Row, RowError, RowResult};
 use crate::imports::values::names::parse_display_name;
-use crate::imports::values::text::{fold_text, parse_integer, parse_name, quote_text};
+use crate::imports::values::text::{
+    fold_text, normalize_punctuation, parse_integer, parse_name, quote_text,
+};
 use crate::users::{PGY_LEVELS, Role, normalize_roles};
 use crate::validation::validate_email;
 
@@ -71,8 +73,10 @@ pub fn parse_user(
     username: String,
     stored: Option<&StoredUser>,
 ) -> RowResult<RosterUser> {
+    let stored_name = stored.map(|user| user.display_name.as_str());
     let display_name = parse_row_name(row)?
-        .or_else(|| Some(stored?.display_name.clone()))
+        .filter(|name| Some(normalize_punctuation(name)) != stored_name.map(normalize_punctuation))
+        .or(stored_name.map(str::to_owned))
         .ok_or_else(|| RowError::for_blank_cell(NAME))?;
     let stored_email = stored.and_then(|user| user.email.clone());
     let email = row.parse_optional(EMAIL, parse_email)?.filter(|email| {

@@ -18,6 +18,7 @@ use crate::imports::plan::{DETAIL_SEPARATOR, DuplicateDetector, Plan};
 use crate::imports::reader::Table;
 use crate::imports::values::date_times::resolve_date_order;
 use crate::imports::values::dates::DateOrder;
+use crate::imports::values::text::build_title_key;
 use crate::schedules::{ScheduleKind, get_rotation_instants};
 use crate::time_zones::get_local_date;
 
@@ -117,7 +118,7 @@ fn resolve_rotation_name(entry: &mut Entry, rotation_names: &mut HashMap<String,
         return false;
     }
 
-    let key = entry.title.to_lowercase();
+    let key = build_title_key(&entry.title);
     if let Some(name) = rotation_names.get(&key) {
         entry.title.clone_from(name);
         return false;
@@ -166,7 +167,7 @@ async fn list_entries(
     .await
 }
 
-/// Returns the program's rotation names by their lower-case form.
+/// Returns the program's rotation names by `build_title_key`.
 async fn load_rotation_names(
     connection: &mut PgConnection,
     program_id: Uuid,
@@ -180,5 +181,5 @@ async fn load_rotation_names(
     )
     .fetch_all(connection)
     .await?;
-    Ok(names.into_iter().map(|name| (name.to_lowercase(), name)).collect())
+    Ok(names.into_iter().map(|name| (build_title_key(&name), name)).collect())
 }

@@ -9,9 +9,10 @@ use crate::imports::people::PERSON_COLUMNS;
 use crate::imports::reader::{Column, Layout, Row, RowError, RowResult, Table};
 use crate::imports::values::date_times::{DateTimeCell, parse_date_cell, parse_time_cell};
 use crate::imports::values::dates::DateOrder;
-use crate::imports::values::text::{fold_text, parse_name, quote_text};
+use crate::imports::values::text::{build_title_key, fold_text, parse_name, quote_text};
 use crate::schedules::{ScheduleKind, get_rotation_instants, validate_time_range};
 use crate::time_zones::resolve_local_time;
+use crate::validation::validate_date_order;
 
 const KIND: Column = Column {
     label: "Kind",
@@ -79,7 +80,7 @@ pub type EntryKey = (Uuid, ScheduleKind, String, DateTime<Utc>, DateTime<Utc>);
 
 impl Entry {
     pub fn build_key(&self) -> EntryKey {
-        (self.user_id, self.kind, self.title.to_lowercase(), self.start_at, self.end_at)
+        (self.user_id, self.kind, build_title_key(&self.title), self.start_at, self.end_at)
     }
 }
 
@@ -151,9 +152,8 @@ impl EntryParser<'_> {
     ) -> RowResult<(DateTime<Utc>, DateTime<Utc>)> {
         let end_date =
             end_date.ok_or_else(|| RowError::new(END_DATE, "A rotation needs its last day"))?;
-        if end_date < start_date {
-            return Err(RowError::new(END_DATE, "The last day can’t be before the first"));
-        }
+        validate_date_order(start_date, end_date)
+            .map_err(|error| RowError::new(END_DATE, error.message()))?;
         Ok(get_rotation_instants(start_date, end_date, self.time_zone))
     }
 

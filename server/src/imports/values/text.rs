@@ -26,6 +26,16 @@ pub fn fold_text(text: &str) -> String {
         .collect()
 }
 
+/// Undoes the typographic quotes and dashes that phones and word processors substitute.
+pub fn normalize_punctuation(text: &str) -> String {
+    text.replace(['‘', '’'], "'").replace(['“', '”'], "\"").replace(['–', '—'], "-")
+}
+
+/// Returns a key that the spellings of one title share.
+pub fn build_title_key(title: &str) -> String {
+    normalize_punctuation(title).to_lowercase()
+}
+
 pub fn truncate_text(text: &str) -> String {
     match text.char_indices().nth(MAX_EXCERPT_LENGTH) {
         Some((offset, _)) => format!("{}…", &text[..offset]),
@@ -42,6 +52,9 @@ pub fn quote_text(text: &str) -> String {
 pub fn parse_name(text: &str) -> Result<String, String> {
     let name = text.split_whitespace().join(" ");
     validate_name(&name, &()).map_err(|error| error.to_string())?;
+    if name.contains(char::is_control) {
+        return Err("Remove the hidden control characters".to_owned());
+    }
     Ok(name)
 }
 

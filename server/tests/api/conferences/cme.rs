@@ -32,7 +32,7 @@ async fn submit_cme_evaluation(app: &TestApp, conference: &TestConference) -> Te
 }
 
 async fn list_task_ids(app: &TestApp) -> Vec<Value> {
-    list_values(&app.faculty, "/tasks", "id").await
+    app.faculty.list_values("/tasks", "id").await
 }
 
 async fn list_totals(app: &TestApp) -> Vec<Value> {
@@ -46,7 +46,7 @@ async fn assigns_one_evaluation_for_20_concurrent_scans() {
 
     join_all((0..20).map(|_| conference.scan_code(&app.faculty))).await;
 
-    assert_eq!(list_values(&app.faculty, "/tasks", "title").await, ["Grand Rounds"]);
+    assert_eq!(app.faculty.list_values("/tasks", "title").await, ["Grand Rounds"]);
     assert_eq!(app.list_notification_kinds(&app.faculty).await, ["cme_assigned"]);
 }
 
@@ -64,11 +64,11 @@ async fn assigns_nothing_to_a_trainee() {
 async fn earns_the_credit_on_submission() {
     let app = TestApp::start().await;
     let conference = attend_cme_conference(&app, json!({})).await;
-    assert_eq!(list_values(&app.faculty, "/cme-credits", "isEarned").await, [false]);
+    assert_eq!(app.faculty.list_values("/cme-credits", "isEarned").await, [false]);
 
     submit_cme_evaluation(&app, &conference).await;
 
-    assert_eq!(list_values(&app.faculty, "/cme-credits", "isEarned").await, [true]);
+    assert_eq!(app.faculty.list_values("/cme-credits", "isEarned").await, [true]);
 }
 
 #[actix_web::test]

@@ -68,8 +68,3 @@ pub async fn create_conference(app: &TestApp, overrides: Value) -> TestConferenc
         qr_token: conference["qrToken"].as_str().unwrap().to_owned(),
     }
 }
-
-/// Returns the property `name` of each item of the list at `path`.
-pub async fn list_values(user: &TestUser, path: &str, name: &str) -> Vec<Value> {
-    user.get(path).await.expect_items().iter().map(|item| item[name].clone()).collect()
-}

@@ -19,7 +19,7 @@ async fn create_series(app: &TestApp) -> String {
 }
 
 async fn list_schedule_values(app: &TestApp, name: &str) -> Vec<Value> {
-    list_values(&app.trainee, "/schedule-entries", name).await
+    app.trainee.list_values("/schedule-entries", name).await
 }
 
 #[actix_web::test]
@@ -49,7 +49,7 @@ async fn gives_each_conference_of_a_series_its_own_code_and_token() {
     create_series(&app).await;
 
     for name in ["code", "qrToken"] {
-        assert!(list_values(&app.admin, CONFERENCES_PATH, name).await.iter().all_unique());
+        assert!(app.admin.list_values(CONFERENCES_PATH, name).await.iter().all_unique());
     }
 }
 
@@ -81,7 +81,7 @@ async fn moves_the_following_conferences_and_keeps_their_topics() {
 
     let expected = ["2026-02-24T17:00:00Z", "2026-03-04T13:00:00Z", "2026-03-11T12:00:00Z"];
     assert_eq!(list_schedule_values(&app, "start").await, expected);
-    let topics = list_values(&app.admin, CONFERENCES_PATH, "topic").await;
+    let topics = app.admin.list_values(CONFERENCES_PATH, "topic").await;
     assert_eq!(topics, [Value::Null, json!("Sepsis"), Value::Null]);
 }
 
@@ -129,8 +129,7 @@ async fn lists_an_open_conference_as_both_upcoming_and_held() {
     let future_id = create_conference(&app, build_times(120)).await.id;
 
     for (period, expected) in [("upcoming", [open_id, future_id]), ("held", [open_id, past_id])] {
-        let ids =
-            list_values(&app.admin, &format!("{CONFERENCES_PATH}?period={period}"), "id").await;
+        let ids = app.admin.list_values(&format!("{CONFERENCES_PATH}?period={period}"), "id").await;
         assert_eq!(json!(ids), json!(expected), "{period}");
     }
 }
@@ -141,7 +140,7 @@ async fn lists_conferences_for_members_from_a_day_ago() {
     create_conference(&app, build_times(-26 * 60)).await;
     let recent_id = create_conference(&app, build_times(-23 * 60)).await.id;
 
-    assert_eq!(list_values(&app.trainee, "/conferences", "id").await, [json!(recent_id)]);
+    assert_eq!(app.trainee.list_values("/conferences", "id").await, [json!(recent_id)]);
 }
 
 #[actix_web::test]

@@ -4,3 +4,4 @@ mod check_in;
 mod cme;
 pub mod fixtures;
 mod management;
+mod rates;

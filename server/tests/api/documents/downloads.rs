@@ -1,5 +1,13 @@
+use reqwest::header::{HeaderName, IF_MATCH, RANGE};
+
 use super::fixtures::*;
-use crate::support::{TestApp, parse_id};
+use crate::support::{TestApp, TestRequest, TestResponse, parse_id};
+
+async fn download_with_header(name: HeaderName, value: &str) -> TestResponse {
+    let app = TestApp::start().await;
+    let document = upload_portfolio_document(&app).await;
+    app.trainee.send(TestRequest::get(get_content_path(&document)).with_header(name, value)).await
+}
 
 #[actix_web::test]
 async fn sends_the_uploaded_bytes() {
@@ -47,4 +55,27 @@ async fn reports_a_missing_file_as_unavailable_storage() {
     let response = app.trainee.get(get_content_path(&document)).await;
 
     response.assert_error(503, "service_unavailable");
+}
+
+#[actix_web::test]
+async fn sends_the_requested_range() {
+    let response = download_with_header(RANGE, "bytes=1-3").await;
+
+    assert_eq!((response.status, response.bytes.as_slice()), (206, &PDF_CONTENT[1..=3]));
+}
+
+#[actix_web::test]
+async fn answers_a_refused_range_or_precondition_with_the_error_body() {
+    for (name, value, expected_status) in
+        [(RANGE, "bytes=5000-", 416), (RANGE, "bytes=first", 416), (IF_MATCH, "\"other\"", 412)]
+    {
+        download_with_header(name, value).await.assert_error(expected_status, "malformed_request");
+    }
+}
+
+#[actix_web::test]
+async fn states_the_length_when_a_range_is_unsatisfiable() {
+    let response = download_with_header(RANGE, "bytes=5000-").await;
+
+    assert_eq!(response.headers["content-range"], format!("bytes */{}", PDF_CONTENT.len()));
 }

@@ -1,8 +1,7 @@
 use std::path::Path;
 
 use chrono::TimeDelta;
-use reqwest::Method;
-use reqwest::multipart::{Form, Part};
+use reqwest::multipart::Part;
 use serde_json::Value;
 use uuid::Uuid;
 
@@ -16,12 +15,8 @@ pub fn build_part(file_name: &str, content: &[u8]) -> Part {
     Part::bytes(content.to_vec()).file_name(file_name.to_owned())
 }
 
-pub fn build_upload(path: &str, part: Part) -> TestRequest {
-    TestRequest::new(Method::POST, path).with_multipart(Form::new().part("file", part))
-}
-
 pub fn build_pdf_upload(path: &str) -> TestRequest {
-    build_upload(path, build_part("Slides.pdf", PDF_CONTENT))
+    TestRequest::upload(path, build_part("Slides.pdf", PDF_CONTENT))
 }
 
 pub fn get_portfolio_path(owner: &TestUser) -> String {
@@ -39,7 +34,7 @@ pub fn get_content_path(document: &Value) -> &str {
 /// Uploads to the portfolio of `app.trainee`.
 pub async fn upload_file(app: &TestApp, file_name: &str, content: &[u8]) -> TestResponse {
     let part = build_part(file_name, content);
-    app.admin.send(build_upload(&get_portfolio_path(&app.trainee), part)).await
+    app.admin.send(TestRequest::upload(&get_portfolio_path(&app.trainee), part)).await
 }
 
 pub async fn upload_portfolio_document(app: &TestApp) -> Value {

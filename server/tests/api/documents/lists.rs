@@ -9,12 +9,7 @@ async fn pages_a_portfolio_newest_first() {
     let older = upload_portfolio_document(&app).await;
     let newer = upload_portfolio_document(&app).await;
 
-    let first_page = app.trainee.get("/documents?limit=1").await.expect_success();
-    let cursor = first_page["nextCursor"].as_str().unwrap();
-    let second_page = app.trainee.get(&format!("/documents?cursor={cursor}")).await;
-
-    assert_eq!(first_page["items"], json!([newer]));
-    assert_eq!(second_page.expect_items(), [older]);
+    assert_eq!(app.trainee.list_by_cursor("/documents").await, [newer, older]);
 }
 
 #[actix_web::test]

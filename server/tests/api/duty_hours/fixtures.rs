@@ -68,6 +68,12 @@ pub async fn log_entry(user: &TestUser, start: DateTime<Utc>, hours: i64) -> Val
     user.post("/duty-entries", build_entry_body(start, hours)).await.expect_success()
 }
 
+pub async fn start_with_entry() -> (TestApp, Value) {
+    let app = TestApp::start().await;
+    let entry = log_entry(&app.trainee, get_fixed_instant(0), 8).await;
+    (app, entry)
+}
+
 pub async fn log_leave(user: &TestUser, start_date: NaiveDate, day_count: i64) -> Value {
     user.post("/leave-periods", build_leave_body(start_date, day_count)).await.expect_success()
 }

@@ -3,17 +3,13 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::fixtures::*;
-use crate::support::{TestApp, TestUser, parse_id};
+use crate::support::TestApp;
 
 /// Returns the app and the id of its trainee's clinic, from 13:00 to 17:00 three days ago.
 async fn start_with_past_clinic() -> (TestApp, Uuid) {
     let app = TestApp::start().await;
     let id = schedule_shift(&app, &app.trainee, "clinic", get_relative_instant(-3, 13), 4).await;
     (app, id)
-}
-
-async fn list_suggestion_ids(user: &TestUser) -> Vec<Uuid> {
-    user.get("/duty-suggestions").await.expect_items().iter().map(parse_id).collect()
 }
 
 #[actix_web::test]
@@ -23,7 +19,7 @@ async fn suggests_only_the_shifts_that_ended_in_the_last_28_days() {
     schedule_shift(&app, &app.trainee, "clinic", get_relative_instant(-30, 13), 4).await;
     schedule_shift(&app, &app.trainee, "clinic", get_relative_instant(1, 13), 4).await;
 
-    assert_eq!(list_suggestion_ids(&app.trainee).await, [id]);
+    assert_eq!(app.trainee.list_ids("/duty-suggestions").await, [id]);
 }
 
 #[actix_web::test]
@@ -32,7 +28,7 @@ async fn does_not_suggest_a_shift_that_an_entry_overlaps() {
 
     log_entry(&app.trainee, get_relative_instant(-3, 7), 7).await;
 
-    assert!(list_suggestion_ids(&app.trainee).await.is_empty());
+    assert!(app.trainee.list_ids("/duty-suggestions").await.is_empty());
 }
 
 #[actix_web::test]
@@ -41,7 +37,7 @@ async fn does_not_suggest_a_shift_during_leave() {
 
     log_leave(&app.trainee, get_relative_date(-3), 1).await;
 
-    assert!(list_suggestion_ids(&app.trainee).await.is_empty());
+    assert!(app.trainee.list_ids("/duty-suggestions").await.is_empty());
 }
 
 #[actix_web::test]
@@ -50,7 +46,7 @@ async fn suggests_nothing_to_faculty() {
 
     schedule_shift(&app, &app.faculty, "clinic", get_relative_instant(-3, 13), 4).await;
 
-    assert!(list_suggestion_ids(&app.faculty).await.is_empty());
+    assert!(app.faculty.list_ids("/duty-suggestions").await.is_empty());
 }
 
 #[actix_web::test]
@@ -75,8 +71,8 @@ async fn hides_a_suggestion_until_its_dismissal_is_deleted() {
     let path = format!("/duty-suggestions/{id}/dismissal");
 
     app.trainee.put(&path, json!({})).await.expect_success();
-    assert!(list_suggestion_ids(&app.trainee).await.is_empty());
+    assert!(app.trainee.list_ids("/duty-suggestions").await.is_empty());
 
     app.trainee.delete(&path).await.expect_success();
-    assert_eq!(list_suggestion_ids(&app.trainee).await, [id]);
+    assert_eq!(app.trainee.list_ids("/duty-suggestions").await, [id]);
 }

@@ -198,7 +198,7 @@ async fn filters_the_program_violations_by_rule_and_review() {
 }
 
 #[actix_web::test]
-async fn gives_administrators_no_review_of_their_own_violations() {
+async fn leaves_an_administrators_own_violation_out_of_their_inbox() {
     let app = TestApp::start().await;
     let chief = app.program.add_user("Chief Resident", &[Role::Trainee, Role::Admin]).await;
 
@@ -206,6 +206,14 @@ async fn gives_administrators_no_review_of_their_own_violations() {
 
     assert!(chief.get("/admin/violations").await.expect_items().is_empty());
     assert!(app.list_notification_kinds(&chief).await.is_empty());
+}
+
+#[actix_web::test]
+async fn forbids_administrators_to_review_their_own_violation() {
+    let app = TestApp::start().await;
+    let chief = app.program.add_user("Chief Resident", &[Role::Trainee, Role::Admin]).await;
+    log_entry(&chief, get_fixed_instant(0), 30).await;
     let violation = list_violations(&chief).await.remove(0);
+
     review_violation(&chief, &violation).await.assert_error(403, "forbidden");
 }

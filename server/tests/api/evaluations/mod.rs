@@ -1,5 +1,7 @@
 pub mod access;
 mod assignment;
+mod declining;
+mod feedback_contacts;
 mod feedback_requests;
 pub mod fixtures;
 mod on_demand;

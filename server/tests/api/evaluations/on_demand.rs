@@ -16,6 +16,15 @@ async fn a_new_id_starts_an_evaluation_that_the_trainee_receives() {
 
     let evaluations = app.trainee.get("/evaluations").await.expect_items();
     assert_eq!(evaluations[0]["evaluatorName"], "Kate Neill");
+}
+
+#[actix_web::test]
+async fn a_submitted_start_notifies_the_trainee() {
+    let app = TestApp::start().await;
+    let template = create_on_demand_template(&app).await;
+
+    start_evaluation(&app.nurse, build_start_body(&template, &app.trainee)).await.expect_success();
+
     assert_eq!(app.list_notification_kinds(&app.trainee).await, ["evaluation_received"]);
 }
 
@@ -178,16 +187,4 @@ async fn lists_no_on_demand_templates_of_another_institution() {
 
     assert_eq!(app.other_program_admin.get(&path).await.expect_items().len(), 1);
     assert!(app.other_institution_admin.get(&path).await.expect_items().is_empty());
-}
-
-#[actix_web::test]
-async fn lists_the_latest_trainee_first_among_the_contacts() {
-    let app = TestApp::start().await;
-    let template = create_template(&app, json!({})).await;
-    assign_template(&app, &template, &app.faculty, &app.trainee).await;
-    assign_template(&app, &template, &app.faculty, &app.peer).await;
-
-    let contacts = app.faculty.get("/feedback-contacts").await.expect_items();
-
-    assert_eq!(Vec::from_iter(contacts.iter().map(parse_id)), [app.peer.id, app.trainee.id]);
 }

@@ -2,11 +2,10 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::fixtures::*;
-use crate::support::{TestApp, parse_id};
+use crate::support::TestApp;
 
 async fn list_queue_ids(app: &TestApp, queue: &str) -> Vec<Uuid> {
-    let items = app.admin.get(&format!("/admin/evaluations?queue={queue}")).await.expect_items();
-    items.iter().map(parse_id).collect()
+    app.admin.list_ids(&format!("/admin/evaluations?queue={queue}")).await
 }
 
 #[actix_web::test]

@@ -1,5 +1,4 @@
-use reqwest::Method;
-use reqwest::multipart::{Form, Part};
+use reqwest::multipart::Part;
 use serde_json::Value;
 
 use crate::support::{TestApp, TestRequest, TestResponse};
@@ -12,8 +11,7 @@ pub const PROCEDURES_PATH: &str = "/admin/procedure-logs/import";
 pub const CLEAN_ROSTER: &[u8] = include_bytes!("../../fixtures/roster.csv");
 
 pub fn build_upload(path: &str, file: impl Into<Vec<u8>>) -> TestRequest {
-    let form = Form::new().part("file", Part::bytes(file.into()).file_name("upload"));
-    TestRequest::new(Method::POST, path).with_multipart(form)
+    TestRequest::upload(path, Part::bytes(file.into()).file_name("upload"))
 }
 
 pub async fn import_file(app: &TestApp, path: &str, file: impl Into<Vec<u8>>) -> TestResponse {

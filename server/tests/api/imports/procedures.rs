@@ -68,6 +68,17 @@ async fn stores_a_file_once_if_it_is_sent_twice_at_once() {
 }
 
 #[actix_web::test]
+async fn matches_a_procedure_type_that_differs_only_in_its_apostrophe() {
+    let app = TestApp::start().await;
+    create_procedure_type(&app, json!({ "name": "Baker’s cyst aspiration" })).await;
+
+    let response =
+        import_lines(&app, &["li.wen,2026-03-10,Baker's cyst aspiration,Assisted"]).await;
+
+    assert_eq!(list_actions(response), ["create"]);
+}
+
+#[actix_web::test]
 async fn names_a_supervisor_without_an_account_in_the_notes() {
     let app = start_app().await;
 

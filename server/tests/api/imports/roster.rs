@@ -70,20 +70,26 @@ async fn names_the_row_column_and_cause_of_each_error() {
         ("third,Sam Okafor,sam@,trainee,", "Email", "“sam@”"),
         ("fourth,Sam Okafor,,,", "Role", "blank"),
         ("fifth,Sam Okafor,,trainee,PGY-12", "PGY", "“PGY-12”"),
+        ("sixth,\u{1b}[32mSam Okafor,,trainee,", "Name", "control characters"),
     ];
 
     assert_row_errors(&app, ROSTER_PATH, HEADER, &cases).await;
 }
 
 #[actix_web::test]
-async fn skips_an_equal_duplicate_and_refuses_a_conflicting_one() {
+async fn skips_an_equal_duplicate() {
     let app = TestApp::start().await;
-    let file =
-        build_roster("sam,Sam Okafor,,trainee,1\nSAM,Sam Okafor,,trainee,1\nsam,Sam Ortiz,,nurse,");
+    let file = build_roster("sam,Sam Okafor,,trainee,1\nSAM,Sam Okafor,,trainee,1");
 
-    let response = preview_file(&app, ROSTER_PATH, file).await;
+    assert_eq!(list_actions(preview_file(&app, ROSTER_PATH, file).await), ["create", "unchanged"]);
+}
 
-    assert_eq!(list_actions(response), ["create", "unchanged", "error"]);
+#[actix_web::test]
+async fn refuses_a_conflicting_duplicate() {
+    let app = TestApp::start().await;
+    let file = build_roster("sam,Sam Okafor,,trainee,1\nsam,Sam Ortiz,,nurse,");
+
+    assert_eq!(list_actions(preview_file(&app, ROSTER_PATH, file).await), ["create", "error"]);
 }
 
 #[actix_web::test]
@@ -96,6 +102,16 @@ async fn updates_a_member_and_keeps_the_values_of_blank_cells() {
     assert_eq!(result["rows"][0]["message"], "Level: PGY-2 → PGY-3");
     let member = get_member(&app, app.trainee.id).await;
     assert_eq!(json!([member["pgyLevel"], member["email"]]), json!([3, "ana.rivera@example.org"]));
+}
+
+#[actix_web::test]
+async fn keeps_a_name_that_differs_only_in_its_apostrophe() {
+    let app = TestApp::start().await;
+    import_file(&app, ROSTER_PATH, CLEAN_ROSTER).await.expect_success();
+
+    let response = preview_file(&app, ROSTER_PATH, build_roster("koneill,Kate O’Neill,,,")).await;
+
+    assert_eq!(list_actions(response), ["unchanged"]);
 }
 
 #[actix_web::test]

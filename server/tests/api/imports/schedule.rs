@@ -14,8 +14,7 @@ fn build_schedule(lines: &[&str]) -> String {
 }
 
 async fn list_entry_fields(admin: &TestUser, field: &str) -> Vec<Value> {
-    let entries = admin.get("/admin/schedule-entries").await.expect_items();
-    entries.iter().map(|entry| entry[field].clone()).collect()
+    admin.list_values("/admin/schedule-entries", field).await
 }
 
 /// Uses the other institution, since the first already has an Ana Rivera.
@@ -120,6 +119,18 @@ async fn adds_each_missing_rotation_once() {
 
     assert_eq!(app.admin.get("/admin/rotations").await.expect_items().len(), 1);
     assert_eq!(list_entry_fields(&app.admin, "title").await, ["Wards"; 2]);
+}
+
+#[actix_web::test]
+async fn matches_a_title_that_differs_only_in_its_apostrophe() {
+    let app = TestApp::start().await;
+
+    for title in ["Women's health", "Women’s health"] {
+        let file = build_schedule(&[&format!("li.wen,clinic,{title},2027-01-04,1pm,,5pm")]);
+        import_file(&app, SCHEDULE_PATH, file).await.expect_success();
+    }
+
+    assert_eq!(list_entry_fields(&app.admin, "title").await, ["Women's health"]);
 }
 
 #[actix_web::test]

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
 use super::fixtures::*;
-use crate::support::{TestApp, parse_id};
+use crate::support::{TestApp, parse_id, sort_statuses};
 
 #[actix_web::test]
 async fn gives_the_learner_the_body_and_attachments() {
@@ -61,9 +61,7 @@ async fn accepts_one_of_two_concurrent_notes() {
         complete_as_trainee(&app, &material, "From the tablet")
     );
 
-    let mut statuses = [first.status, second.status];
-    statuses.sort();
-    assert_eq!(statuses, [200, 409]);
+    assert_eq!(sort_statuses([first, second]), [200, 409]);
 }
 
 #[actix_web::test]

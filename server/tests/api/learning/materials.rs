@@ -5,7 +5,7 @@ use super::fixtures::*;
 use crate::documents::fixtures::{
     count_stored_files, upload_attachment, upload_portfolio_document,
 };
-use crate::support::{TestApp, parse_id};
+use crate::support::{TestApp, parse_id, sort_statuses};
 
 fn list_learner_names(material: &Value) -> Vec<&str> {
     let learners = material["learners"].as_array().unwrap();
@@ -46,7 +46,7 @@ async fn accepts_one_of_two_concurrent_edits_of_a_revision() {
 
     let (first, second) = tokio::join!(save_edit(), save_edit());
 
-    assert_eq!((first.status.min(second.status), first.status.max(second.status)), (200, 409));
+    assert_eq!(sort_statuses([first, second]), [200, 409]);
 }
 
 #[actix_web::test]

@@ -3,16 +3,15 @@ use std::time::Duration;
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
-use tokio::time::{sleep, timeout};
+use tokio::time::timeout;
 use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
-use crate::support::{TestApp, TestUser};
+use crate::support::TestUser;
 
 pub const UNAUTHENTICATED_CODE: u16 = 4401;
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
-const POLL_INTERVAL: Duration = Duration::from_millis(50);
 
 pub struct TestSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 
@@ -63,14 +62,4 @@ impl TestSocket {
         };
         timeout(WAIT_TIMEOUT, search).await.unwrap()
     }
-}
-
-/// Repeats `query`, which selects one boolean, until its result is true.
-pub async fn wait_until_true(app: &TestApp, query: &'static str) {
-    let polling = async {
-        while !sqlx::query_scalar::<_, bool>(query).fetch_one(&app.pool).await.unwrap() {
-            sleep(POLL_INTERVAL).await;
-        }
-    };
-    timeout(WAIT_TIMEOUT, polling).await.expect(query);
 }

@@ -1,51 +1,15 @@
-//! Runs the executable as a second process beside the test's own server.
-
-use std::io::{BufRead, BufReader};
-use std::process::{Child, Command, Stdio};
+//! Two server processes that share one database.
 
 use precepta_server::database::migrate_database;
-use serde_json::{Value, json};
+use serde_json::json;
 
 use super::fixtures::*;
 use crate::evaluations::fixtures::assign_evaluation;
 use crate::messages::fixtures::create_thread;
 use crate::notifications::fixtures::{TestClock, list_reminders};
-use crate::support::TestApp;
 use crate::support::database::TestDatabase;
-
-struct ServerProcess {
-    child: Child,
-    base_url: String,
-}
-
-impl ServerProcess {
-    fn start(app: &TestApp, database: &TestDatabase) -> Self {
-        let mut child = Command::new(env!("CARGO_BIN_EXE_precepta-server"))
-            .args(["serve", "--bind-address=127.0.0.1:0", "--worker-count=1"])
-            .env("DATABASE_URL", database.get_url())
-            .env("JWT_SECRET", &app.config.jwt_secret)
-            .env("DOCUMENTS_DIRECTORY", &app.config.documents_directory)
-            .env("RUST_LOG", "info")
-            .env_remove("SMTP_URL")
-            .stdout(Stdio::piped())
-            .spawn()
-            .unwrap();
-
-        let log_entry = BufReader::new(child.stdout.as_mut().unwrap())
-            .lines()
-            .map(|line| serde_json::from_str::<Value>(&line.unwrap()).unwrap())
-            .find(|entry| entry["message"] == "listening")
-            .unwrap();
-        Self { child, base_url: format!("http://{}", log_entry["address"].as_str().unwrap()) }
-    }
-}
-
-impl Drop for ServerProcess {
-    fn drop(&mut self) {
-        self.child.kill().unwrap();
-        self.child.wait().unwrap();
-    }
-}
+use crate::support::process::ServerProcess;
+use crate::support::{TestApp, wait_until_true};
 
 #[actix_web::test]
 async fn a_change_through_one_process_reaches_a_socket_on_the_other() {

@@ -1,7 +1,7 @@
 use precepta_server::auth::setup_codes::issue_setup_code;
 
 use super::fixtures::*;
-use crate::live::fixtures::wait_until_true;
+use crate::support::wait_until_true;
 
 #[actix_web::test]
 async fn sends_a_mail_after_the_smtp_server_was_down() {

@@ -2,9 +2,9 @@ use serde_json::json;
 
 use super::fixtures::*;
 use crate::evaluations::fixtures::assign_evaluation;
-use crate::live::fixtures::wait_until_true;
 use crate::messages::fixtures::build_thread_body;
 use crate::notifications::fixtures::{TestClock, save_preferences};
+use crate::support::wait_until_true;
 
 #[actix_web::test]
 async fn mails_a_digest_of_what_is_due_and_unread() {

@@ -1,12 +1,7 @@
 use serde_json::json;
-use uuid::Uuid;
 
 use super::fixtures::*;
-use crate::support::{TestApp, TestUser, parse_id};
-
-async fn list_thread_ids(user: &TestUser, query: &str) -> Vec<Uuid> {
-    user.get(&format!("/threads?{query}")).await.expect_items().iter().map(parse_id).collect()
-}
+use crate::support::TestApp;
 
 #[actix_web::test]
 async fn moves_a_thread_with_a_new_reply_to_the_top_for_its_readers_only() {
@@ -15,20 +10,16 @@ async fn moves_a_thread_with_a_new_reply_to_the_top_for_its_readers_only() {
 
     older.send_reply(&app.trainee, "Thanks").await;
 
-    assert_eq!(list_thread_ids(&app.admin, "").await, [older.id, newer.id]);
-    assert_eq!(list_thread_ids(&app.peer, "").await, [newer.id, older.id]);
+    assert_eq!(app.admin.list_ids("/threads").await, [older.id, newer.id]);
+    assert_eq!(app.peer.list_ids("/threads").await, [newer.id, older.id]);
 }
 
 #[actix_web::test]
 async fn continues_the_list_from_a_cursor() {
     let app = TestApp::start().await;
-    let older = create_thread(&app).await;
-    create_thread(&app).await;
+    let (older, newer) = (create_thread(&app).await, create_thread(&app).await);
 
-    let first_page = app.trainee.get("/threads?limit=1").await.expect_success();
-
-    let query = format!("cursor={}", first_page["nextCursor"].as_str().unwrap());
-    assert_eq!(list_thread_ids(&app.trainee, &query).await, [older.id]);
+    assert_eq!(app.trainee.list_ids_by_cursor("/threads").await, [newer.id, older.id]);
 }
 
 #[actix_web::test]
@@ -38,7 +29,7 @@ async fn filters_the_list_to_unread_threads() {
 
     read.mark_all_read(&app.trainee).await;
 
-    assert_eq!(list_thread_ids(&app.trainee, "isUnreadOnly=true").await, [unread.id]);
+    assert_eq!(app.trainee.list_ids("/threads?isUnreadOnly=true").await, [unread.id]);
 }
 
 #[actix_web::test]

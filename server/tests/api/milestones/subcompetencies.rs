@@ -15,14 +15,10 @@ async fn create_linked_template(app: &TestApp, subcompetency: &Value) -> Value {
 
 #[actix_web::test]
 async fn pages_in_entry_order() {
-    let (app, _) = start_with_subcompetency().await;
+    let (app, first) = start_with_subcompetency().await;
     let second = create_subcompetency(&app.admin, json!({ "code": "A1" })).await;
 
-    let first_page = app.admin.get("/admin/subcompetencies?limit=1").await.expect_success();
-
-    let cursor = first_page["nextCursor"].as_str().unwrap();
-    let second_page = app.admin.get(&format!("/admin/subcompetencies?cursor={cursor}")).await;
-    assert_eq!(second_page.expect_items(), [second]);
+    assert_eq!(app.admin.list_by_cursor("/admin/subcompetencies").await, [first, second]);
 }
 
 #[actix_web::test]

@@ -22,6 +22,15 @@ async fn reminds_the_evaluator_of_an_outstanding_evaluation() {
 
     assert_eq!(result, build_result(1, 0));
     assert_eq!(list_reminders(&app.faculty).await[0]["recordId"], json!(evaluation.id));
+}
+
+#[actix_web::test]
+async fn audits_a_reminder() {
+    let app = TestApp::start().await;
+    assign_evaluation(&app).await;
+
+    send_reminders(&app.admin, json!({})).await;
+
     assert_eq!(app.list_audit_actions(app.faculty.id).await, ["send_reminder"]);
 }
 

@@ -3,9 +3,10 @@ use std::process::{Command, Output};
 use crate::auth::fixtures::*;
 use crate::support::TestApp;
 use crate::support::database::TestDatabase;
+use crate::support::process::EXECUTABLE_PATH;
 
 fn run_command(database: &TestDatabase, arguments: &str) -> Output {
-    Command::new(env!("CARGO_BIN_EXE_precepta-server"))
+    Command::new(EXECUTABLE_PATH)
         .args(arguments.split_whitespace())
         .env("DATABASE_URL", database.get_url())
         .output()

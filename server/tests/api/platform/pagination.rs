@@ -5,11 +5,7 @@ async fn consecutive_pages_hold_every_item_once() {
     let app = TestApp::start().await;
     let expected_people = app.trainee.get("/people").await.expect_items();
 
-    let first_page = app.trainee.get("/people?limit=4").await;
-    let cursor = first_page.body["nextCursor"].as_str().unwrap();
-    let second_page = app.trainee.get(&format!("/people?limit=4&cursor={cursor}")).await;
-
-    assert_eq!([first_page.expect_items(), second_page.expect_items()].concat(), expected_people);
+    assert_eq!(app.trainee.list_by_cursor("/people").await, expected_people);
 }
 
 #[actix_web::test]

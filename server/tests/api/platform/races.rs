@@ -1,27 +1,14 @@
-use std::time::Duration;
-
 use serde_json::Value;
-use tokio::time::{sleep, timeout};
 
 use crate::auth::fixtures::*;
 use crate::evaluations::fixtures::{assign_evaluation, submit_evaluation_to_sign};
-use crate::support::{TestApp, TestResponse};
+use crate::support::{TestApp, TestResponse, wait_until_true};
 
 const LOCK_EVALUATIONS_SQL: &str = "SELECT FROM evaluations FOR UPDATE";
 const LOCK_SESSIONS_SQL: &str = "SELECT FROM sessions FOR UPDATE";
-const POLL_INTERVAL: Duration = Duration::from_millis(5);
-const BLOCK_TIMEOUT: Duration = Duration::from_secs(30);
-
-async fn wait_until_blocked(app: &TestApp, expected_count: i64) {
-    let statement = "SELECT count(*) FROM pg_stat_activity
-                     WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    while expected_count > sqlx::query_scalar(statement).fetch_one(&app.pool).await.unwrap() {
-        sleep(POLL_INTERVAL).await;
-    }
-}
 
 /// Commits `statement` only once `request_count` requests wait for its locks, so that they overlap.
-async fn run_behind_lock<Output>(
+async fn run_with_contended_lock<Output>(
     app: &TestApp,
     statement: &'static str,
     request_count: i64,
@@ -30,7 +17,12 @@ async fn run_behind_lock<Output>(
     let mut transaction = app.pool.begin().await.unwrap();
     sqlx::query(statement).execute(&mut *transaction).await.unwrap();
     let lock_release = async {
-        timeout(BLOCK_TIMEOUT, wait_until_blocked(app, request_count)).await.unwrap();
+        let query = format!(
+            "SELECT count(*) >= {request_count}
+             FROM pg_stat_activity
+             WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        );
+        wait_until_true(app, &query).await;
         transaction.commit().await.unwrap();
     };
     tokio::join!(requests, lock_release).0
@@ -45,7 +37,7 @@ async fn race_requests(
 ) -> [TestResponse; 2] {
     let requests = async { tokio::join!(first_request, second_request) };
     let mut responses: [TestResponse; 2] =
-        run_behind_lock(app, lock_statement, 2, requests).await.into();
+        run_with_contended_lock(app, lock_statement, 2, requests).await.into();
     responses.sort_by_key(|response| response.status);
     responses
 }
@@ -140,7 +132,8 @@ async fn a_sign_in_that_overlaps_a_deactivation_is_refused() {
     let account = activate_account(&app).await;
     let request = app.send_signed_out(build_sign_in_request(&account.username, PASSWORD));
 
-    let response = run_behind_lock(&app, "UPDATE users SET is_active = false", 1, request).await;
+    let response =
+        run_with_contended_lock(&app, "UPDATE users SET is_active = false", 1, request).await;
 
     response.assert_error(401, "invalid_credentials");
 }

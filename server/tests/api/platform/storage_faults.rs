@@ -1,55 +1,21 @@
-use std::io::{BufRead, BufReader};
-use std::process::{Child, Command, Stdio};
-
-use serde_json::Value;
+use std::process::Command;
 
 use crate::documents::fixtures::*;
-use crate::support::TestApp;
+use crate::support::process::{EXECUTABLE_PATH, ServerProcess};
+use crate::support::{TestApp, TestRequest};
 
 /// Filling a volume needs privileges. A file size limit also fails a write part of the way through.
 const SERVE_WITH_FILE_SIZE_LIMIT: &str = "trap '' XFSZ; ulimit -f 8; exec \"$0\" serve";
 const OVERSIZED_BYTE_COUNT: usize = 16 * 1024;
 
-struct ServerProcess {
-    child: Child,
-    base_url: String,
-}
-
-impl ServerProcess {
-    fn start_with_file_size_limit(app: &TestApp) -> Self {
-        let mut child = Command::new("sh")
-            .args(["-c", SERVE_WITH_FILE_SIZE_LIMIT, env!("CARGO_BIN_EXE_precepta-server")])
-            .env("DATABASE_URL", app.database.get_url())
-            .env("JWT_SECRET", &app.config.jwt_secret)
-            .env("DOCUMENTS_DIRECTORY", &app.config.documents_directory)
-            .env("BIND_ADDRESS", "127.0.0.1:0")
-            .env("RUST_LOG", "info")
-            .env_remove("SMTP_URL")
-            .stdout(Stdio::piped())
-            .spawn()
-            .unwrap();
-
-        let base_url = BufReader::new(child.stdout.as_mut().unwrap()).lines().find_map(|line| {
-            let entry: Value = serde_json::from_str(&line.unwrap()).unwrap();
-            Some(format!("http://{}", entry["address"].as_str()?))
-        });
-        Self { child, base_url: base_url.unwrap() }
-    }
-}
-
-impl Drop for ServerProcess {
-    fn drop(&mut self) {
-        self.child.kill().unwrap();
-        self.child.wait().unwrap();
-    }
-}
-
 #[actix_web::test]
 async fn an_upload_that_runs_out_of_space_names_the_cause_and_leaves_nothing() {
     let app = TestApp::start().await;
-    let server = ServerProcess::start_with_file_size_limit(&app);
+    let mut command = Command::new("sh");
+    command.args(["-c", SERVE_WITH_FILE_SIZE_LIMIT, EXECUTABLE_PATH]);
+    let server = ServerProcess::start_command(&mut command, &app, &app.database);
     let part = build_part("Notes.txt", &[b'a'; OVERSIZED_BYTE_COUNT]);
-    let request = build_upload(&get_portfolio_path(&app.trainee), part);
+    let request = TestRequest::upload(&get_portfolio_path(&app.trainee), part);
 
     let response = request.send(&server.base_url, Some(&app.admin.access_token)).await;
 

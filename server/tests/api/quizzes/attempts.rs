@@ -1,7 +1,7 @@
 use serde_json::json;
 
 use super::fixtures::*;
-use crate::support::{TestApp, merge_json, parse_id};
+use crate::support::{TestApp, merge_json, sort_statuses};
 use crate::templates::fixtures::{edit_template, get_template_path};
 
 async fn start_with_attempt() -> (TestApp, TestAttempt) {
@@ -93,7 +93,7 @@ async fn one_of_two_concurrent_submissions_wins() {
 
     let (first, second) = tokio::join!(attempt.submit(&[0]), attempt.submit(&[1]));
 
-    assert_eq!((first.status.min(second.status), first.status.max(second.status)), (200, 409));
+    assert_eq!(sort_statuses([first, second]), [200, 409]);
 }
 
 #[actix_web::test]
@@ -114,10 +114,7 @@ async fn pages_unsubmitted_attempts_before_submitted_ones() {
     let submitted = assign_quiz_to_trainee(&app).await;
     submitted.submit(&CORRECT_OPTIONS).await.expect_success();
 
-    let first_page = app.trainee.get("/quiz-attempts?limit=1").await.expect_success();
-    let cursor = first_page["nextCursor"].as_str().unwrap();
-    let second_page = app.trainee.get(&format!("/quiz-attempts?cursor={cursor}")).await.body;
+    let ids = app.trainee.list_ids_by_cursor("/quiz-attempts").await;
 
-    let ids = [&first_page, &second_page].map(|page| parse_id(&page["items"][0]));
     assert_eq!(ids, [unsubmitted.id, submitted.id]);
 }

@@ -45,12 +45,7 @@ async fn pages_through_entries_with_the_same_start() {
     create_call(&app, json!({ "title": "Backup call" })).await;
 
     for (user, path) in [(&app.trainee, "/schedule-entries"), (&app.admin, ENTRIES_PATH)] {
-        let first_page = user.get(&format!("{path}?limit=1")).await.expect_success();
-        let cursor = first_page["nextCursor"].as_str().unwrap();
-        let remaining = user.get(&format!("{path}?cursor={cursor}")).await.expect_items();
-
-        assert_eq!(remaining.len(), 1);
-        assert_ne!(remaining[0]["id"], first_page["items"][0]["id"]);
+        assert_eq!(user.list_by_cursor(path).await.len(), 2, "{path}");
     }
 }
 
@@ -119,13 +114,22 @@ async fn refuses_an_edit_that_duplicates_another_entry() {
 }
 
 #[actix_web::test]
-async fn takes_a_cancelled_entry_off_the_schedule_and_audits_it() {
+async fn removes_a_deleted_entry_from_the_schedule() {
     let app = TestApp::start().await;
     let entry = create_call(&app, json!({})).await;
 
     app.admin.delete(&get_entry_path(&entry)).await.expect_success();
 
     assert!(list_schedule(&app.trainee).await.is_empty());
+}
+
+#[actix_web::test]
+async fn audits_each_change() {
+    let app = TestApp::start().await;
+    let entry = create_call(&app, json!({})).await;
+
+    app.admin.delete(&get_entry_path(&entry)).await.expect_success();
+
     let actions = app.list_audit_actions(parse_id(&entry)).await;
     assert_eq!(actions, ["create_schedule_entry", "delete_schedule_entry"]);
 }

@@ -1,6 +1,6 @@
 use reqwest::Method;
-use reqwest::header::{CONTENT_TYPE, HeaderMap};
-use reqwest::multipart::Form;
+use reqwest::header::{CONTENT_TYPE, HeaderMap, HeaderName};
+use reqwest::multipart::{Form, Part};
 use serde_json::Value;
 use uuid::Uuid;
 
@@ -13,12 +13,13 @@ enum RequestBody {
 pub struct TestRequest {
     pub method: Method,
     pub path: String,
+    headers: HeaderMap,
     body: RequestBody,
 }
 
 impl TestRequest {
     pub fn new(method: Method, path: &str) -> Self {
-        Self { method, path: path.to_owned(), body: RequestBody::Empty }
+        Self { method, path: path.to_owned(), headers: HeaderMap::new(), body: RequestBody::Empty }
     }
 
     pub fn get(path: &str) -> Self {
@@ -27,6 +28,16 @@ impl TestRequest {
 
     pub fn post(path: &str, body: Value) -> Self {
         Self::new(Method::POST, path).with_json(body)
+    }
+
+    /// Posts `part` as the form field `file`.
+    pub fn upload(path: &str, part: Part) -> Self {
+        Self::new(Method::POST, path).with_multipart(Form::new().part("file", part))
+    }
+
+    pub fn with_header(mut self, name: HeaderName, value: &str) -> Self {
+        self.headers.insert(name, value.parse().unwrap());
+        self
     }
 
     pub fn with_json(self, body: Value) -> Self {
@@ -43,7 +54,8 @@ impl TestRequest {
 
     pub async fn send(self, base_url: &str, access_token: Option<&str>) -> TestResponse {
         let client = reqwest::Client::builder().no_proxy().build().unwrap();
-        let mut request = client.request(self.method, format!("{base_url}{}", self.path));
+        let mut request =
+            client.request(self.method, format!("{base_url}{}", self.path)).headers(self.headers);
         if let Some(access_token) = access_token {
             request = request.bearer_auth(access_token);
         }
@@ -106,6 +118,13 @@ impl TestResponse {
         self.assert_error(422, "validation_failed");
         assert_eq!(self.body["field"], expected_field);
     }
+}
+
+/// For concurrent requests, of which any one may be the first.
+pub fn sort_statuses<const COUNT: usize>(responses: [TestResponse; COUNT]) -> [u16; COUNT] {
+    let mut statuses = responses.map(|response| response.status);
+    statuses.sort();
+    statuses
 }
 
 #[track_caller]

@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 
 use super::fixtures::{create_template, edit_template};
 use crate::evaluations::fixtures::assign_template;
-use crate::support::{TestApp, merge_json, parse_id};
+use crate::support::{TestApp, merge_json, parse_id, sort_statuses};
 
 async fn start_with_template() -> (TestApp, Value) {
     let app = TestApp::start().await;
@@ -82,7 +82,7 @@ async fn one_of_two_concurrent_edits_wins() {
         edit_template(&app, &template, json!({ "name": "Second" })),
     );
 
-    assert_eq!((first.status.min(second.status), first.status.max(second.status)), (200, 409));
+    assert_eq!(sort_statuses([first, second]), [200, 409]);
 }
 
 #[actix_web::test]

@@ -51,6 +51,15 @@ async fn deactivates_a_graduate() {
         .expect_success();
 
     assert_eq!(get_member(&app, app.trainee.id).await["isActive"], false);
+}
+
+#[actix_web::test]
+async fn audits_a_graduation() {
+    let app = TestApp::start().await;
+    let request = build_request(&[(&app.trainee, "graduate")]);
+
+    app.admin.post(ADVANCE_PATH, request).await.expect_success();
+
     assert_eq!(app.list_audit_actions(app.trainee.id).await, ["graduate_trainee"]);
 }
 

@@ -1,6 +1,7 @@
 use serde_json::json;
 
-use super::fixtures::{PASSWORD, create_activated_user, create_user, update_member};
+use super::fixtures::{create_activated_user, create_user, update_member};
+use crate::auth::fixtures::PASSWORD;
 use crate::support::{TestApp, parse_id};
 
 const NEW_EMAIL: &str = "new@example.org";
@@ -34,6 +35,16 @@ async fn lets_a_user_change_their_own_email() {
         user.put("/me/email", json!({ "email": NEW_EMAIL, "currentPassword": PASSWORD })).await;
 
     assert_eq!(response.expect_success()["email"], NEW_EMAIL);
+}
+
+#[actix_web::test]
+async fn audits_a_users_own_change() {
+    let app = TestApp::start().await;
+    let user = create_activated_user(&app, json!({})).await;
+    let body = json!({ "email": NEW_EMAIL, "currentPassword": PASSWORD });
+
+    user.put("/me/email", body).await.expect_success();
+
     assert_eq!(app.list_audit_actions(user.id).await.last().unwrap(), "change_email");
 }
 

@@ -1,11 +1,8 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{
-    INSTITUTION_CODE, TestApp, TestRequest, TestResponse, TestUser, merge_json, parse_id,
-};
-
-pub const PASSWORD: &str = "a long test password";
+use crate::auth::fixtures::{PASSWORD, build_set_password_request, get_session_user};
+use crate::support::{TestApp, TestResponse, TestUser, merge_json};
 
 pub fn build_user_path(user_id: Uuid) -> String {
     format!("/admin/users/{user_id}")
@@ -23,24 +20,15 @@ pub async fn create_user(app: &TestApp, overrides: Value) -> Value {
 }
 
 pub async fn set_password(app: &TestApp, username: &Value, setup_code: &Value) -> TestResponse {
-    let body = json!({
-        "institutionCode": INSTITUTION_CODE,
-        "username": username,
-        "setupCode": setup_code,
-        "password": PASSWORD,
-    });
-    app.send_signed_out(TestRequest::post("/auth/set-password", body)).await
+    let [username, setup_code] = [username, setup_code].map(|value| value.as_str().unwrap());
+    app.send_signed_out(build_set_password_request(username, setup_code, PASSWORD)).await
 }
 
 /// Creates a user who has set `PASSWORD` and is signed in.
 pub async fn create_activated_user(app: &TestApp, overrides: Value) -> TestUser {
     let user = create_user(app, overrides).await;
     let session = set_password(app, &user["username"], &user["setupCode"]).await.expect_success();
-    TestUser {
-        id: parse_id(&user),
-        access_token: session["accessToken"].as_str().unwrap().to_owned(),
-        program: app.program.clone(),
-    }
+    get_session_user(app, &session)
 }
 
 pub async fn get_member(app: &TestApp, user_id: Uuid) -> Value {

@@ -4,8 +4,7 @@ use super::fixtures::{create_user, update_member};
 use crate::support::TestApp;
 
 async fn list_names(app: &TestApp, query: &str) -> Vec<Value> {
-    let members = app.admin.get(&format!("/admin/users?{query}")).await.expect_items();
-    members.iter().map(|member| member["displayName"].clone()).collect()
+    app.admin.list_values(&format!("/admin/users?{query}"), "displayName").await
 }
 
 #[actix_web::test]

@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 use super::fixtures::{
     build_user_path, create_activated_user, create_user, set_password, update_member,
 };
-use crate::support::{TestApp, parse_id};
+use crate::support::{TestApp, TestUser, parse_id, sort_statuses};
 
 #[actix_web::test]
 async fn keeps_the_fields_that_are_absent() {
@@ -66,7 +66,7 @@ async fn applies_a_deactivation_to_the_next_request() {
 }
 
 #[actix_web::test]
-async fn revives_no_session_or_setup_code_on_reactivation() {
+async fn restores_no_session_or_setup_code_on_reactivation() {
     let app = TestApp::start().await;
     let invited_user = create_user(&app, json!({})).await;
 
@@ -116,15 +116,14 @@ async fn refuses_to_remove_the_last_administrator() {
 }
 
 #[actix_web::test]
-async fn keeps_one_of_two_administrators_who_resign_at_once() {
+async fn keeps_one_of_two_administrators_who_remove_their_role_concurrently() {
     let app = TestApp::start().await;
     let director = app.program.add_user("Maya Chen", &[Role::Admin]).await;
+    let remove_role = async |admin: &TestUser| {
+        admin.patch(&build_user_path(admin.id), json!({ "roles": ["staff"] })).await
+    };
 
-    let requests = [&app.admin, &director].map(async |admin| {
-        admin.patch(&build_user_path(admin.id), json!({ "roles": ["staff"] })).await.status
-    });
-    let mut statuses = futures_util::future::join_all(requests).await;
+    let (first, second) = tokio::join!(remove_role(&app.admin), remove_role(&director));
 
-    statuses.sort();
-    assert_eq!(statuses, [200, 409]);
+    assert_eq!(sort_statuses([first, second]), [200, 409]);
 }
