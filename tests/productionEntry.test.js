@@ -71,9 +71,14 @@ test('opens the item of a notification whose tap started the app', async () => {
   expect(await screen.findByText('We leave at eight')).toBeOnTheScreen();
 });
 
-test('empties the secure store on sign-out, and no adapter reports an error', async () => {
+test('empties the secure store on sign-out', async () => {
   await signOutFromHome();
 
   await waitFor(() => expect(keychain.size).toBe(0));
+});
+
+test('goes from sign-in to sign-out without a crash report', async () => {
+  await signOutFromHome();
+
   expect(Crashlytics.recordError).not.toHaveBeenCalled();
 });

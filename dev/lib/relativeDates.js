@@ -10,4 +10,14 @@ function getInstant(daysFromToday, time) {
   return dayjs(`${getDate(daysFromToday)}T${time}`).toISOString();
 }
 
-module.exports = { getDate, getInstant };
+function getEndOfDay(daysFromToday) {
+  return dayjs().add(daysFromToday, 'day').endOf('day').toISOString();
+}
+
+/** Returns the `{ start, end }` instants of `hours` from the HH:mm `startTime`. */
+function getInterval(daysFromToday, startTime, hours) {
+  const start = getInstant(daysFromToday, startTime);
+  return { start, end: dayjs(start).add(hours, 'hour').toISOString() };
+}
+
+module.exports = { getDate, getEndOfDay, getInstant, getInterval };

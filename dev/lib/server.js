@@ -16,10 +16,10 @@ async function startServer({ executablePath, databaseUrl, variables, onLogEntry 
     env: { ...process.env, DATABASE_URL: databaseUrl, RUST_LOG: 'info', ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(serverProcess, 'exit');
+  const exitPromise = once(serverProcess, 'exit');
   const killServer = () => serverProcess.kill('SIGKILL');
   process.on('exit', killServer);
-  exited.then(() => process.off('exit', killServer));
+  exitPromise.then(() => process.off('exit', killServer));
 
   const address = await new Promise((resolve, reject) => {
     readline.createInterface({ input: serverProcess.stdout }).on('line', (line) => {
@@ -27,12 +27,14 @@ async function startServer({ executablePath, databaseUrl, variables, onLogEntry 
       if (entry.message === 'listening') resolve(entry.address);
       onLogEntry?.(entry);
     });
-    exited.then(([status]) => reject(new Error(`precepta-server exited with status ${status}`)));
+    exitPromise.then(([status]) =>
+      reject(new Error(`precepta-server exited with status ${status}`)),
+    );
   });
 
   async function stopServer(signal = 'SIGINT') {
     serverProcess.kill(signal);
-    await exited;
+    await exitPromise;
   }
 
   const baseUrl = `http://127.0.0.1:${address.split(':').at(-1)}`;

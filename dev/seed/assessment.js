@@ -1,5 +1,3 @@
-const dayjs = require('dayjs');
-
 const {
   backdateEvaluations,
   buildAnswers,
@@ -7,6 +5,7 @@ const {
   submitEvaluation,
 } = require('./evaluationSteps');
 const { seedQuizzes } = require('./quizzes');
+const { getEndOfDay } = require('../lib/relativeDates');
 
 // When each past round of reviews was due, and how far below today's level the trainee was.
 const PAST_ROUNDS = [
@@ -30,7 +29,7 @@ async function submitSelfAssessments({ coordinator }, template, participants, ro
   const { items } = await coordinator.api.post('/admin/evaluations', {
     templateId: template.id,
     evaluatorIds: participants.map((trainee) => trainee.id),
-    dueAt: dayjs().add(round.dueInDays, 'day').endOf('day').toISOString(),
+    dueAt: getEndOfDay(round.dueInDays),
   });
   const { questions } = await coordinator.api.get(`/evaluations/${items[0].id}`);
 

@@ -1,8 +1,7 @@
-const { randomUUID } = require('node:crypto');
-
 const dayjs = require('dayjs');
 
-const { getDate, getInstant } = require('../lib/relativeDates');
+const { getDate, getInterval } = require('../lib/relativeDates');
+const { createSyncedRecord } = require('../lib/syncedWrites');
 
 const DAYS_PER_WEEK = 7;
 const LAST_DAY_OFF = -6;
@@ -36,12 +35,7 @@ const PLANS_BY_USERNAME = {
 };
 
 function buildShift(day, startTime, hours, shiftType) {
-  const start = dayjs(getInstant(day, startTime));
-  return { start: start.toISOString(), end: start.add(hours, 'hour').toISOString(), shiftType };
-}
-
-function createRecord({ api }, path, fields) {
-  return api.post(path, { id: randomUUID(), writeId: randomUUID(), revision: 1, ...fields });
+  return { ...getInterval(day, startTime, hours), shiftType };
 }
 
 /** Scheduled call replaces the usual shift of its day and of the next. */
@@ -67,12 +61,12 @@ async function logHistory(trainee) {
 
   const entries = [];
   for (const shift of buildPlannedShifts(plan, scheduledShifts)) {
-    entries.push(await createRecord(trainee, '/duty-entries', shift));
+    entries.push(await createSyncedRecord(trainee, '/duty-entries', shift));
   }
 
   if (leave) {
     const dates = { startDate: getDate(leave.firstDay), endDate: getDate(leave.lastDay) };
-    await createRecord(trainee, '/leave-periods', dates);
+    await createSyncedRecord(trainee, '/leave-periods', dates);
   }
   if (explanation) {
     const { items: violations } = await trainee.api.get('/violations');
@@ -103,7 +97,7 @@ async function seedDutyHours({ coordinator, trainees, accounts: { arivera } }) {
   });
 
   const mistakenShift = buildShift(LAST_DAY_OFF, '06:30', 12, 'regular');
-  const { id, revision } = await createRecord(arivera, '/duty-entries', mistakenShift);
+  const { id, revision } = await createSyncedRecord(arivera, '/duty-entries', mistakenShift);
   await api.post(`/admin/duty-entries/${id}/reject`, {
     revision,
     reason: 'This was your day off.',

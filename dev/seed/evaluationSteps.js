@@ -1,9 +1,8 @@
 // Takes seeded evaluations through their states.
-const { randomUUID } = require('node:crypto');
-
-const dayjs = require('dayjs');
 
 const { runSql } = require('../lib/database');
+const { getEndOfDay } = require('../lib/relativeDates');
+const { writeEvaluation } = require('../lib/syncedWrites');
 
 const COMMENTS = [
   'Well prepared on rounds and calm with sick patients. Next step: commit to a plan before asking for mine.',
@@ -29,7 +28,7 @@ function buildAnswers(questions, { level = 3, variant = 0, comments = COMMENTS }
 }
 
 async function assignEvaluation(coordinator, { template, evaluator, subject, dueInDays }) {
-  const dueAt = dayjs().add(dueInDays, 'day').endOf('day').toISOString();
+  const dueAt = getEndOfDay(dueInDays);
   const { items } = await coordinator.api.post('/admin/evaluations', {
     templateId: template.id,
     evaluatorIds: [evaluator.id],
@@ -40,13 +39,7 @@ async function assignEvaluation(coordinator, { template, evaluator, subject, due
 }
 
 function saveAnswers({ id, evaluator }, answers, status, otherFields) {
-  return evaluator.api.put(`/evaluations/${id}`, {
-    writeId: randomUUID(),
-    revision: 1,
-    answers,
-    status,
-    ...otherFields,
-  });
+  return writeEvaluation(evaluator, id, { answers, status, ...otherFields });
 }
 
 async function submitEvaluation(coordinator, { level, variant, comments, ...assignment }) {

@@ -1,7 +1,6 @@
-const { randomUUID } = require('node:crypto');
-
 const { runSql } = require('../lib/database');
 const { getDate } = require('../lib/relativeDates');
+const { createSyncedRecord } = require('../lib/syncedWrites');
 
 // Name, required count and a typical note.
 const PROCEDURE_TYPES = [
@@ -50,10 +49,7 @@ function getCyclicItem(items, index) {
 }
 
 function saveLog(trainee, path, daysAgo, fields) {
-  return trainee.api.post(path, {
-    id: randomUUID(),
-    writeId: randomUUID(),
-    revision: 1,
+  return createSyncedRecord(trainee, path, {
     date: getDate(-daysAgo),
     ageBand: getCyclicItem(AGE_BANDS, daysAgo + 1),
     ...fields,

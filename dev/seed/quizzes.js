@@ -1,6 +1,5 @@
-const dayjs = require('dayjs');
-
 const { runSql } = require('../lib/database');
+const { getEndOfDay } = require('../lib/relativeDates');
 
 // Each question is its text, its options, and the index of the correct one.
 const QUESTIONS_BY_QUIZ = {
@@ -105,7 +104,7 @@ async function seedQuiz(coordinator, { name, dueInDays, finishers, others }) {
   const { items: attempts } = await coordinator.api.post('/admin/quiz-attempts', {
     templateId: template.id,
     userIds: [...finishers, ...others].map((account) => account.id),
-    dueAt: dayjs().add(dueInDays, 'day').endOf('day').toISOString(),
+    dueAt: getEndOfDay(dueInDays),
   });
 
   await Promise.all(

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import dayjs from 'dayjs';
 
+import { createSyncedRecord } from '../../dev/lib/syncedWrites';
 import { ROUTE_NAMES } from '../../src/constants/routeNames';
 import { formatApiDate } from '../../src/utils/dates';
 import {
@@ -14,10 +13,7 @@ import { pressControl, renderApp } from '../support/renderApp';
 
 async function verifyNewProcedure({ admin, trainee }, name) {
   const procedureType = await admin.api.post('/admin/procedure-types', { name, requiredCount: 5 });
-  const log = await trainee.api.post('/procedure-logs', {
-    id: randomUUID(),
-    writeId: randomUUID(),
-    revision: 1,
+  const log = await createSyncedRecord(trainee, '/procedure-logs', {
     date: formatApiDate(dayjs().subtract(1, 'day')),
     procedureTypeId: procedureType.id,
     role: 'performed',

@@ -1,10 +1,11 @@
 const { openApp, tapButton } = require('../browser/appPage');
 const { getTestServer } = require('../support/testProgram');
 
-/** Opens the app on its sign-in screen, in a browser context of its own. */
-async function openNewDevice(browser) {
-  const page = await browser.newPage();
-  await openApp(page, { appUrl: process.env.PRECEPTA_TEST_APP_URL, server: getTestServer() });
+/** Opens the app in a browser context of its own: signed in as `account`, or on Sign-in. */
+async function openNewDevice(browser, { account, timezoneId } = {}) {
+  const page = await browser.newPage({ timezoneId });
+  const webApp = { appUrl: process.env.PRECEPTA_TEST_APP_URL, server: getTestServer() };
+  await openApp(page, webApp, account);
   return page;
 }
 

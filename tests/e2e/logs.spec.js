@@ -1,21 +1,11 @@
 const { expect, test } = require('@playwright/test');
 
-const { openApp, tapButton, tapControl } = require('../browser/appPage');
+const { openNewDevice } = require('./journeySteps');
+const { tapButton, tapControl } = require('../browser/appPage');
 const { createLogProgram, listProcedures } = require('../support/logFixtures');
-const { getTestServer } = require('../support/testProgram');
 
 const LOS_ANGELES = 'America/Los_Angeles';
 const AUCKLAND = 'Pacific/Auckland';
-
-async function openDeviceInTimeZone(browser, account, timezoneId) {
-  const page = await browser.newPage({ timezoneId });
-  await openApp(
-    page,
-    { appUrl: process.env.PRECEPTA_TEST_APP_URL, server: getTestServer() },
-    account,
-  );
-  return page;
-}
 
 for (const [traineeZone, facultyZone] of [
   [LOS_ANGELES, AUCKLAND],
@@ -27,7 +17,7 @@ for (const [traineeZone, facultyZone] of [
     const { trainee, faculty } = await createLogProgram();
 
     await test.step('the trainee logs it', async () => {
-      const page = await openDeviceInTimeZone(browser, trainee, traineeZone);
+      const page = await openNewDevice(browser, { account: trainee, timezoneId: traineeZone });
       await tapControl(page, 'tab', 'Logs');
       await tapButton(page, 'Log a procedure');
       for (const choice of ['Central line', 'Performed', 'Dr. Haddad', '18–64']) {
@@ -41,7 +31,7 @@ for (const [traineeZone, facultyZone] of [
     });
 
     await test.step('the supervisor verifies it', async () => {
-      const page = await openDeviceInTimeZone(browser, faculty, facultyZone);
+      const page = await openNewDevice(browser, { account: faculty, timezoneId: facultyZone });
       await tapButton(page, 'Verify');
       await expect(page.getByText('Tue, Mar 10, 2026')).toBeVisible();
       await tapButton(page, 'Verify');

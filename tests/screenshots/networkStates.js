@@ -1,7 +1,6 @@
 // How a scenario's `network` state is caused, and how the screen must show it.
 const SERVER_ERROR_RESPONSE = {
   status: 503,
-  headers: { 'Access-Control-Allow-Origin': '*' },
   json: { code: 'service_unavailable', message: 'Server busy, try again', detail: 'injected' },
 };
 

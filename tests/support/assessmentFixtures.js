@@ -1,8 +1,7 @@
-const { randomUUID } = require('node:crypto');
-
 const dayjs = require('dayjs');
 
 const { createTestProgram } = require('./testProgram');
+const { writeEvaluation } = require('../../dev/lib/syncedWrites');
 
 const QUIZ_QUESTIONS = [
   {
@@ -87,9 +86,7 @@ async function submitFacultyRating(
     dueAt: dayjs().toISOString(),
     observedOn,
   });
-  return faculty.api.put(`/evaluations/${items[0].id}`, {
-    writeId: randomUUID(),
-    revision: 1,
+  return writeEvaluation(faculty, items[0].id, {
     answers: { [template.questions[0].id]: level },
     status: 'submitted',
   });

@@ -1,26 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import { waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { pickDateOrTime, pressButton, pressControl, pressTab } from './renderApp';
-import { getInstant } from '../../dev/lib/relativeDates';
+import { getInterval } from '../../dev/lib/relativeDates';
+import { createSyncedRecord } from '../../dev/lib/syncedWrites';
 
 export function buildShift(
   daysFromToday,
   { startTime = '07:00', hours = 10, shiftType = 'regular' } = {},
 ) {
-  const start = getInstant(daysFromToday, startTime);
-  return { start, end: dayjs(start).add(hours, 'hour').toISOString(), shiftType };
+  return { ...getInterval(daysFromToday, startTime, hours), shiftType };
 }
 
-export function logShift({ api }, shift) {
-  return api.post('/duty-entries', {
-    id: randomUUID(),
-    writeId: randomUUID(),
-    revision: 1,
-    ...shift,
-  });
+export function logShift(trainee, shift) {
+  return createSyncedRecord(trainee, '/duty-entries', shift);
 }
 
 export function scheduleShift({ admin, trainee }, { start, end, shiftType }) {

@@ -1,8 +1,7 @@
-const { randomUUID } = require('node:crypto');
-
 const dayjs = require('dayjs');
 
 const { createTestProgram } = require('./testProgram');
+const { writeEvaluation } = require('../../dev/lib/syncedWrites');
 
 const DEFAULT_QUESTIONS = [
   { type: 'text', text: 'Comments', required: false },
@@ -41,12 +40,7 @@ async function assignEvaluation({ admin, faculty, trainee, template }, dueInDays
 function saveEvaluation({ faculty, template }, evaluation, { status, comment = 'Steady hands' }) {
   const [textQuestion, yesNoQuestion] = template.questions;
   const answers = { [textQuestion.id]: comment, [yesNoQuestion.id]: 'yes' };
-  return faculty.api.put(`/evaluations/${evaluation.id}`, {
-    writeId: randomUUID(),
-    revision: 1,
-    answers,
-    status,
-  });
+  return writeEvaluation(faculty, evaluation.id, { answers, status });
 }
 
 async function submitEvaluation(program, dueInDays) {

@@ -1,7 +1,6 @@
-const { randomUUID } = require('node:crypto');
-
 const { createTestProgram } = require('./testProgram');
 const { getDate } = require('../../dev/lib/relativeDates');
+const { createSyncedRecord } = require('../../dev/lib/syncedWrites');
 
 /** Creates a program with a trainee, a faculty member, "Central line" and "Paracentesis". */
 async function createLogProgram() {
@@ -19,10 +18,7 @@ async function createLogProgram() {
 }
 
 function saveLog({ trainee, faculty }, path, fields) {
-  return trainee.api.post(path, {
-    id: randomUUID(),
-    writeId: randomUUID(),
-    revision: 1,
+  return createSyncedRecord(trainee, path, {
     date: getDate(-1),
     ageBand: '18_64',
     supervisorId: faculty.id,

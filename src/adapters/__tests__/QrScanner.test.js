@@ -19,14 +19,20 @@ test('starts no camera while the permission dialog is open', () => {
   expect(screen.queryByTestId('camera')).toBeNull();
 });
 
-test('reads QR codes only, and reports their text', async () => {
-  const onScan = jest.fn();
-  renderScanner(CAMERA_PERMISSIONS.granted, { onScan });
+test('scans for QR codes only', async () => {
+  renderScanner(CAMERA_PERMISSIONS.granted);
+
   const camera = await screen.findByTestId('camera');
 
-  fireEvent(camera, 'barcodeScanned', { type: 'qr', data: 'session:1:2' });
-
   expect(camera).toHaveProp('barcodeScannerSettings', { barcodeTypes: ['qr'] });
+});
+
+test('reports the text of a scanned code', async () => {
+  const onScan = jest.fn();
+  renderScanner(CAMERA_PERMISSIONS.granted, { onScan });
+
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data: 'session:1:2' });
+
   expect(onScan).toHaveBeenCalledWith('session:1:2');
 });
 

@@ -23,14 +23,22 @@ test('lists nothing before the first download', async () => {
   expect(await fileStore.listFiles()).toEqual([]);
 });
 
-test('downloads with the given headers, and reports progress and size in bytes', async () => {
-  const onProgress = jest.fn();
-
-  const byteCount = await downloadText('letter', 'abc', onProgress);
+test('downloads with the given headers', async () => {
+  await downloadText('letter', 'abc');
 
   expect(downloadFileAsync.mock.lastCall[2].headers).toEqual(REQUEST.headers);
+});
+
+test('reports a download’s progress in bytes', async () => {
+  const onProgress = jest.fn();
+
+  await downloadText('letter', 'abc', onProgress);
+
   expect(onProgress).toHaveBeenCalledWith(3);
-  expect(byteCount).toBe(3);
+});
+
+test('returns the size of a downloaded file', async () => {
+  expect(await downloadText('letter', 'abc')).toBe(3);
 });
 
 test('reads a file under its new name', async () => {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 
 import { createPushService } from '../pushService';
@@ -12,13 +13,23 @@ const SYSTEM_NOTIFICATION = { request: { content: { data: NOTIFICATION } } };
 const pushService = createPushService();
 const handler = jest.fn();
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+});
 
-test('asks for permission once, and keeps one token per install', async () => {
+test('asks for permission once', async () => {
+  await pushService.register();
+
+  await pushService.register();
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('keeps one token per install', async () => {
   const token = await pushService.register();
 
   expect(await createPushService().register()).toBe(token);
-  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('reports a denied permission', async () => {

@@ -1,6 +1,5 @@
 const { tapButton } = require('../../browser/appPage');
 
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 const CONTENT_URL_PATTERN = '**/documents/*/content';
 
 const ownPortfolio = { username: 'arivera', route: 'Portfolio' };
@@ -51,7 +50,7 @@ function buildAlteredDownload(convertBody, expectedTitle) {
   return async (page) => {
     await page.route(CONTENT_URL_PATTERN, async (route) => {
       const body = convertBody(await (await route.fetch()).body());
-      await route.fulfill({ headers: CORS_HEADERS, body });
+      await route.fulfill({ body });
     });
     await tapButton(page, /^Semiannual review/);
     await page.getByText(expectedTitle).waitFor();

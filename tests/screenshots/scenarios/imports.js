@@ -40,7 +40,6 @@ function buildPreviewScenario(name, kind, lines, finishPreparation) {
 async function simulateRosterImport(page) {
   await page.route('**/admin/users/import', (route) =>
     route.fulfill({
-      headers: { 'Access-Control-Allow-Origin': '*' },
       json: {
         rows: [
           {

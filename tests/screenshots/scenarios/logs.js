@@ -2,7 +2,6 @@ const { openRoute, tapButton, tapControl } = require('../../browser/appPage');
 
 const REFUSAL_RESPONSE = {
   status: 422,
-  headers: { 'Access-Control-Allow-Origin': '*' },
   json: {
     code: 'validation_failed',
     field: 'supervisorId',

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createSyncedRecord } from '../../../../dev/lib/syncedWrites';
 import {
   createEvaluationProgram,
   submitEvaluation,
@@ -30,10 +29,7 @@ async function shareExport({ shareSheet }) {
 
 test('shares own patient logs with their byte-order mark', async () => {
   const { trainee, device } = await renderOwnExports();
-  await trainee.api.post('/patient-logs', {
-    id: randomUUID(),
-    writeId: randomUUID(),
-    revision: 1,
+  await createSyncedRecord(trainee, '/patient-logs', {
     date: formatApiDate(),
     setting: 'icu',
     diagnosis: 'Guillain–Barré syndrome',
