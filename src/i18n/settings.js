@@ -21,5 +21,6 @@ export const settingsStrings = {
   formatUnsentCount: (count) => `${formatCount(count, 'item')} not sent yet`,
   formatUnsentWarning: (count) =>
     `You have ${formatCount(count, 'unsent item')}. Unsent items stay on this phone, and are sent the next time you sign in here.`,
+  formatUsername: (username) => `Signed in as ${username}`,
   formatVersion: (version) => `Precepta ${version}`,
 };

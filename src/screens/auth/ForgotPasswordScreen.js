@@ -31,6 +31,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
     sendRequest: (_apiClient, account) => requestPasswordReset(httpClient, account),
     form,
   });
+  const submitForm = form.handleSubmit((account) => requestCode.mutate(account));
 
   if (requestCode.isSuccess) {
     return (
@@ -45,16 +46,12 @@ export function ForgotPasswordScreen({ navigation, route }) {
     <Screen
       title={authStrings.forgotTitle}
       footer={
-        <Button
-          label={authStrings.sendCode}
-          isBusy={requestCode.isPending}
-          onPress={form.handleSubmit((account) => requestCode.mutate(account))}
-        />
+        <Button label={authStrings.sendCode} isBusy={requestCode.isPending} onPress={submitForm} />
       }
     >
       <ScrollBody gap="lg">
         <AppText color="textSecondary">{authStrings.forgotIntroduction}</AppText>
-        <AccountFields control={form.control} />
+        <AccountFields control={form.control} enterKeyHint="send" onSubmitEditing={submitForm} />
       </ScrollBody>
     </Screen>
   );

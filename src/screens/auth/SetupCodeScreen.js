@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
+import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useServices } from '../../hooks/useServices';
 import { authStrings } from '../../i18n/auth';
@@ -16,6 +17,9 @@ import { buildNameRules } from '../../utils/formRules';
 
 export function SetupCodeScreen({ route }) {
   const { session } = useServices();
+  const [setupCodeRef, nextToSetupCode] = useNextField();
+  const [passwordRef, nextToPassword] = useNextField();
+
   const form = useForm({
     defaultValues: {
       institutionCode: '',
@@ -31,6 +35,7 @@ export function SetupCodeScreen({ route }) {
     sendRequest: (_apiClient, values) => session.redeemSetupCode(values),
     form,
   });
+  const submitForm = handleSubmit((values) => redeemCode.mutate(values));
 
   return (
     <Screen
@@ -39,13 +44,13 @@ export function SetupCodeScreen({ route }) {
         <Button
           label={authStrings.setPassword}
           isBusy={redeemCode.isPending}
-          onPress={handleSubmit((values) => redeemCode.mutate(values))}
+          onPress={submitForm}
         />
       }
     >
       <ScrollBody gap="lg">
         <AppText color="textSecondary">{authStrings.setupIntroduction}</AppText>
-        <AccountFields control={control} />
+        <AccountFields control={control} {...nextToSetupCode} />
         <ControlledField
           control={control}
           name="setupCode"
@@ -56,8 +61,16 @@ export function SetupCodeScreen({ route }) {
           autoCapitalize="characters"
           autoComplete="one-time-code"
           autoCorrect={false}
+          ref={setupCodeRef}
+          {...nextToPassword}
         />
-        <NewPasswordField control={control} name="password" />
+        <NewPasswordField
+          control={control}
+          name="password"
+          ref={passwordRef}
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
         <ControlledField
           control={control}
           name="isRemembered"

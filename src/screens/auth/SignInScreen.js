@@ -17,6 +17,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { PasswordField } from '../../components/TextField';
 import { SPACE } from '../../constants/designTokens';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from '../../hooks/useStyles';
@@ -34,6 +35,7 @@ export function SignInScreen({ navigation }) {
   const isFocused = useIsFocused();
   const { session, sessionStore } = useServices();
   const expiredIdentity = useStore(sessionStore, (state) => state.expiredIdentity);
+  const [passwordRef, nextToPassword] = useNextField();
 
   const { control, handleSubmit, getValues } = useForm({
     defaultValues: {
@@ -81,7 +83,7 @@ export function SignInScreen({ navigation }) {
               message={authStrings.sessionEndedMessage}
             />
           )}
-          <AccountFields control={control} />
+          <AccountFields control={control} {...nextToPassword} />
           <Column gap="sm">
             <ControlledField
               control={control}
@@ -90,6 +92,7 @@ export function SignInScreen({ navigation }) {
               component={PasswordField}
               label={authStrings.password}
               autoComplete="current-password"
+              ref={passwordRef}
               enterKeyHint="go"
               onSubmitEditing={submitForm}
             />

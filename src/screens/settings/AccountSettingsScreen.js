@@ -92,7 +92,12 @@ export function AccountSettingsScreen() {
           label={settingsStrings.signOut}
           onPress={confirmSignOut}
         />
-        <Footnote>{settingsStrings.formatVersion(Constants.expoConfig.version)}</Footnote>
+        <Footnote>
+          {joinDetails(
+            settingsStrings.formatUsername(user.username),
+            settingsStrings.formatVersion(Constants.expoConfig.version),
+          )}
+        </Footnote>
       </ScrollBody>
     </Screen>
   );

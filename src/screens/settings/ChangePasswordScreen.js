@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { PasswordField } from '../../components/TextField';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useServices } from '../../hooks/useServices';
 import { authStrings } from '../../i18n/auth';
@@ -18,6 +19,7 @@ export function ChangePasswordScreen() {
   const { session } = useServices();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const [newPasswordRef, nextToNewPassword] = useNextField();
 
   const change = useServerMutation({
     sendRequest: changePassword,
@@ -48,8 +50,9 @@ export function ChangePasswordScreen() {
           component={PasswordField}
           label={settingsStrings.currentPassword}
           autoComplete="current-password"
+          {...nextToNewPassword}
         />
-        <NewPasswordField control={form.control} name="newPassword" />
+        <NewPasswordField control={form.control} name="newPassword" ref={newPasswordRef} />
         <Notice
           tone="info"
           icon="information-circle-outline"

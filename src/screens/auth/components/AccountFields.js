@@ -1,10 +1,13 @@
 import { ControlledField } from '../../../components/ControlledField';
 import { TextField } from '../../../components/TextField';
+import { useNextField } from '../../../hooks/useNextField';
 import { authStrings } from '../../../i18n/auth';
 import { buildNameRules } from '../../../utils/formRules';
 
-/** The two fields that name an account. */
-export function AccountFields({ control }) {
+/** The two fields that name an account. The other props go to the second, the username. */
+export function AccountFields({ control, ...usernameProps }) {
+  const [usernameRef, nextToUsername] = useNextField();
+
   return (
     <>
       <ControlledField
@@ -16,6 +19,7 @@ export function AccountFields({ control }) {
         icon="business-outline"
         autoCapitalize="characters"
         autoCorrect={false}
+        {...nextToUsername}
       />
       <ControlledField
         control={control}
@@ -27,6 +31,8 @@ export function AccountFields({ control }) {
         autoCapitalize="none"
         autoComplete="username"
         autoCorrect={false}
+        ref={usernameRef}
+        {...usernameProps}
       />
     </>
   );

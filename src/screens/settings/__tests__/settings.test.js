@@ -20,6 +20,14 @@ async function submitPasswordChange({ currentPassword }) {
   return device;
 }
 
+test('the username is shown, which the next sign-in needs', async () => {
+  const { admin } = await createTestProgram();
+
+  await renderApp(admin, { route: ROUTE_NAMES.accountSettings });
+
+  expect(await screen.findByText(/^Signed in as dbrooks/)).toBeOnTheScreen();
+});
+
 test('the chosen theme applies after a restart', async () => {
   const { admin } = await createTestProgram();
   const { device } = await renderApp(admin, { route: ROUTE_NAMES.accountSettings });
