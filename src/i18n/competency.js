@@ -2,7 +2,6 @@ export const competencyStrings = {
   title: 'Competency report',
   person: 'Person',
   procedure: 'Procedure',
-  choosePerson: 'Choose a person',
   chooseProcedure: 'Choose a procedure',
   thresholdMet: 'Threshold met',
   thresholdNotMet: 'Threshold not met',
@@ -13,8 +12,8 @@ export const competencyStrings = {
   otherProcedures: 'Other procedures',
   viewLogs: 'View logs',
   progress: 'Competency progress',
-  noPersonTitle: 'Check anyone’s procedures',
-  noPersonMessage: 'Choose a person to see which procedure thresholds they have met.',
+  otherPeople: 'Faculty and staff',
+  choosePersonHint: 'Choose a person to see which procedure thresholds they have met.',
   noTypesTitle: 'No procedures to report',
   noTypesMessage: 'This person’s program hasn’t listed any procedures yet.',
 

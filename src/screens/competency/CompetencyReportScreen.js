@@ -1,21 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { PersonList } from './components/PersonList';
 import { PickerRow } from './components/PickerRow';
-import { ThresholdCard } from './components/ThresholdCard';
-import { ThresholdRow } from './components/ThresholdRow';
+import { ReportList } from './components/ReportList';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryList } from '../../components/QueryList';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { usePeopleOptions } from '../../hooks/usePeopleOptions';
 import { useSession } from '../../hooks/useSession';
 import { competencyStrings } from '../../i18n/competency';
-import { getCompetencyReportsQuery } from '../../services/competencyApi';
 import { formatRoles } from '../../utils/people';
 import { joinDetails } from '../../utils/text';
 
@@ -48,89 +42,20 @@ export function CompetencyReportScreen({ navigation, route }) {
           personRow={personRow}
         />
       ) : (
-        <ScrollBody>
-          <RowGroup>{personRow}</RowGroup>
-          <EmptyState
-            icon="ribbon-outline"
-            title={competencyStrings.noPersonTitle}
-            message={competencyStrings.noPersonMessage}
-          />
-        </ScrollBody>
+        <PersonList people={people} query={query} onChoose={setUserId} />
       )}
     </Screen>
   );
 }
 
 function PersonRow({ person, picker }) {
-  const placeholder = picker.value ? competencyStrings.person : competencyStrings.choosePerson;
-
   return (
     <PickerRow
       icon="person-outline"
       leading={person && <Avatar name={person.displayName} />}
-      title={person?.displayName ?? placeholder}
+      title={person?.displayName ?? competencyStrings.person}
       subtitle={person && joinDetails(person.programName, formatRoles(person))}
       picker={{ title: competencyStrings.person, ...picker }}
-    />
-  );
-}
-
-function ReportList({ userId, initialTypeId, personRow }) {
-  const [typeId, setTypeId] = useState(initialTypeId);
-  const listRef = useRef(null);
-  // Other people's logs publish no change to this user, so a cached report may be out of date.
-  const query = useQuery({ ...getCompetencyReportsQuery(userId), staleTime: 0 });
-
-  const reports = query.data ?? [];
-  const selectedReport = reports.find((report) => report.procedureTypeId === typeId);
-
-  function selectReport(report) {
-    setTypeId(report.procedureTypeId);
-    listRef.current.scrollToOffset({ offset: 0 });
-  }
-
-  const header = (
-    <>
-      <RowGroup>
-        {personRow}
-        {reports.length > 0 && (
-          <PickerRow
-            icon="medkit-outline"
-            title={selectedReport?.procedureType ?? competencyStrings.chooseProcedure}
-            subtitle={selectedReport && competencyStrings.procedure}
-            picker={{
-              title: competencyStrings.procedure,
-              options: reports.map((report) => ({
-                value: report.procedureTypeId,
-                label: report.procedureType,
-              })),
-              value: selectedReport?.procedureTypeId,
-              onChange: setTypeId,
-            }}
-          />
-        )}
-      </RowGroup>
-      {selectedReport && <ThresholdCard report={selectedReport} />}
-    </>
-  );
-
-  return (
-    <QueryList
-      ref={listRef}
-      query={query}
-      items={query.data?.filter((report) => report !== selectedReport)}
-      header={header}
-      getKey={(report) => report.procedureTypeId}
-      getSectionTitle={() =>
-        selectedReport ? competencyStrings.otherProcedures : competencyStrings.allProcedures
-      }
-      renderItem={(report) => <ThresholdRow report={report} onPress={() => selectReport(report)} />}
-      empty={{
-        icon: 'ribbon-outline',
-        title: competencyStrings.noTypesTitle,
-        message: competencyStrings.noTypesMessage,
-      }}
-      {...(selectedReport && { ListEmptyComponent: null })}
     />
   );
 }
