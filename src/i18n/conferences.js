@@ -127,8 +127,11 @@ export const attendanceStrings = {
   emptyTitle: 'No attendance yet',
   emptyMessage: 'Conferences appear here after check-in.',
 
+  programTitle: 'Attendance for others',
   views: { held: 'Held', upcoming: 'Upcoming', people: 'By person' },
-  periods: { academicYear: 'Since July 1', quarter: '90 days', month: '30 days' },
+  period: 'Period',
+  academicYear: 'Since July 1',
+  periods: { quarter: 'Last 90 days', month: 'Last 30 days' },
   role: 'Role',
   noPeopleTitle: 'Nobody here yet',
   noPeopleMessage: 'Add people to your program to see how often they attend.',

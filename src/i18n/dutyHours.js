@@ -21,6 +21,7 @@ export const dutyStrings = {
   allShiftTypes: 'All shifts',
 
   withinLimits: 'Within limits',
+  summaryOutdated: 'Updates on sync',
   summaryUnavailable: 'Couldn’t load the average',
   averageProgress: 'Weekly average as a share of the limit',
   formatAverageTitle: (weekCount) => `${weekCount}-week average`,
@@ -31,7 +32,11 @@ export const dutyStrings = {
     `${count} required in ${formatCount(weekCount, 'week')}`,
   formatChartLabel: (days) => `Hours this week: ${days.join(', ')}`,
 
-  usualShift: 'Your usual shift',
+  usualShifts: {
+    regular: 'Your usual shift',
+    call: 'Your usual call',
+    moonlighting: 'Your usual moonlighting',
+  },
   add: 'Add',
   addUsualShift: 'Add your usual shift',
   formatLogged: (description) => `Logged ${description}`,

@@ -24,6 +24,14 @@ export function combineDateAndTime(date, time) {
   return dayjs(`${date}T${time}`);
 }
 
+/** Returns the instants `{ start, end }` of two HH:mm times on a YYYY-MM-DD `date`. */
+export function buildTimeRange(date, startTime, endTime) {
+  return {
+    start: combineDateAndTime(date, startTime).toISOString(),
+    end: combineDateAndTime(date, endTime).toISOString(),
+  };
+}
+
 /** Returns the last second of `date`, the instant at which work due on that date is late. */
 export function getDueInstant(date) {
   return dayjs(date).endOf('day').millisecond(0).toISOString();
@@ -83,9 +91,14 @@ export function formatDateTime(value) {
   return `${formatDate(value)}, ${formatTime(value)}`;
 }
 
+/** "14:00" for an instant of today, and otherwise "Jan 5". */
+export function formatTimeOrDate(value) {
+  return countDaysFromToday(value) === 0 ? formatTime(value) : formatDate(value);
+}
+
 /** "Tue 07:00" */
 export function formatWeekdayTime(value) {
-  return `${dayjs(value).format('ddd')} ${formatTime(value)}`;
+  return `${dayjs(value).format('ddd')}\u00a0${formatTime(value)}`;
 }
 
 /** "January 2027" */
@@ -101,10 +114,12 @@ export function formatDateRange(start, end) {
   return `${isSameYear ? dayjs(start).format('MMM D') : formatDate(start)} – ${formatDate(end)}`;
 }
 
-/** "06:30–18:30", or "19:00 – Sat 07:00" for an end on another day. */
+/** "06:30–18:30", "1:00–5:00 PM", or "19:00 – Sat 07:00" for an end on another day. */
 export function formatTimeRange(start, end) {
-  if (dayjs(start).isSame(end, 'day')) return `${formatTime(start)}–${formatTime(end)}`;
-  return `${formatTime(start)} – ${formatWeekdayTime(end)}`;
+  if (!dayjs(start).isSame(end, 'day')) return `${formatTime(start)} – ${formatWeekdayTime(end)}`;
+
+  const endMeridiem = dayjs(end).format('\u00a0A');
+  return `${formatTime(start).replace(endMeridiem, '')}–${formatTime(end)}`;
 }
 
 /** "due today", "due Mon" within a week, or "due Jan 22" */

@@ -13,8 +13,10 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { commonStrings } from '../../i18n/common';
 import { checkInStrings } from '../../i18n/conferences';
 import { getConferenceQuery } from '../../services/conferencesApi';
+import { ERROR_CODES } from '../../services/errors';
 
 const CODE_LENGTH = 6;
 
@@ -23,7 +25,7 @@ function validateCode(code) {
   return code.replace(/[\s-]/g, '').length === CODE_LENGTH || checkInStrings.codeIncomplete;
 }
 
-export function CheckInScreen({ route }) {
+export function CheckInScreen({ navigation, route }) {
   const conferenceId = route.params?.conferenceId;
   const conferenceQuery = useQuery({
     ...getConferenceQuery(conferenceId),
@@ -34,6 +36,7 @@ export function CheckInScreen({ route }) {
   const form = useForm({ defaultValues: { code: '' } });
   const checkIn = useCheckIn(form);
   const submitForm = form.handleSubmit(checkIn.submitCode);
+  const isAlreadyCheckedIn = checkIn.error?.code === ERROR_CODES.alreadyCheckedIn;
 
   return (
     <Screen
@@ -41,11 +44,15 @@ export function CheckInScreen({ route }) {
       eyebrow={conferenceQuery.data?.title}
       title={checkInStrings.checkIn}
       footer={
-        <Button
-          label={checkInStrings.submitCode}
-          isBusy={checkIn.isPending && !checkIn.isScan}
-          onPress={submitForm}
-        />
+        isAlreadyCheckedIn ? (
+          <Button label={commonStrings.done} onPress={navigation.goBack} />
+        ) : (
+          <Button
+            label={checkInStrings.submitCode}
+            isBusy={checkIn.isPending && !checkIn.isScan}
+            onPress={submitForm}
+          />
+        )
       }
     >
       <ScrollBody gap="lg">
@@ -63,7 +70,7 @@ export function CheckInScreen({ route }) {
         <ControlledField
           control={form.control}
           name="code"
-          rules={{ validate: validateCode }}
+          rules={{ validate: validateCode, onChange: checkIn.clearRefusal }}
           component={TextField}
           icon="keypad-outline"
           label={checkInStrings.code}

@@ -1,18 +1,17 @@
 import { useState } from 'react';
 
-import {
-  AttendanceRateFilter,
-  AttendanceRateList,
-  DEFAULT_RATE_FILTER,
-} from './components/AttendanceRateList';
+import { AttendanceRateFilter } from './components/AttendanceRateFilter';
+import { AttendanceRateList } from './components/AttendanceRateList';
 import { ManagedConferenceList } from './components/ManagedConferenceList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { USER_ROLES } from '../../constants/roles';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { attendanceStrings, programConferenceStrings } from '../../i18n/conferences';
 import { buildOptions } from '../../utils/collections';
 
 const VIEW_OPTIONS = buildOptions(attendanceStrings.views);
+const DEFAULT_RATE_FILTER = { role: USER_ROLES.trainee, period: null };
 
 export function ProgramAttendanceScreen({ navigation }) {
   const [view, setView] = useState('held');
@@ -24,7 +23,7 @@ export function ProgramAttendanceScreen({ navigation }) {
 
   return (
     <Screen
-      title={attendanceStrings.title}
+      title={attendanceStrings.programTitle}
       toolbar={
         <>
           <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />

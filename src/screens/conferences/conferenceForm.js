@@ -1,6 +1,5 @@
 // Converts between conferences and the values of their form.
-import { formatApiDate } from '../../utils/dates';
-import { buildTimeRange } from '../schedules/components/TimeRangeField';
+import { buildTimeRange, formatApiDate } from '../../utils/dates';
 
 const DEFAULT_START_TIME = '12:00';
 const DEFAULT_END_TIME = '13:00';

@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { listPendingEntries } from './components/DutyWeekCard';
 import { DutyWeekList } from './components/DutyWeekList';
 import { MissingHoursList } from './components/MissingHoursList';
 import { TraineeFilterChip } from './components/TraineeFilterChip';
 import { useEntryVerification } from './hooks/useEntryVerification';
+import { isPending } from './shifts';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/ChipGroup';
 import { Screen } from '../../components/Screen';
@@ -68,7 +68,7 @@ export function HourVerificationScreen() {
 function ApproveAllButton({ weeks }) {
   const { requestConfirmation } = useFeedback();
   const { verify } = useEntryVerification();
-  const entries = weeks.flatMap(listPendingEntries).slice(0, MAX_ID_COUNT);
+  const entries = weeks.flatMap((week) => week.entries.filter(isPending)).slice(0, MAX_ID_COUNT);
 
   async function approveAll() {
     const isConfirmed = await requestConfirmation({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -42,6 +42,7 @@ function LeaveForm({ period }) {
     },
   });
   const leaveScreen = useLeaveGuard(formState.isDirty);
+  const firstDate = useWatch({ control, name: 'startDate' });
 
   function keepEndAfterStart() {
     const { startDate, endDate } = getValues();
@@ -103,6 +104,7 @@ function LeaveForm({ period }) {
           }}
           component={DateField}
           label={leaveStrings.lastDay}
+          minDate={firstDate}
         />
       </ScrollBody>
     </Screen>

@@ -1,5 +1,6 @@
 import { DiagnosisField } from './components/DiagnosisField';
-import { AgeBandField, LogDateField, SupervisorField } from './components/LogFields';
+import { AgeBandField, LogDateField } from './components/LogFields';
+import { SupervisorField } from './components/SupervisorField';
 import { useLogForm } from './hooks/useLogForm';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';

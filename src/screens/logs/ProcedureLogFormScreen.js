@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
-import { AgeBandField, LogDateField, SupervisorField } from './components/LogFields';
+import { AgeBandField, LogDateField } from './components/LogFields';
 import { QuickPickField } from './components/QuickPickField';
+import { SupervisorField } from './components/SupervisorField';
 import { useLogForm } from './hooks/useLogForm';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';

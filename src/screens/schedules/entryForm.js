@@ -1,10 +1,9 @@
 // Converts between schedule entries and the values of their form.
 import dayjs from 'dayjs';
 
-import { buildTimeRange } from './components/TimeRangeField';
 import { isRotation } from './scheduleEntries';
 import { scheduleStrings } from '../../i18n/schedules';
-import { formatApiDate } from '../../utils/dates';
+import { buildTimeRange, formatApiDate } from '../../utils/dates';
 
 const DEFAULT_START_TIME = '08:00';
 const DEFAULT_END_TIME = '12:00';

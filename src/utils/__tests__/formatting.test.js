@@ -1,6 +1,8 @@
-import { formatApiDate, formatDateRange, getWeekStart } from '../dates';
+import { formatApiDate, formatDateRange, formatTimeRange, getWeekStart } from '../dates';
 import { formatInitials, formatShortName } from '../people';
 import { filterBySearch } from '../text';
+
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
 
 test.each([
   ['Ana Rivera', 'AR', 'Ana'],
@@ -30,4 +32,12 @@ test.each([
   ['2019-12-30', '2020-01-05', 'Dec 30, 2019 – Jan 5, 2020'],
 ])('formats the range from %s to %s', (startDate, endDate, expectedText) => {
   expect(formatDateRange(startDate, endDate)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01-08T13:00', '2027-01-08T17:00', '1:00–5:00 PM'],
+  ['2027-01-08T07:00', '2027-01-08T17:00', '7:00 AM–5:00 PM'],
+  ['2027-01-08T07:00', '2027-01-09T07:00', '7:00 AM – Sat 7:00 AM'],
+])('formats the times from %s to %s', (start, end, expectedText) => {
+  expect(formatTimeRange(start, end).replaceAll('\u00a0', ' ')).toBe(expectedText);
 });

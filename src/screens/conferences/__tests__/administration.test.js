@@ -157,7 +157,8 @@ test('shows each trainee’s attendance rate', async () => {
   await renderApp(program.admin, { route: ROUTE_NAMES.programAttendance });
 
   await pressControl('tab', 'By person');
-  await pressControl('radio', '30 days');
+  await pressButton('Since July 1');
+  await pressControl('radio', 'Last 30 days');
 
   expect(await screen.findByText('PGY-2 · attended 1 of 2')).toBeOnTheScreen();
   expect(screen.getByText('50%')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ async function openScanner({ minutesFromNow, adapters } = {}) {
   const program = await createTraineeProgram();
   const conference = await createConference(program, { minutesFromNow });
   const app = await renderApp(program.trainee, { route: ROUTE_NAMES.checkIn, adapters });
-  return { ...app, conference };
+  return { ...program, ...app, conference };
 }
 
 test('checks in from the panel on Home, and then shows the conference', async () => {
@@ -94,6 +94,27 @@ test.each([
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   expect(screen.getByLabelText('Session code')).toHaveDisplayValue(code);
+});
+
+describe('after a repeated scan', () => {
+  beforeEach(async () => {
+    const { trainee, conference } = await openScanner();
+    await trainee.api.post('/attendance', { code: conference.code });
+    await scanQrCode(conference.qrPayload);
+    await screen.findByText('Already checked in');
+  });
+
+  test('Done closes the scanner', async () => {
+    await pressButton('Done');
+
+    expect(await screen.findByText('Hello, Ana')).toBeOnTheScreen();
+  });
+
+  test('another code can still be typed', async () => {
+    await typeSessionCode('000000');
+
+    expect(await screen.findByText('This is not one of our codes')).toBeOnTheScreen();
+  });
 });
 
 test('lists a check-in in the attendance history', async () => {

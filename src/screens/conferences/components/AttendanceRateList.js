@@ -3,31 +3,19 @@ import dayjs from 'dayjs';
 
 import { RateBar } from './RateBar';
 import { Avatar } from '../../../components/Avatar';
-import { ChipGroup } from '../../../components/ChipGroup';
 import { LinkRow } from '../../../components/LinkRow';
-import { PickerChip } from '../../../components/PickerField';
 import { QueryList } from '../../../components/QueryList';
-import { USER_ROLES } from '../../../constants/roles';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
-import { commonStrings } from '../../../i18n/common';
 import { attendanceStrings } from '../../../i18n/conferences';
 import { getAttendanceRatesQuery } from '../../../services/attendanceApi';
-import { buildOptions } from '../../../utils/collections';
 import { formatApiDate, getAcademicYearStart } from '../../../utils/dates';
 import { formatRoles } from '../../../utils/people';
 import { joinDetails } from '../../../utils/text';
 
-export const DEFAULT_RATE_FILTER = { role: USER_ROLES.trainee, period: 'academicYear' };
-
 const PERIOD_DAY_COUNTS = { month: 30, quarter: 90 };
-const PERIOD_OPTIONS = buildOptions(attendanceStrings.periods);
-const ROLE_OPTIONS = Object.values(USER_ROLES).map((role) => ({
-  value: role,
-  label: commonStrings.groups[role],
-}));
 
 function getPeriodStart(period) {
-  if (period === 'academicYear') return getAcademicYearStart();
+  if (period === null) return getAcademicYearStart();
   return dayjs().subtract(PERIOD_DAY_COUNTS[period], 'day');
 }
 
@@ -71,26 +59,6 @@ export function AttendanceRateList({ filter: { role, period }, onChangeFilter })
         title: attendanceStrings.noPeopleTitle,
         message: attendanceStrings.noPeopleMessage,
       }}
-    />
-  );
-}
-
-export function AttendanceRateFilter({ filter, onChange }) {
-  return (
-    <ChipGroup
-      isFilter
-      options={PERIOD_OPTIONS}
-      value={filter.period}
-      onChange={(period) => onChange({ ...filter, period })}
-      leading={
-        <PickerChip
-          title={attendanceStrings.role}
-          allLabel={commonStrings.groups.everyone}
-          options={ROLE_OPTIONS}
-          value={filter.role}
-          onChange={(role) => onChange({ ...filter, role })}
-        />
-      }
     />
   );
 }

@@ -4,10 +4,11 @@ import { ControlledField } from '../../../components/ControlledField';
 import { DateField } from '../../../components/DateFields';
 import { SwitchField } from '../../../components/SwitchField';
 import { programConferenceStrings } from '../../../i18n/conferences';
+import { formatApiDate } from '../../../utils/dates';
 
 /** Makes a new conference the first of a weekly series. */
 export function RepeatFields({ control }) {
-  const isRepeating = useWatch({ control, name: 'isRepeating' });
+  const [isRepeating, times] = useWatch({ control, name: ['isRepeating', 'times'] });
 
   return (
     <>
@@ -24,6 +25,7 @@ export function RepeatFields({ control }) {
           rules={{ required: programConferenceStrings.repeatUntilRequired }}
           component={DateField}
           label={programConferenceStrings.repeatUntil}
+          minDate={formatApiDate(times.start)}
         />
       )}
     </>

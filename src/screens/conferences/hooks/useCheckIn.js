@@ -58,14 +58,20 @@ export function useCheckIn(form) {
     startAttempt({ scannedText });
   }
 
+  function clearRefusal() {
+    // Resetting a running attempt would drop its callbacks.
+    if (!isLockedRef.current) mutation.reset();
+  }
+
   function resetScanner() {
     handledTextsRef.current.clear();
-    mutation.reset();
+    clearRefusal();
   }
 
   return {
     submitScan,
     submitCode: ({ code }) => startAttempt({ code }),
+    clearRefusal,
     resetScanner,
     isPending: mutation.isPending,
     isScan: mutation.variables?.scannedText !== undefined,

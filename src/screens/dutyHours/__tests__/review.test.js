@@ -69,6 +69,13 @@ describe('violations', () => {
 });
 
 describe('hour verification', () => {
+  async function openRejectionSheet() {
+    const program = await createProgramWithLongShift();
+    await renderApp(program.admin, { route: ROUTE_NAMES.hourVerification });
+    await pressButton(/^Reject .* 30 h/);
+    return program;
+  }
+
   test('approves the weeks of several people at once', async () => {
     const { admin, addTrainee } = await createProgramWithLongShift();
     await logShift(await addTrainee('Li Wen'), buildShift(-3));
@@ -103,12 +110,22 @@ describe('hour verification', () => {
     await waitForEntry(program, { status: 'pending' });
   });
 
-  test('rejects an entry only with a reason', async () => {
-    const program = await createProgramWithLongShift();
-    await renderApp(program.admin, { route: ROUTE_NAMES.hourVerification });
-    await pressButton(/^Reject .* 30 h/);
+  test('names the person whose entry is being rejected', async () => {
+    await openRejectionSheet();
+
+    expect(await screen.findByText(/^Ana Rivera · .* 30 h/)).toBeOnTheScreen();
+  });
+
+  test('asks for a reason before rejecting an entry', async () => {
+    await openRejectionSheet();
+
     await pressButton('Reject hours');
-    await screen.findByText('Say what needs to change');
+
+    expect(await screen.findByText('Say what needs to change')).toBeOnTheScreen();
+  });
+
+  test('rejects an entry with a reason', async () => {
+    const program = await openRejectionSheet();
 
     await enterText('Reason', 'You left at noon');
     await pressButton('Reject hours');

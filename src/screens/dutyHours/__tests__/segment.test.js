@@ -55,6 +55,18 @@ test('shows the four-week average, this week’s hours and the free days', async
   expect(screen.getByText(/^9 free days since/)).toBeOnTheScreen();
 });
 
+test('does not call the hours within limits while an entry is unsent', async () => {
+  const { trainee } = await createTraineeProgram();
+  await logShift(trainee, buildShift(-1, EARLY_SHIFT));
+  const { setConnected } = await renderSegment(trainee);
+  await screen.findByText('Within limits');
+  setConnected(false);
+
+  await pressButton('Add your usual shift');
+
+  expect(await screen.findByText('Updates on sync')).toBeOnTheScreen();
+});
+
 test('shows the reason on a rejected entry', async () => {
   const { admin, trainee } = await createTraineeProgram();
   const { id, revision } = await logShift(trainee, buildShift(-1));

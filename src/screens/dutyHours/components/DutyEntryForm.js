@@ -17,56 +17,12 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 import { commonStrings } from '../../../i18n/common';
 import { dutyStrings } from '../../../i18n/dutyHours';
-import { buildOptions } from '../../../utils/collections';
-import { formatApiDate, formatWeekdayDate, listWeekDates } from '../../../utils/dates';
 import { formatHours, formatShiftSpan, getShiftHours } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
+import { buildDefaultValues, buildShifts, findDaysError, findTimesError } from '../entryForm';
 import { useDutyEntries } from '../hooks/useDutyRecords';
 import { useShiftLogging } from '../hooks/useShiftLogging';
-import {
-  buildShift,
-  findDurationError,
-  findUsualPattern,
-  getShiftPattern,
-  hasOverlap,
-  isCounted,
-  sumHours,
-} from '../shifts';
-
-const SHIFT_TYPE_OPTIONS = buildOptions(dutyStrings.shiftTypes);
-
-function buildDefaultValues(initialShift, entries) {
-  const pattern = initialShift ? getShiftPattern(initialShift) : findUsualPattern(entries);
-  return { date: formatApiDate(initialShift?.start), ...pattern, dayIndexes: [] };
-}
-
-function buildShifts({ date, dayIndexes, ...pattern }) {
-  if (dayIndexes.length === 0) return [buildShift(date, pattern)];
-
-  return listWeekDates(date)
-    .filter((_weekDate, index) => dayIndexes.includes(index))
-    .map((weekDate) => buildShift(weekDate, pattern));
-}
-
-function findOverlappingShift(values, otherEntries) {
-  return buildShifts(values).find((shift, index, shifts) =>
-    hasOverlap(shift, [...otherEntries, ...shifts.slice(0, index)]),
-  );
-}
-
-function findTimesError(values, otherEntries) {
-  const durationError = buildShifts(values).map(findDurationError).find(Boolean);
-  if (durationError || values.dayIndexes.length > 0) return durationError;
-
-  return findOverlappingShift(values, otherEntries) && dutyStrings.overlap;
-}
-
-function findDaysError(values, otherEntries) {
-  if (values.dayIndexes.length === 0) return undefined;
-
-  const shift = findOverlappingShift(values, otherEntries);
-  return shift && dutyStrings.formatDayOverlap(formatWeekdayDate(shift.start));
-}
+import { SHIFT_TYPE_OPTIONS, buildShift, isCounted, sumHours } from '../shifts';
 
 /** Edits `entry`, or logs new entries that start as `suggestion` or else as the usual shift. */
 export function DutyEntryForm({ entry, suggestion }) {

@@ -2,30 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { DutyEntryRow } from './DutyEntryRow';
+import { DutyLinks } from './DutyLinks';
 import { DutySummaryCard } from './DutySummaryCard';
 import { ForecastBanner } from './ForecastBanner';
 import { SuggestionsLink } from './SuggestionsLink';
 import { UsualShiftCard } from './UsualShiftCard';
 import { WeekChart } from './WeekChart';
-import { Chip, ChipRow } from '../../../components/ChipGroup';
+import { ChipRow } from '../../../components/ChipGroup';
 import { PickerChip } from '../../../components/PickerField';
 import { QueryList } from '../../../components/QueryList';
 import { RESOURCES } from '../../../constants/resources';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useServices } from '../../../hooks/useServices';
-import { dutyStrings, leaveStrings, violationStrings } from '../../../i18n/dutyHours';
+import { useQueuedRecords } from '../../../hooks/useSyncedRecords';
+import { dutyStrings } from '../../../i18n/dutyHours';
 import { verificationStrings } from '../../../i18n/verification';
 import { invalidateResources } from '../../../services/queryClient';
+import { getFailure } from '../../../sync/queueRules';
 import { buildOptions } from '../../../utils/collections';
 import { formatHours, formatWeek } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
 import { useDutyEntries } from '../hooks/useDutyRecords';
-import { groupByWeek, sumHours } from '../shifts';
+import { SHIFT_TYPE_OPTIONS, groupByWeek, sumHours } from '../shifts';
 
 const NO_FILTER = { status: null, shiftType: null };
 const STATUS_OPTIONS = buildOptions(verificationStrings.statuses);
-const SHIFT_TYPE_OPTIONS = buildOptions(dutyStrings.shiftTypes);
 
 function matchesFilter(entry, { status, shiftType }) {
   return (!status || entry.status === status) && (!shiftType || entry.shiftType === shiftType);
@@ -58,31 +60,21 @@ export function DutyHoursSegment() {
     [sourceEntries, filter],
   );
   const hasEntries = allEntries?.length > 0;
+  const hasWaitingChanges = !useQueuedRecords(RESOURCES.dutyEntries).every(getFailure);
   const isFiltered = Boolean(filter.status ?? filter.shiftType);
 
   const header = (
     <>
       <ForecastBanner />
       {hasEntries && (
-        <DutySummaryCard>
+        <DutySummaryCard isOutdated={hasWaitingChanges}>
           <WeekChart entries={allEntries} />
         </DutySummaryCard>
       )}
       {hasEntries && <UsualShiftCard entries={allEntries} />}
       <SuggestionsLink />
-      <ChipRow>
-        <Chip
-          icon="warning-outline"
-          label={violationStrings.link}
-          onPress={() => navigation.navigate(ROUTE_NAMES.ownViolations)}
-        />
-        <Chip
-          icon="airplane-outline"
-          label={leaveStrings.title}
-          onPress={() => navigation.navigate(ROUTE_NAMES.leavePeriods)}
-        />
-        {hasEntries && <FilterChips filter={filter} onChange={setFilter} />}
-      </ChipRow>
+      <DutyLinks />
+      {hasEntries && <FilterChips filter={filter} onChange={setFilter} />}
     </>
   );
 
@@ -110,7 +102,7 @@ export function DutyHoursSegment() {
 
 function FilterChips({ filter, onChange }) {
   return (
-    <>
+    <ChipRow>
       <PickerChip
         title={dutyStrings.status}
         allLabel={dutyStrings.allStatuses}
@@ -125,6 +117,6 @@ function FilterChips({ filter, onChange }) {
         value={filter.shiftType}
         onChange={(shiftType) => onChange({ ...filter, shiftType })}
       />
-    </>
+    </ChipRow>
   );
 }

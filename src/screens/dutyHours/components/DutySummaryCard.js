@@ -13,8 +13,22 @@ import { getDutySummaryQuery } from '../../../services/dutyHoursApi';
 import { formatDate } from '../../../utils/dates';
 import { roundHours } from '../../../utils/dutyHours';
 
-/** The current window of `userId`, or of the signed-in user. `children` go under the average. */
-export function DutySummaryCard({ userId, children }) {
+function getBadgeProps(violationCount, isOutdated) {
+  if (violationCount > 0) {
+    const label = dutyStrings.formatViolationCount(violationCount);
+    return { tone: 'danger', icon: 'warning', label };
+  }
+
+  return isOutdated
+    ? { icon: 'sync-outline', label: dutyStrings.summaryOutdated }
+    : { tone: 'success', icon: 'checkmark-circle', label: dutyStrings.withinLimits };
+}
+
+/**
+ * The current window of `userId`, or of the signed-in user. `children` go under the average.
+ * The server computes it, so pass `isOutdated` while changes are waiting to be sent.
+ */
+export function DutySummaryCard({ userId, isOutdated = false, children }) {
   const query = useQuery(getDutySummaryQuery(userId));
   const summary = query.data;
   if (query.isPending) return <Skeleton shape="cards" count={1} />;
@@ -30,14 +44,14 @@ export function DutySummaryCard({ userId, children }) {
           onPress={() => query.refetch()}
         />
       )}
-      {summary && <WeeklyAverage summary={summary} />}
+      {summary && <WeeklyAverage summary={summary} isOutdated={isOutdated} />}
       {children}
       {summary && <FreeDays summary={summary} />}
     </Card>
   );
 }
 
-function WeeklyAverage({ summary: { weeklyAverage, violationCount, rules } }) {
+function WeeklyAverage({ summary: { weeklyAverage, violationCount, rules }, isOutdated }) {
   return (
     <>
       <Row wrap justify="space-between">
@@ -52,15 +66,7 @@ function WeeklyAverage({ summary: { weeklyAverage, violationCount, rules } }) {
             </AppText>
           </Row>
         </Column>
-        {violationCount > 0 ? (
-          <Badge
-            tone="danger"
-            icon="warning"
-            label={dutyStrings.formatViolationCount(violationCount)}
-          />
-        ) : (
-          <Badge tone="success" icon="checkmark-circle" label={dutyStrings.withinLimits} />
-        )}
+        <Badge {...getBadgeProps(violationCount, isOutdated)} />
       </Row>
       <ProgressBar
         value={weeklyAverage}

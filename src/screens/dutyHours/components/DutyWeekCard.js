@@ -15,7 +15,6 @@ import { Touchable } from '../../../components/Touchable';
 import { VerificationBadges } from '../../../components/VerificationBadges';
 import { SPACE } from '../../../constants/designTokens';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
-import { VERIFICATION_STATUSES } from '../../../constants/verification';
 import { hourVerificationStrings } from '../../../i18n/dutyHours';
 import {
   formatHours,
@@ -25,17 +24,14 @@ import {
 } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
 import { useEntryVerification } from '../hooks/useEntryVerification';
-
-export function listPendingEntries(week) {
-  return week.entries.filter((entry) => entry.status === VERIFICATION_STATUSES.pending);
-}
+import { isPending } from '../shifts';
 
 /** One person's week, for an administrator. Without `showsPerson`, the week is its title. */
 export function DutyWeekCard({ week, showsPerson = false }) {
   const { verify } = useEntryVerification();
   const [rejection, setRejection] = useState({ entryId: null, isOpen: false });
   const entryToReject = week.entries.find((entry) => entry.id === rejection.entryId);
-  const pendingEntries = listPendingEntries(week);
+  const pendingEntries = week.entries.filter(isPending);
   const hasPendingEntries = pendingEntries.length > 0;
 
   const weekTitle = joinDetails(formatWeek(week.weekStart), formatHours(week.totalHours));
@@ -79,6 +75,7 @@ export function DutyWeekCard({ week, showsPerson = false }) {
         <RejectEntrySheet
           key={entryToReject.id}
           entry={entryToReject}
+          userName={week.userName}
           isOpen={rejection.isOpen}
           onClose={() => setRejection({ ...rejection, isOpen: false })}
         />
@@ -101,7 +98,7 @@ function EntryLine({ entry, onReject }) {
           {formatShiftSubtitle(entry)}
         </AppText>
       </Touchable>
-      {entry.status === VERIFICATION_STATUSES.pending ? (
+      {isPending(entry) ? (
         <Button
           variant="dangerText"
           label={hourVerificationStrings.reject}

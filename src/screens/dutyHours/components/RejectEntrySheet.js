@@ -6,7 +6,7 @@ import { rejectDutyEntry } from '../../../services/dutyHoursApi';
 import { formatShiftSubtitle, formatShiftTitle } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
 
-export function RejectEntrySheet({ entry, isOpen, onClose }) {
+export function RejectEntrySheet({ entry, userName, isOpen, onClose }) {
   const reject = useServerMutation({
     sendRequest: (apiClient, reason) => rejectDutyEntry(apiClient, entry, reason),
     resources: [RESOURCES.dutyEntries],
@@ -19,7 +19,7 @@ export function RejectEntrySheet({ entry, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       title={hourVerificationStrings.rejectTitle}
-      message={joinDetails(formatShiftTitle(entry), formatShiftSubtitle(entry))}
+      message={joinDetails(userName, formatShiftTitle(entry), formatShiftSubtitle(entry))}
       label={hourVerificationStrings.reason}
       requiredMessage={hourVerificationStrings.reasonRequired}
       confirmLabel={hourVerificationStrings.rejectConfirm}

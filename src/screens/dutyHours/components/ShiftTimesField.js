@@ -3,7 +3,7 @@ import { TimeField } from '../../../components/DateFields';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { Column, Grid } from '../../../components/Layout';
 import { dutyStrings } from '../../../i18n/dutyHours';
-import { applyTimeChange } from '../shifts';
+import { applyTimeChange } from '../entryForm';
 
 const END_DAY_OPTIONS = dutyStrings.endDayOffsets.map((label, value) => ({ value, label }));
 

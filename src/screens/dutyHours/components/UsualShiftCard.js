@@ -7,7 +7,7 @@ import { formatRelativeDate, formatTimeRange } from '../../../utils/dates';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useLeavePeriods } from '../hooks/useDutyRecords';
 import { useShiftLogging } from '../hooks/useShiftLogging';
-import { findUnloggedUsualShift } from '../shifts';
+import { findUnloggedUsualShift } from '../usualShift';
 
 export function UsualShiftCard({ entries }) {
   const { records: leavePeriods = [] } = useLeavePeriods();
@@ -22,7 +22,7 @@ export function UsualShiftCard({ entries }) {
       <ListRow
         icon="repeat"
         tone="accent"
-        title={dutyStrings.usualShift}
+        title={dutyStrings.usualShifts[shift.shiftType]}
         subtitle={`${formatRelativeDate(shift.start)}, ${formatTimeRange(shift.start, shift.end)}`}
         trailing={
           <Button

@@ -6,7 +6,7 @@ import { InboxRow } from '../../../components/InboxRow';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useSession } from '../../../hooks/useSession';
 import { messageStrings } from '../../../i18n/messages';
-import { countDaysFromToday, formatDate, formatTime } from '../../../utils/dates';
+import { formatTimeOrDate } from '../../../utils/dates';
 import { formatShortName } from '../../../utils/people';
 
 export function ThreadRow({ thread }) {
@@ -31,7 +31,7 @@ export function ThreadRow({ thread }) {
       title={thread.subject}
       subtitle={isGroupAuthor ? messageStrings.formatGroupSize(recipientCount) : correspondentName}
       preview={formatPreview()}
-      time={countDaysFromToday(lastSentAt) === 0 ? formatTime(lastSentAt) : formatDate(lastSentAt)}
+      time={formatTimeOrDate(lastSentAt)}
       unreadLabel={unreadCount > 0 && messageStrings.formatUnreadCount(unreadCount)}
       onPress={() => navigation.navigate(ROUTE_NAMES.thread, { id: thread.id })}
     />

@@ -11,14 +11,6 @@ export const TIME_RANGE_RULES = {
   validate: ({ start, end }) => dayjs(end).isAfter(start) || scheduleStrings.endBeforeStart,
 };
 
-/** Returns a `TimeRangeField` value for two HH:mm times on a YYYY-MM-DD `date`. */
-export function buildTimeRange(date, startTime, endTime) {
-  return {
-    start: combineDateAndTime(date, startTime).toISOString(),
-    end: combineDateAndTime(date, endTime).toISOString(),
-  };
-}
-
 /** Edits `{ start, end }`, two instants. Moving the start keeps the duration. */
 export function TimeRangeField({ value: { start, end }, onChange, error }) {
   const [startDate, endDate] = [start, end].map(formatApiDate);

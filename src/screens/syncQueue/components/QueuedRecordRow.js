@@ -10,7 +10,7 @@ import { RESOURCES } from '../../../constants/resources';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { syncQueueStrings } from '../../../i18n/syncQueue';
 import { SYNC_STATES, getFailure } from '../../../sync/queueRules';
-import { formatDateRange, formatDateTime } from '../../../utils/dates';
+import { formatDateRange, formatTimeOrDate } from '../../../utils/dates';
 import { formatShiftTitle } from '../../../utils/dutyHours';
 import { getLogTitle } from '../../../utils/logs';
 import { joinDetails } from '../../../utils/text';
@@ -58,7 +58,7 @@ export function QueuedRecordRow({ record }) {
         icon={icon}
         tone={tone}
         title={formatTitle({ ...preview, ...payload }) || resourceName}
-        subtitle={joinDetails(resourceName, formatChange(formatDateTime(savedAt)))}
+        subtitle={joinDetails(resourceName, formatChange(formatTimeOrDate(savedAt)))}
         trailing={<SyncBadge syncState={failure ? SYNC_STATES.failed : SYNC_STATES.local} />}
         onPress={openForm}
       />

@@ -5,12 +5,12 @@ import { QueryList } from '../../../components/QueryList';
 import { taskStrings } from '../../../i18n/tasks';
 import { getTasksQuery } from '../../../services/tasksApi';
 import { moveMatchesLast } from '../../../utils/collections';
-import { DAYS_PER_WEEK, countDaysFromToday } from '../../../utils/dates';
+import { DAYS_PER_WEEK, countDaysFromToday, formatMonth } from '../../../utils/dates';
 import { isTaskOverdue } from '../../../utils/tasks';
 
 function getSectionTitle(task) {
   const { sections } = taskStrings;
-  if (task.completedAt) return null;
+  if (task.completedAt) return formatMonth(task.completedAt);
   if (task.isWaiting) return sections.waiting;
   if (isTaskOverdue(task)) return sections.overdue;
   return countDaysFromToday(task.dueAt) <= DAYS_PER_WEEK ? sections.thisWeek : sections.later;
