@@ -36,7 +36,7 @@ export function ScreenHeader({ title, eyebrow, isTab, isModal, children }) {
         )}
         <Column gap="none" fill>
           {Boolean(eyebrow) && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
               {eyebrow}
             </AppText>
           )}

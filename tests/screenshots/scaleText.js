@@ -1,16 +1,31 @@
 // react-native-web has no text size setting: `fontScale` is always 1, and it drops the props that
 // limit scaling. This applies the setting as a phone does.
+const { waitUntilSettled } = require('../browser/pageActivity');
 
 /** Runs in the page. */
-function applyFontScale(fontScale) {
+function reportFontScale(fontScale) {
+  globalThis.precepta.Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = fontScale;
+  });
+  window.visualViewport.dispatchEvent(new Event('resize'));
+}
+
+/** Runs in the page. */
+function scaleTextElements(fontScale) {
   const scaledElements = new WeakSet();
+
+  function getReactProperty(element, prefix) {
+    return element[Object.keys(element).find((key) => key.startsWith(prefix))];
+  }
 
   /** Returns the props of the `Text` or `TextInput` that rendered `element`. */
   function getTextProps(element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    let fiber = element[fiberKey].return;
-    // Skips the context providers inside `Text`.
-    while (!('style' in fiber.memoizedProps)) fiber = fiber.return;
+    let fiber = getReactProperty(element, '__reactFiber');
+    // React alternates between two fibers, and the element refers to the first.
+    if (fiber.memoizedProps !== getReactProperty(element, '__reactProps')) fiber = fiber.alternate;
+    // Context providers, which have no style, stand between the element and its `Text`.
+    do fiber = fiber.return;
+    while (!('style' in fiber.memoizedProps));
     return fiber.memoizedProps;
   }
 
@@ -35,18 +50,16 @@ function applyFontScale(fontScale) {
     });
   }
 
-  globalThis.precepta.Dimensions.addEventListener('change', (dimensions) => {
-    dimensions.window.fontScale = fontScale;
-  });
-  window.visualViewport.dispatchEvent(new Event('resize'));
-
   scaleNewElements();
   new MutationObserver(scaleNewElements).observe(document.body, { subtree: true, childList: true });
 }
 
-/** Multiplies the font size and line height of the app's text, until the page is closed. */
-function scaleText(page, fontScale) {
-  return page.evaluate(applyFontScale, fontScale);
+/** Multiplies the font size and line height of the app's text, until the page navigates. */
+async function scaleText(page, fontScale) {
+  await page.evaluate(reportFontScale, fontScale);
+  // The app computes each text's `maxFontSizeMultiplier` from `fontScale`.
+  await waitUntilSettled(page);
+  await page.evaluate(scaleTextElements, fontScale);
 }
 
 module.exports = { scaleText };
