@@ -21,6 +21,7 @@ const MIN_SEARCHABLE_OPTION_COUNT = 8;
  * With `isMultiple`, `value` is an array, and each of `groups` (`{ label, values }`) selects many
  * options at once. `query` is the options' source, whose states show while there are none.
  * `emptyAction` (`{ label, onPress }`) closes an empty sheet and leads to where options are created.
+ * `footer` replaces the Done button of `isMultiple`.
  */
 export function PickerSheet({
   title,
@@ -30,6 +31,7 @@ export function PickerSheet({
   emptyMessage,
   emptyAction,
   isMultiple = false,
+  footer,
   value,
   onChange,
   onClose,
@@ -91,9 +93,10 @@ export function PickerSheet({
       isTall={isSearchable}
       toolbar={(isSearchable || groups.length > 0) && toolbar}
       footer={
-        isMultiple && (
+        footer ??
+        (isMultiple && (
           <Button label={commonStrings.formatDoneCount(value.length)} onPress={onClose} />
-        )
+        ))
       }
     >
       <ItemList

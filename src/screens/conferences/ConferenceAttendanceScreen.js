@@ -1,29 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
 
-import { AbsenteesField } from './components/AbsenteesField';
-import { CancelledNotice } from './components/AttendanceStatus';
+import { AddAttendeesButton } from './components/AddAttendeesButton';
 import { AttendeeRow } from './components/AttendeeRow';
+import { CancelledNotice } from './components/CancelledNotice';
 import { RateBar } from './components/RateBar';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ControlledField } from '../../components/ControlledField';
 import { IconButton } from '../../components/IconButton';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useListedRecordQuery } from '../../hooks/useListedRecordQuery';
-import { useServerMutation } from '../../hooks/useServerMutation';
 import { attendanceStrings, programConferenceStrings } from '../../i18n/conferences';
-import {
-  ATTENDANCE_RESOURCES,
-  getConferenceAttendanceQuery,
-  recordAttendance,
-} from '../../services/attendanceApi';
+import { getConferenceAttendanceQuery } from '../../services/attendanceApi';
 import { getManagedConferenceQuery } from '../../services/conferencesApi';
-import { formatDateTime } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 export function ConferenceAttendanceScreen({ navigation, route }) {
@@ -35,37 +26,17 @@ export function ConferenceAttendanceScreen({ navigation, route }) {
   const attendees = attendeesQuery.data;
   const canRecord = attendees !== undefined && !conference?.isCancelled;
 
-  const form = useForm({ defaultValues: { userIds: [] } });
-  useLeaveGuard(form.formState.isDirty);
-  const recording = useServerMutation({
-    sendRequest: (apiClient, { userIds }) => recordAttendance(apiClient, id, userIds),
-    resources: ATTENDANCE_RESOURCES,
-    form,
-    successMessage: ({ items }) => attendanceStrings.formatRecorded(items.length),
-    onSuccess: () => form.reset(),
-  });
-
   const header = (
     <>
       {conference?.expectedTraineeCount > 0 && <RateCard conference={conference} />}
       {conference?.isCancelled && <CancelledNotice />}
     </>
   );
-  const peopleField = (
-    <ControlledField
-      control={form.control}
-      name="userIds"
-      rules={{ required: attendanceStrings.peopleRequired }}
-      component={AbsenteesField}
-      attendees={attendees}
-    />
-  );
 
   return (
     <Screen
-      eyebrow={conference && joinDetails(attendanceStrings.title, formatDateTime(conference.start))}
+      eyebrow={conference && joinDetails(attendanceStrings.title, formatDate(conference.start))}
       title={conference?.title ?? attendanceStrings.title}
-      toolbar={canRecord && peopleField}
       headerRight={
         canRecord && (
           <IconButton
@@ -75,15 +46,7 @@ export function ConferenceAttendanceScreen({ navigation, route }) {
           />
         )
       }
-      footer={
-        canRecord && (
-          <Button
-            label={attendanceStrings.record}
-            isBusy={recording.isPending}
-            onPress={form.handleSubmit((values) => recording.mutate(values))}
-          />
-        )
-      }
+      footer={canRecord && <AddAttendeesButton conferenceId={id} attendees={attendees} />}
     >
       <QueryList
         query={{ ...attendeesQuery, refetch: refetchQueries }}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { buildCodeSheetHtml } from './codeSheet';
-import { CancelledNotice } from './components/AttendanceStatus';
+import { CancelledNotice } from './components/CancelledNotice';
 import { formatCheckInWindow } from './conferenceFormats';
 import { formatQrPayload } from './qrPayload';
 import { AppText } from '../../components/AppText';

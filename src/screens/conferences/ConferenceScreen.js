@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { AttendanceFooter, AttendanceNotice } from './components/AttendanceStatus';
+import { AttendanceFooter } from './components/AttendanceFooter';
+import { AttendanceNotice } from './components/AttendanceNotice';
 import { CancelConferenceButton } from './components/CancelConferenceButton';
 import { ConferenceCard } from './components/ConferenceCard';
 import { ManagementLinks } from './components/ManagementLinks';

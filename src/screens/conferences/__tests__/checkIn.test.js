@@ -70,12 +70,19 @@ test('refuses a foreign QR code without asking the server', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('This is not one of our codes');
 });
 
-test('needs a connection, and accepts the same code once there is one', async () => {
+test('says offline that check-in needs a connection', async () => {
+  const { device } = await openScanner();
+
+  device.networkMonitor.setConnected(false);
+
+  expect(await screen.findByText('Check-in needs a connection')).toBeOnTheScreen();
+});
+
+test('accepts a code that failed offline once there is a connection', async () => {
   const { device, conference } = await openScanner();
   device.networkMonitor.setConnected(false);
   await scanQrCode(conference.qrPayload);
   await screen.findByRole('button', { name: 'Scan again' });
-  expect(screen.getByText('Check-in needs a connection')).toBeOnTheScreen();
 
   device.networkMonitor.setConnected(true);
   await pressButton('Scan again');

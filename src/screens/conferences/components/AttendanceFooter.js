@@ -1,23 +1,13 @@
-// What a conference's detail says about the user's own attendance, and their next step.
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../../components/Button';
 import { Footnote } from '../../../components/Footnote';
-import { Notice } from '../../../components/Notice';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { checkInStrings, conferenceStrings } from '../../../i18n/conferences';
 import { formatDateTime, formatTime } from '../../../utils/dates';
-import { isCompleted, isUnfinished } from '../../../utils/evaluations';
+import { isUnfinished } from '../../../utils/evaluations';
 import { isCheckInOpen } from '../checkInWindow';
-
-function describeCredit({ cmeCreditHours, cmeEvaluationStatus: status }) {
-  if (cmeCreditHours === null) return null;
-
-  const credit = conferenceStrings.formatCredit(cmeCreditHours);
-  if (isUnfinished({ status })) return conferenceStrings.formatCreditPending(credit);
-  return isCompleted({ status }) ? conferenceStrings.formatCreditEarned(credit) : null;
-}
 
 function describeWindow({ checkInWindow: { opensAt, closesAt } }, now) {
   if (now.isBefore(opensAt)) return checkInStrings.formatOpensAt(formatDateTime(opensAt));
@@ -25,31 +15,7 @@ function describeWindow({ checkInWindow: { opensAt, closesAt } }, now) {
   return checkInStrings.formatClosesAt(formatTime(closesAt));
 }
 
-export function CancelledNotice() {
-  return (
-    <Notice
-      icon="lock-closed-outline"
-      title={conferenceStrings.cancelledTitle}
-      message={conferenceStrings.cancelledMessage}
-    />
-  );
-}
-
-export function AttendanceNotice({ conference }) {
-  if (conference.isCancelled) return <CancelledNotice />;
-  if (!conference.attendedAt) return null;
-
-  const recordedAt = conferenceStrings.formatRecordedAt(formatDateTime(conference.attendedAt));
-  return (
-    <Notice
-      tone="success"
-      icon="checkmark-circle"
-      title={conferenceStrings.checkedInTitle}
-      message={[recordedAt, describeCredit(conference)].filter(Boolean).join(' ')}
-    />
-  );
-}
-
+/** The user's next step at `conference`: checking in, or its CME evaluation. */
 export function AttendanceFooter({ conference, now }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
