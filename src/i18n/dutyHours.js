@@ -1,8 +1,8 @@
 import { formatCount } from '../utils/text';
 
 const formatShiftCount = (count) => formatCount(count, 'shift');
-const formatLimit = (limit) => `limit ${limit}`;
-const formatMinimum = (limit) => `minimum ${limit}`;
+const formatLimit = (limit) => `limit\u00a0${limit}`;
+const formatMinimum = (limit) => `minimum\u00a0${limit}`;
 // The no-break space keeps the unit on the line of its number.
 const formatHours = (hours) => `${hours}\u00a0h`;
 
@@ -136,6 +136,7 @@ export const violationStrings = {
   addExplanation: 'Add an explanation',
   editExplanation: 'Edit your explanation',
   explanationLabel: 'What happened',
+  explanationRequired: 'Say what happened',
   explanationMessage: 'Your program’s administrators will read this. Leave out patient names.',
   explanationSaved: 'Explanation saved',
 

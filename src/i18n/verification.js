@@ -5,7 +5,7 @@ export const verificationStrings = {
   unsentMessage: 'It will be sent as soon as the server can be reached.',
   importedTitle: 'Imported as verified',
   lockedMessage: 'It’s locked and can’t be changed.',
-  rejectedHint: 'It doesn’t count yet. Edit it to send it again.',
+  rejectedHint: 'It won’t count unless you edit and resend it.',
 
   formatAwaiting: (name) => `Waiting for ${name ?? 'a program administrator'}`,
   formatVerifiedBy: (name, date) => `Verified by ${name} on ${date}`,

@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
+import { LimitField } from './components/LimitField';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { Notice } from '../../components/Notice';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
-import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerMutation } from '../../hooks/useServerMutation';
@@ -17,11 +18,7 @@ import { commonStrings } from '../../i18n/common';
 import { dutyRulesStrings } from '../../i18n/dutyHours';
 import { getDutyRulesQuery, updateDutyRules } from '../../services/dutyHoursApi';
 
-const MAX_DIGIT_COUNT = 3;
 const NUMBER_FIELD_NAMES = Object.keys(dutyRulesStrings.fields);
-const NUMBER_RULES = {
-  validate: (text) => /^\d+$/.test(text.trim()) || dutyRulesStrings.wholeNumberRequired,
-};
 
 function convertNumberFields(rules, convertValue) {
   const fields = NUMBER_FIELD_NAMES.map((name) => [name, convertValue(rules[name])]);
@@ -59,7 +56,7 @@ function DutyRulesForm({ rules }) {
       title={dutyRulesStrings.title}
       footer={<Button label={commonStrings.save} isBusy={save.isPending} onPress={submitForm} />}
     >
-      <ScrollBody gap="lg">
+      <ScrollBody>
         <Notice
           tone="info"
           icon="information-circle"
@@ -67,35 +64,25 @@ function DutyRulesForm({ rules }) {
           message={dutyRulesStrings.noticeMessage}
         />
         <SectionHeader title={dutyRulesStrings.averagesSection} />
-        <LimitField control={control} name="maxWeeklyAvg" />
-        <LimitField control={control} name="daysOffPer7" />
-        <LimitField control={control} name="callIntervalNights" />
-        <LimitField control={control} name="avgWeeks" />
+        <RowGroup>
+          <LimitField control={control} name="maxWeeklyAvg" />
+          <LimitField control={control} name="daysOffPer7" />
+          <LimitField control={control} name="callIntervalNights" />
+          <LimitField control={control} name="avgWeeks" />
+        </RowGroup>
         <SectionHeader title={dutyRulesStrings.shiftsSection} />
-        <LimitField control={control} name="maxShiftHours" />
-        <LimitField control={control} name="minRestHours" />
-        <LimitField control={control} name="minPostCallRestHours" />
-        <ControlledField
-          control={control}
-          name="isInternMoonlightingAllowed"
-          component={SwitchRow}
-          label={dutyRulesStrings.internMoonlighting}
-        />
+        <RowGroup>
+          <LimitField control={control} name="maxShiftHours" />
+          <LimitField control={control} name="minRestHours" />
+          <LimitField control={control} name="minPostCallRestHours" />
+          <ControlledField
+            control={control}
+            name="isInternMoonlightingAllowed"
+            component={SwitchRow}
+            label={dutyRulesStrings.internMoonlighting}
+          />
+        </RowGroup>
       </ScrollBody>
     </Screen>
-  );
-}
-
-function LimitField({ control, name }) {
-  return (
-    <ControlledField
-      control={control}
-      name={name}
-      rules={NUMBER_RULES}
-      component={TextField}
-      inputMode="numeric"
-      maxLength={MAX_DIGIT_COUNT}
-      {...dutyRulesStrings.fields[name]}
-    />
   );
 }

@@ -37,6 +37,8 @@ export function LeavePeriodsScreen({ navigation }) {
         }
         renderItem={(period) => (
           <LinkRow
+            icon="airplane-outline"
+            tone="success"
             title={formatDateRange(period.startDate, period.endDate)}
             subtitle={period.syncFailure?.message ?? formatLength(period)}
             trailing={<SyncBadge syncState={period.syncState} />}

@@ -17,6 +17,12 @@ export function formatMeasuredValue({ rule, measuredValue, limitValue }) {
   return violationStrings.rules[rule].formatValue(shownTenths / TENTHS_PER_UNIT);
 }
 
+/** "limit 28 h" or "minimum 4 days" */
+export function formatFindingLimit({ rule, limitValue }) {
+  const { formatLimit, formatValue } = violationStrings.rules[rule];
+  return formatLimit(formatValue(limitValue));
+}
+
 export function formatFindingPeriod({ rule, periodStart, periodEnd, start, end }) {
   if (WINDOW_RULES.includes(rule)) return formatDateRange(periodStart, periodEnd);
   return formatShiftSpan({ start, end });

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import dayjs from 'dayjs';
 
 import { uploadFile } from '../../../../dev/lib/sampleFiles';
 import { setPickedFile } from '../../../../tests/support/documentFixtures';
@@ -10,6 +9,7 @@ import {
   restartApp,
   waitUntilCached,
 } from '../../../../tests/support/renderApp';
+import { createConference } from '../../../../tests/support/scheduleFixtures';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
@@ -18,13 +18,7 @@ let id;
 
 beforeEach(async () => {
   program = await createTraineeProgram();
-  const start = dayjs().add(1, 'day');
-  ({ id } = await program.admin.api.post('/admin/conferences', {
-    title: 'Grand Rounds',
-    location: 'Auditorium B',
-    start: start.toISOString(),
-    end: start.add(1, 'hour').toISOString(),
-  }));
+  ({ id } = await createConference(program));
 });
 
 function addHandout() {

@@ -37,6 +37,16 @@ describe('violations', () => {
     ]);
   });
 
+  test('refuses an empty first explanation', async () => {
+    const { trainee } = await createProgramWithLongShift();
+    await renderApp(trainee, { route: ROUTE_NAMES.ownViolations });
+    await pressButton('Add an explanation');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Say what happened');
+  });
+
   test('moves a violation to Reviewed', async () => {
     const { admin } = await createProgramWithLongShift();
     await renderApp(admin, { route: ROUTE_NAMES.violations });
@@ -103,7 +113,7 @@ describe('hour verification', () => {
     await program.admin.api.post('/admin/duty-entries/verify', { entries: [program.entry] });
     await renderApp(program.admin, { route: ROUTE_NAMES.hourVerification });
     await pressControl('tab', 'Verified');
-    await pressButton(/Regular ·/);
+    await pressButton(/· 30 h/);
 
     await pressButton('Undo verification');
 

@@ -28,7 +28,7 @@ export function AtRiskList({ query, filter: { userId, rule }, onClearFilter }) {
         <FindingCard
           finding={warning}
           tone="warning"
-          actions={<ViewHoursButton userId={warning.userId} />}
+          actions={<ViewHoursButton userId={warning.userId} userName={warning.userName} />}
         >
           <AppText color="textSecondary">{formatWarning(warning)}</AppText>
         </FindingCard>

@@ -15,7 +15,9 @@ import { Touchable } from '../../../components/Touchable';
 import { VerificationBadges } from '../../../components/VerificationBadges';
 import { SPACE } from '../../../constants/designTokens';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { hourVerificationStrings } from '../../../i18n/dutyHours';
+import { formatTimeRange } from '../../../utils/dates';
 import {
   formatHours,
   formatShiftSubtitle,
@@ -28,6 +30,7 @@ import { isPending } from '../shifts';
 
 /** One person's week, for an administrator. Without `showsPerson`, the week is its title. */
 export function DutyWeekCard({ week, showsPerson = false }) {
+  const isCompact = useIsCompact();
   const { verify } = useEntryVerification();
   const [rejection, setRejection] = useState({ entryId: null, isOpen: false });
   const entryToReject = week.entries.find((entry) => entry.id === rejection.entryId);
@@ -41,14 +44,15 @@ export function DutyWeekCard({ week, showsPerson = false }) {
 
   const actions = (showsPerson || hasPendingEntries) && (
     <>
-      {showsPerson && <ViewHoursButton userId={week.userId} />}
+      {showsPerson && <ViewHoursButton userId={week.userId} userName={week.userName} />}
       {hasPendingEntries && (
         <Button
           variant="tonal"
           isSmall
           fill
-          icon="checkmark"
+          icon={isCompact ? undefined : 'checkmark'}
           label={hourVerificationStrings.formatApproveCount(pendingEntries.length)}
+          accessibilityHint={joinDetails(week.userName, weekTitle)}
           isBusy={verify.isPending}
           onPress={() => verify.mutate(pendingEntries)}
         />
@@ -95,7 +99,9 @@ function EntryLine({ entry, onReject }) {
       >
         <AppText variant="label">{formatShiftTitle(entry)}</AppText>
         <AppText variant="caption" color="textMuted">
-          {formatShiftSubtitle(entry)}
+          {entry.shiftType === 'regular'
+            ? formatTimeRange(entry.start, entry.end)
+            : formatShiftSubtitle(entry)}
         </AppText>
       </Touchable>
       {isPending(entry) ? (
@@ -114,5 +120,5 @@ function EntryLine({ entry, onReject }) {
 
 const styles = StyleSheet.create({
   entries: { paddingVertical: SPACE.xs },
-  entry: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
+  entry: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.sm },
 });

@@ -7,11 +7,11 @@ import { useIsCompact } from '../../../hooks/useIsCompact';
 import { commonStrings } from '../../../i18n/common';
 import { violationStrings } from '../../../i18n/dutyHours';
 import { joinDetails } from '../../../utils/text';
-import { formatFindingPeriod, formatMeasuredValue } from '../findings';
+import { formatFindingLimit, formatFindingPeriod, formatMeasuredValue } from '../findings';
 
 /** The measured value of a violation or warning, beside its limit and above its period. */
 export function FindingFigure({ finding, tone }) {
-  const { unit, formatLimit } = violationStrings.rules[finding.rule];
+  const { unit } = violationStrings.rules[finding.rule];
 
   return (
     <Inset gap="none">
@@ -20,7 +20,7 @@ export function FindingFigure({ finding, tone }) {
           {formatMeasuredValue(finding)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {joinDetails(unit, formatLimit(finding.limitValue))}
+          {joinDetails(unit, formatFindingLimit(finding))}
         </AppText>
       </Row>
       <AppText variant="caption" color="textSecondary">

@@ -5,9 +5,9 @@ import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useSession } from '../../../hooks/useSession';
-import { forecastStrings, violationStrings } from '../../../i18n/dutyHours';
+import { forecastStrings } from '../../../i18n/dutyHours';
 import { joinDetails } from '../../../utils/text';
-import { formatFindingPeriod, formatWarning, getWarningKey } from '../findings';
+import { formatFindingLimit, formatFindingPeriod, formatWarning, getWarningKey } from '../findings';
 
 const COLLAPSED_WARNING_COUNT = 5;
 
@@ -24,10 +24,7 @@ export function ForecastNotice({ warnings = [] }) {
         <Column key={getWarningKey(warning)} gap="none">
           <AppText variant="label">{formatWarning(warning, user.id)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {joinDetails(
-              formatFindingPeriod(warning),
-              violationStrings.rules[warning.rule].formatLimit(warning.limitValue),
-            )}
+            {joinDetails(formatFindingPeriod(warning), formatFindingLimit(warning))}
           </AppText>
         </Column>
       ))}

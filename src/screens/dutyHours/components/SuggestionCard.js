@@ -41,8 +41,7 @@ export function SuggestionCard({ suggestion, onConfirm }) {
       actions={
         <>
           <Button
-            variant="outlined"
-            isSmall
+            variant="text"
             fill
             label={suggestionStrings.dismiss}
             isBusy={dismiss.isPending}

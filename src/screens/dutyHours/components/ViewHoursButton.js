@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { hourVerificationStrings } from '../../../i18n/dutyHours';
 
-export function ViewHoursButton({ userId, until }) {
+export function ViewHoursButton({ userId, userName, until }) {
   const navigation = useNavigation();
 
   return (
@@ -13,6 +13,7 @@ export function ViewHoursButton({ userId, until }) {
       isSmall
       fill
       label={hourVerificationStrings.viewHours}
+      accessibilityHint={userName}
       onPress={() => navigation.navigate(ROUTE_NAMES.personHours, { userId, until })}
     />
   );

@@ -65,6 +65,7 @@ function OwnViolationCard({ violation, tone }) {
         message={violationStrings.explanationMessage}
         label={violationStrings.explanationLabel}
         defaultComment={violation.explanation ?? ''}
+        requiredMessage={!violation.explanation && violationStrings.explanationRequired}
         confirmLabel={commonStrings.save}
         mutation={explain}
       />
@@ -81,7 +82,11 @@ function ReviewableViolationCard({ violation, tone }) {
 
   const actions = (
     <>
-      <ViewHoursButton userId={violation.userId} until={violation.periodEnd} />
+      <ViewHoursButton
+        userId={violation.userId}
+        userName={violation.userName}
+        until={violation.periodEnd}
+      />
       {!violation.reviewed && (
         <Button
           variant="tonal"
@@ -89,6 +94,7 @@ function ReviewableViolationCard({ violation, tone }) {
           fill
           icon="checkmark"
           label={violationStrings.markReviewed}
+          accessibilityHint={violation.userName}
           isBusy={review.isPending}
           onPress={() => review.mutate(violation.id)}
         />

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { pickFieldValue } from '../../../../tests/support/dutyFixtures';
 import {
   confirmDialog,
   enterText,
-  pickDateOrTime,
   pressButton,
   pressControl,
   renderApp,
@@ -39,11 +39,6 @@ async function openScheduleWithCall() {
   await renderApp(program.admin, { route: ROUTE_NAMES.programSchedule });
 }
 
-async function setField(label, dateOrTime) {
-  await pressButton(new RegExp(`^${label}`));
-  await pickDateOrTime(dateOrTime);
-}
-
 async function listOwnEntries({ trainee }) {
   return (await trainee.api.get('/schedule-entries')).items;
 }
@@ -53,8 +48,8 @@ test('schedules an overnight call for several people at once', async () => {
   await program.addTrainee('Li Wen');
   await openCallForm(program);
 
-  await setField('Start time', '19:00');
-  await setField('End time', '07:00');
+  await pickFieldValue('Start time', '19:00');
+  await pickFieldValue('End time', '07:00');
   await pressButton('Save');
 
   await screen.findByText('Scheduled for 2 people');
@@ -66,8 +61,8 @@ test('schedules an overnight call for several people at once', async () => {
 test('warns of a violation that a call would cause, and still saves it', async () => {
   await openCallForm(await createTraineeProgram());
 
-  await setField('End date', formatApiDate(NEXT_MONDAY.add(1, 'day')));
-  await setField('End time', '14:00');
+  await pickFieldValue('End date', formatApiDate(NEXT_MONDAY.add(1, 'day')));
+  await pickFieldValue('End time', '14:00');
   await screen.findByText(/would keep Ana Rivera on duty for 30 h/);
   await pressButton('Save');
 
@@ -77,7 +72,7 @@ test('warns of a violation that a call would cause, and still saves it', async (
 test('refuses an end before the start', async () => {
   await openCallForm(await createTraineeProgram());
 
-  await setField('End date', formatApiDate(NEXT_MONDAY.subtract(1, 'day')));
+  await pickFieldValue('End date', formatApiDate(NEXT_MONDAY.subtract(1, 'day')));
   await pressButton('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('The end must be after the start');
