@@ -5,6 +5,8 @@ export const messageStrings = {
   filters: { all: 'All', unread: 'Unread' },
   new: 'New',
   you: 'You',
+  noUnreadTitle: 'No unread messages',
+  showAll: 'Show all messages',
   emptyTitle: 'No messages yet',
   emptyMessage: 'Messages from your program appear here, and you can reply to them.',
   emptyAdminMessage: 'Write to one person, a group or your whole program.',

@@ -1,7 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { TemplateRows } from './components/TemplateRows';
 import { Button } from '../../components/Button';
@@ -15,8 +13,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RESOURCES } from '../../constants/resources';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useServerMutation } from '../../hooks/useServerMutation';
 import { useSession } from '../../hooks/useSession';
 import { feedbackStrings } from '../../i18n/feedback';
 import {
@@ -35,24 +33,17 @@ export function RequestFeedbackScreen({ navigation }) {
   const { control } = form;
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
-  // A retry of the same values repeats their id, so a lost response creates no second request.
-  const [evaluatorId, template, observedOn] = useWatch({
-    control,
-    name: ['evaluatorId', 'template', 'observedOn'],
-  });
-  const templateId = template?.id;
-  const request = useMemo(
-    () => ({ id: randomUUID(), evaluatorId, templateId, observedOn }),
-    [evaluatorId, templateId, observedOn],
-  );
-
-  const send = useServerMutation({
+  const sendMutation = useIdempotentMutation({
     sendRequest: requestFeedback,
     resources: [RESOURCES.evaluations, RESOURCES.templates],
     form,
     successMessage: ({ evaluatorName }) => feedbackStrings.formatRequestSent(evaluatorName),
     onSuccess: () => leaveScreen(() => navigation.popTo(ROUTE_NAMES.feedbackRequests)),
   });
+
+  function submitForm({ evaluatorId, template, observedOn }) {
+    sendMutation.mutate({ evaluatorId, templateId: template.id, observedOn });
+  }
 
   return (
     <Screen
@@ -63,8 +54,8 @@ export function RequestFeedbackScreen({ navigation }) {
           <Footnote>{feedbackStrings.dueHint}</Footnote>
           <Button
             label={feedbackStrings.sendRequest}
-            isBusy={send.isPending}
-            onPress={form.handleSubmit(() => send.mutate(request))}
+            isBusy={sendMutation.isPending}
+            onPress={form.handleSubmit(submitForm)}
           />
         </>
       }

@@ -1,12 +1,13 @@
 import { useForm } from 'react-hook-form';
 
-import { useSendMessage } from './hooks/useSendMessage';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { PeopleField } from '../../components/PeopleField';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
+import { RESOURCES } from '../../constants/resources';
+import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSession } from '../../hooks/useSession';
 import { messageStrings } from '../../i18n/messages';
@@ -19,8 +20,9 @@ export function ComposeMessageScreen({ route }) {
     defaultValues: { toIds: route.params?.toIds ?? [], subject: '', body: '' },
   });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
-  const send = useSendMessage({
+  const sendMutation = useIdempotentMutation({
     sendRequest: createThread,
+    resources: [RESOURCES.messages],
     form,
     successMessage: messageStrings.sent,
     onSuccess: () => leaveScreen(),
@@ -34,8 +36,8 @@ export function ComposeMessageScreen({ route }) {
         <Button
           icon="paper-plane-outline"
           label={messageStrings.send}
-          isBusy={send.isPending}
-          onPress={form.handleSubmit((values) => send.mutate(values))}
+          isBusy={sendMutation.isPending}
+          onPress={form.handleSubmit((values) => sendMutation.mutate(values))}
         />
       }
     >

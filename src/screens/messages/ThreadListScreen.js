@@ -21,6 +21,19 @@ export function ThreadListScreen({ navigation }) {
   const query = useInfiniteQuery(getThreadsQuery(isUnreadOnly));
   const openComposeForm = () => navigation.navigate(ROUTE_NAMES.composeMessage);
 
+  const emptyState = {
+    icon: 'chatbubbles-outline',
+    title: messageStrings.emptyTitle,
+    message: isAdmin ? messageStrings.emptyAdminMessage : messageStrings.emptyMessage,
+    action: isAdmin && { label: messageStrings.composeTitle, onPress: openComposeForm },
+  };
+  const unreadEmptyState = {
+    icon: 'checkmark-done-outline',
+    tone: 'success',
+    title: messageStrings.noUnreadTitle,
+    action: { label: messageStrings.showAll, onPress: () => setFilter('all') },
+  };
+
   return (
     <Screen
       title={messageStrings.title}
@@ -40,13 +53,7 @@ export function ThreadListScreen({ navigation }) {
       <QueryList
         query={query}
         renderItem={(thread) => <ThreadRow thread={thread} />}
-        onClearFilter={isUnreadOnly ? () => setFilter('all') : undefined}
-        empty={{
-          icon: 'chatbubbles-outline',
-          title: messageStrings.emptyTitle,
-          message: isAdmin ? messageStrings.emptyAdminMessage : messageStrings.emptyMessage,
-          action: isAdmin && { label: messageStrings.composeTitle, onPress: openComposeForm },
-        }}
+        empty={isUnreadOnly ? unreadEmptyState : emptyState}
       />
     </Screen>
   );

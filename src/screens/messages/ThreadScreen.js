@@ -41,13 +41,17 @@ function Conversation({ thread, messagesQuery }) {
   const { user } = useSession();
   const { correspondents } = thread;
   const messages = messagesQuery.data;
-  const [recipientId, setRecipientId] = useState(getDefaultRecipientId(messages[0], user.id));
+  const [chosenRecipientId, setChosenRecipientId] = useState();
+  const recipientId =
+    chosenRecipientId === undefined
+      ? getDefaultRecipientId(messages[0], user.id)
+      : chosenRecipientId;
   const [receiptsMessageId, setReceiptsMessageId] = useState(null);
   const receiptsMessage = messages.find((message) => message.id === receiptsMessageId);
   useMarkThreadRead(messages);
 
   const footer = correspondents.some((person) => person.isActive) ? (
-    <ReplyForm thread={thread} recipientId={recipientId} onRecipientChange={setRecipientId} />
+    <ReplyForm thread={thread} recipientId={recipientId} onRecipientChange={setChosenRecipientId} />
   ) : (
     <Notice
       icon="lock-closed"
@@ -73,7 +77,7 @@ function Conversation({ thread, messagesQuery }) {
           <MessageBubble
             thread={thread}
             message={message}
-            onReply={() => setRecipientId(message.fromId)}
+            onReply={() => setChosenRecipientId(message.fromId)}
             onShowReceipts={() => setReceiptsMessageId(message.id)}
           />
         )}

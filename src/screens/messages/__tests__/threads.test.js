@@ -52,13 +52,20 @@ test('offers no new message to a user without the admin role', async () => {
   expect(screen.queryByRole('button', { name: 'New' })).not.toBeOnTheScreen();
 });
 
-test('sends a reply and clears the input', async () => {
+test('delivers a reply to the author', async () => {
+  await renderThread(trainee);
+
+  await sendReply('Count me in');
+
+  expect(await listMessageBodies(admin, thread)).toContain('Count me in');
+});
+
+test('clears the input after a reply', async () => {
   await renderThread(trainee);
 
   await sendReply('Count me in');
 
   await waitFor(() => expect(screen.getByLabelText('Reply')).toHaveDisplayValue(''));
-  expect(await listMessageBodies(admin, thread)).toContain('Count me in');
 });
 
 test('answers only the person who wrote last, by default', async () => {
@@ -69,6 +76,38 @@ test('answers only the person who wrote last, by default', async () => {
 
   expect(await listMessageBodies(trainee, thread)).toContain('Of course');
   expect(await listMessageBodies(intern, thread)).not.toContain('Of course');
+});
+
+test('answers privately a reply that arrived after the thread was opened', async () => {
+  await renderThread(admin);
+  await screen.findByLabelText('Reply');
+  await postReply(trainee, thread, 'May I skip it?');
+  await screen.findByText('May I skip it?');
+
+  await sendReply('Of course');
+
+  expect(await listMessageBodies(intern, thread)).not.toContain('Of course');
+});
+
+test('keeps the recipient when someone else writes while the author types', async () => {
+  await postReply(trainee, thread, 'May I skip it?');
+  await renderThread(admin);
+  await enterText('Reply', 'Of');
+  await postReply(intern, thread, 'Is there parking?');
+  await screen.findByText('Is there parking?');
+
+  await sendReply('Of course');
+
+  expect(await listMessageBodies(intern, thread)).not.toContain('Of course');
+});
+
+test('offers all messages when none is unread', async () => {
+  await renderApp(admin, { route: ROUTE_NAMES.threads });
+  await pressControl('tab', 'Unread');
+
+  await pressButton('Show all messages');
+
+  expect(await screen.findByText('Retreat')).toBeOnTheScreen();
 });
 
 test('lets the author answer everyone', async () => {

@@ -4,6 +4,8 @@ import { ReplyRecipient } from './ReplyRecipient';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import { RADIUS, SPACE, TEXT_VARIANTS } from '../../../constants/designTokens';
+import { RESOURCES } from '../../../constants/resources';
+import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 import { useStyles } from '../../../hooks/useStyles';
@@ -11,11 +13,11 @@ import { messageStrings } from '../../../i18n/messages';
 import { getErrorMessage } from '../../../services/errors';
 import { cacheSentMessage, sendReply } from '../../../services/messagesApi';
 import { buildTextRules } from '../../../utils/formRules';
-import { useSendMessage } from '../hooks/useSendMessage';
 
 // Beyond it the input scrolls, so that the conversation stays visible above the keyboard.
 const MAX_INPUT_HEIGHT = 116;
 
+/** `onRecipientChange` fixes the recipient, and with undefined lets it follow the thread again. */
 export function ReplyForm({ thread, recipientId, onRecipientChange }) {
   const styles = useStyles(createStyles);
   const { queryClient } = useServices();
@@ -29,16 +31,26 @@ export function ReplyForm({ thread, recipientId, onRecipientChange }) {
   const hasText = field.value.trim() !== '';
   useLeaveGuard(hasText);
 
-  const send = useSendMessage({
+  const sendMutation = useIdempotentMutation({
     sendRequest: (apiClient, request) => sendReply(apiClient, thread.id, request),
+    resources: [RESOURCES.messages],
     isErrorShownInline: true,
     onSuccess(message, { body: sentText }) {
       cacheSentMessage(queryClient, message);
       // Text that was typed while the request was under way stays in the input.
-      form.setValue('body', form.getValues('body').replace(sentText, ''));
+      const remainingText = form.getValues('body').replace(sentText, '');
+      form.setValue('body', remainingText);
+      if (remainingText === '') onRecipientChange(undefined);
     },
   });
-  const sendFailure = send.error && messageStrings.formatSendFailure(getErrorMessage(send.error));
+  const sendFailure =
+    sendMutation.error && messageStrings.formatSendFailure(getErrorMessage(sendMutation.error));
+
+  function changeText(text) {
+    field.onChange(text);
+    // A message that arrives while the user types must not change who gets the reply.
+    onRecipientChange(recipientId);
+  }
 
   return (
     <>
@@ -49,7 +61,7 @@ export function ReplyForm({ thread, recipientId, onRecipientChange }) {
         aria-label={messageStrings.reply}
         placeholder={messageStrings.replyPlaceholder}
         value={field.value}
-        onChange={field.onChange}
+        onChange={changeText}
         error={fieldState.error?.message ?? sendFailure}
         style={styles.input}
         trailing={
@@ -57,8 +69,10 @@ export function ReplyForm({ thread, recipientId, onRecipientChange }) {
             isSmall
             label={messageStrings.send}
             disabled={!hasText}
-            isBusy={send.isPending}
-            onPress={form.handleSubmit(({ body }) => send.mutate({ body, toId: recipientId }))}
+            isBusy={sendMutation.isPending}
+            onPress={form.handleSubmit(({ body }) =>
+              sendMutation.mutate({ body, toId: recipientId }),
+            )}
             style={styles.sendButton}
           />
         }

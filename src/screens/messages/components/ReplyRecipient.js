@@ -19,11 +19,13 @@ export function ReplyRecipient({ thread: { recipientCount, correspondents }, val
     );
   }
 
-  const options = correspondents.map(({ id, displayName }) => ({
-    value: id,
-    label: displayName,
-    hasAvatar: true,
-  }));
+  const options = correspondents
+    .filter(({ id, isActive }) => isActive || id === value)
+    .map(({ id, displayName }) => ({
+      value: id,
+      label: displayName,
+      hasAvatar: true,
+    }));
   return (
     <Row wrap>
       <AppText variant="label" color="textSecondary">

@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
-import { RESOURCES } from '../../../constants/resources';
-import { useServerMutation } from '../../../hooks/useServerMutation';
+import { useServerMutation } from './useServerMutation';
 
 /**
  * A `useServerMutation` whose request gets an `id`. Until a send succeeds, the same content keeps
- * its id, so a retry after a lost response is delivered once, and an edited text is not dropped.
+ * its id, so a retry after a lost response is applied once, and edited content is not dropped.
  */
-export function useSendMessage({ sendRequest, ...mutationOptions }) {
+export function useIdempotentMutation({ sendRequest, ...mutationOptions }) {
   const unconfirmedIdsRef = useRef(new Map());
 
   async function sendWithId(apiClient, content) {
@@ -21,9 +20,5 @@ export function useSendMessage({ sendRequest, ...mutationOptions }) {
     return result;
   }
 
-  return useServerMutation({
-    sendRequest: sendWithId,
-    resources: [RESOURCES.messages],
-    ...mutationOptions,
-  });
+  return useServerMutation({ sendRequest: sendWithId, ...mutationOptions });
 }
