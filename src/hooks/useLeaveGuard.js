@@ -4,25 +4,25 @@ import { useRef } from 'react';
 import { useFeedback } from './useFeedback';
 import { commonStrings } from '../i18n/common';
 
+const DISCARD_DIALOG = {
+  title: commonStrings.leaveFormTitle,
+  message: commonStrings.leaveFormMessage,
+  confirmLabel: commonStrings.discard,
+  cancelLabel: commonStrings.keepEditing,
+  isDestructive: true,
+};
+
 /**
  * Asks before a form with unsaved input is left by button, swipe or Android back.
  * Returns `leaveScreen(navigate?)`, which leaves without asking, for use after a save.
  */
-export function useLeaveGuard(hasUnsavedInput) {
+export function useLeaveGuard(hasUnsavedInput, dialog = DISCARD_DIALOG) {
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await requestConfirmation({
-        title: commonStrings.leaveFormTitle,
-        message: commonStrings.leaveFormMessage,
-        confirmLabel: commonStrings.discard,
-        cancelLabel: commonStrings.keepEditing,
-        isDestructive: true,
-      }));
+    const canLeave = isSavedRef.current || (await requestConfirmation(dialog));
     if (canLeave) navigation.dispatch(data.action);
   });
 

@@ -6,10 +6,13 @@ export const adminStrings = {
   violations: 'Duty-hour violations',
   hoursToVerify: 'Hours to verify',
   assignEvaluations: 'Assign evaluations',
+  assignEvaluationsHint: 'To people or a whole rotation',
   outstanding: 'Outstanding evaluations',
   attendance: 'Attendance for others',
   attendanceHint: 'Record attendance and see rates',
   pendingLogs: 'Pending logs',
+  sendMessage: 'Send a message',
+  sendMessageHint: 'To one person or a group',
   program: 'Program',
   people: 'People',
   milestones: 'Milestones',
@@ -46,4 +49,23 @@ export const adminStrings = {
   formatOpenCount: (count) => `${count} open`,
   formatViolationCount: (count) => formatCount(count, 'duty-hour violation'),
   formatInboxCount: (count) => formatCount(count, 'completed evaluation'),
+};
+
+export const checklistStrings = {
+  title: 'Set up your program',
+  panelEyebrow: 'Get started',
+  panelHint: 'Add people and a first form.',
+  panelAction: 'Set up',
+  people: 'Add your people',
+  peopleHint: 'From a roster, or one by one',
+  procedureTypes: 'List procedure types',
+  procedureTypesHint: 'With their required counts',
+  subcompetencies: 'Enter subcompetencies',
+  subcompetenciesHint: 'The milestones of your specialty',
+  forms: 'Build an evaluation form',
+  formsHint: 'Then you can assign evaluations',
+  schedule: 'Add the schedule',
+  scheduleHint: 'Rotations, clinics and call',
+
+  formatProgress: (doneCount, stepCount) => `${doneCount} of ${stepCount} done`,
 };

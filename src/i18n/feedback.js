@@ -2,14 +2,16 @@ import { formatCount } from '../utils/text';
 
 export const feedbackStrings = {
   giveTitle: 'Give feedback',
-  giveHint: 'A short form about something you just saw',
+  giveHint: 'On something you just saw',
   otherTrainee: 'Choose trainee',
   trainee: 'Trainee',
   traineeRequired: 'Choose a trainee first',
   observedOn: 'Date observed',
   chooseForm: 'Choose a form',
   noFormsTitle: 'No feedback forms yet',
-  noFormsMessage: 'A program administrator can mark a form as on demand under Forms and quizzes.',
+  noFormsMessage: 'Ask the program’s coordinator to add one.',
+  noFormsAdminMessage: 'A form appears here when its On demand switch is on.',
+  openForms: 'Open forms',
   unsentStatuses: { draft: 'Draft', submitted: 'Waiting to send' },
 
   requestTitle: 'Request feedback',

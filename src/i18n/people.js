@@ -38,12 +38,17 @@ export const peopleStrings = {
   resignMessage: 'The Admin tab goes away at once. Only another administrator can give it back.',
   resign: 'Give up role',
 
-  records: 'Records',
+  training: 'Training',
   summary: 'Training summary',
-  summaryHint: 'Everything for the semi-annual review',
+  summaryHint: 'For the semi-annual review',
   milestones: 'Milestones',
   competencyReport: 'Competency report',
   logs: 'Logs',
+  dutyHours: 'Duty hours',
+  records: 'Records',
+  evaluations: 'Evaluations',
+  attendance: 'Attendance',
+  cmeCredits: 'CME credits',
   portfolio: 'Portfolio',
 
   account: 'Account',
@@ -74,7 +79,7 @@ export const setupCodeStrings = {
   lifetime: 'Works once, for 7 days',
   share: 'Share code',
   mailedMessage: 'It tells them how to choose a password.',
-  notMailedTitle: 'Pass this code on yourself',
+  notMailedTitle: 'Send them this code',
   notMailedMessage: 'It wasn’t emailed, and you won’t see it again after you leave.',
 
   formatMailedTitle: (email) => `On its way to ${email}`,
@@ -123,20 +128,4 @@ export const changeEmailStrings = {
   emailHint: 'Password reset codes and reminders go here. Only you can change it.',
   emailRequired: 'Enter your email address',
   changed: 'Email changed',
-};
-
-export const checklistStrings = {
-  title: 'Set up your program',
-  people: 'Add your people',
-  peopleHint: 'From a roster, or one by one',
-  procedureTypes: 'List procedure types',
-  procedureTypesHint: 'With their required counts',
-  subcompetencies: 'Enter subcompetencies',
-  subcompetenciesHint: 'The milestones of your specialty',
-  forms: 'Build an evaluation form',
-  formsHint: 'Then you can assign evaluations',
-  schedule: 'Add the schedule',
-  scheduleHint: 'Rotations, clinics and call',
-
-  formatProgress: (doneCount, stepCount) => `${doneCount} of ${stepCount} done`,
 };

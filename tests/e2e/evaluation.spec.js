@@ -14,7 +14,7 @@ test('an evaluation is assigned, completed offline, signed and acknowledged', as
 
   await test.step('the coordinator assigns it', async () => {
     await tapControl(adminPage, 'tab', 'Admin');
-    await tapButton(adminPage, 'Assign evaluations');
+    await tapButton(adminPage, /^Assign evaluations/);
     await tapButton(adminPage, /^Form:/);
     await tapControl(adminPage, 'radio', /Central line/);
     await tapButton(adminPage, /^About:/);

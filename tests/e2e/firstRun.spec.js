@@ -78,7 +78,7 @@ test('a new program goes from the operator’s commands to a signed evaluation',
   const adminPage = await activateUser('elind');
 
   await test.step('the coordinator adds people from the checklist', async () => {
-    await tapControl(adminPage, 'tab', 'Admin');
+    await tapButton(adminPage, 'Set up');
     await expect(adminPage.getByText('0 of 5 done')).toBeVisible();
     await tapButton(adminPage, /^Add your people/);
     setupCodes.jmunoz = await importTrainee(adminPage);
@@ -89,7 +89,6 @@ test('a new program goes from the operator’s commands to a signed evaluation',
 
   await test.step('the coordinator builds a form', async () => {
     await tapButton(adminPage, /^Build an evaluation form/);
-    await tapButton(adminPage, 'Create a form');
     await tapButton(adminPage, /About a person/);
     await adminPage.getByLabel('Name', { exact: true }).fill('Ward month');
     await adminPage.getByRole('switch', { name: 'Needs a signature' }).check();

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { DailyLinks, DataLinks, ProgramLinks } from './components/AdminLinks';
 import { ReviewCounts } from './components/ReviewCounts';
+import { SetupChecklist } from './components/SetupChecklist';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -9,7 +10,6 @@ import { Skeleton } from '../../components/Skeleton';
 import { useSession } from '../../hooks/useSession';
 import { commonStrings } from '../../i18n/common';
 import { getAdminOverviewQuery } from '../../services/tasksApi';
-import { SetupChecklist } from '../people/components/SetupChecklist';
 
 export function AdminScreen() {
   const { user } = useSession();

@@ -66,7 +66,7 @@ export function AssignByRotationScreen({ navigation }) {
     onPress: () => navigation.navigate(ROUTE_NAMES.programSchedule),
   };
 
-  const assign = useServerMutation({
+  const assignMutation = useServerMutation({
     sendRequest: assignRotationEvaluations,
     resources: [RESOURCES.evaluations],
     successMessage: (_response, { pairs }) => reviewStrings.formatAssigned(pairs.length),
@@ -75,7 +75,7 @@ export function AssignByRotationScreen({ navigation }) {
 
   function submitForm({ rotationId, endDate, templateId }) {
     const pairs = selectedPairs.map(({ evaluatorId, subjectId }) => ({ evaluatorId, subjectId }));
-    assign.mutate({ rotationId, endDate, templateId, dueAt: getDueInstant(dueAt), pairs });
+    assignMutation.mutate({ rotationId, endDate, templateId, dueAt: getDueInstant(dueAt), pairs });
   }
 
   function scrollToFields() {
@@ -114,7 +114,7 @@ export function AssignByRotationScreen({ navigation }) {
               : assignmentStrings.assign
           }
           disabled={hasBlock && selectedPairs.length === 0}
-          isBusy={assign.isPending}
+          isBusy={assignMutation.isPending}
           onPress={() => form.handleSubmit(submitForm, scrollToFields)()}
         />
       }

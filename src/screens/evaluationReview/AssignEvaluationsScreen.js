@@ -52,7 +52,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
   const personSubjectId =
     isSelfAssessment || subjectId === NO_SUBJECT_OPTION.value ? null : subjectId;
 
-  const assign = useServerMutation({
+  const assignMutation = useServerMutation({
     sendRequest: assignEvaluations,
     resources: [RESOURCES.evaluations],
     form,
@@ -65,7 +65,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
   const omitSubject = (ids) => ids.filter((id) => id !== personSubjectId);
 
   function submitForm(values) {
-    assign.mutate({
+    assignMutation.mutate({
       ...values,
       evaluatorIds: omitSubject(values.evaluatorIds),
       subjectId: personSubjectId,
@@ -80,7 +80,7 @@ export function AssignEvaluationsScreen({ navigation, route }) {
       footer={
         <Button
           label={assignmentStrings.assign}
-          isBusy={assign.isPending}
+          isBusy={assignMutation.isPending}
           onPress={form.handleSubmit(submitForm)}
         />
       }

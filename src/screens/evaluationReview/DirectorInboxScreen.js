@@ -22,7 +22,7 @@ export function DirectorInboxScreen() {
   const selection = useSelection(selectableItems);
   const selectedIds = selection.selectedItems.map((evaluation) => evaluation.id);
 
-  const acknowledge = useServerMutation({
+  const acknowledgeMutation = useServerMutation({
     sendRequest: acknowledgeEvaluations,
     resources: [RESOURCES.evaluations],
     successMessage: ({ items }) => reviewStrings.formatAcknowledged(items.length),
@@ -39,8 +39,8 @@ export function DirectorInboxScreen() {
           <SelectionFooter
             selection={selection}
             label={reviewStrings.formatAcknowledgeCount(selectedIds.length)}
-            isBusy={acknowledge.isPending}
-            onPress={() => acknowledge.mutate(selectedIds)}
+            isBusy={acknowledgeMutation.isPending}
+            onPress={() => acknowledgeMutation.mutate(selectedIds)}
           />
         )
       }

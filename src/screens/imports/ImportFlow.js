@@ -5,11 +5,12 @@ import { useState } from 'react';
 import { ImportPreviewScreen } from './ImportPreviewScreen';
 import { ImportResultScreen } from './ImportResultScreen';
 import { ImportScreen } from './ImportScreen';
+import { BYTES_PER_MIB } from '../../constants/documentTypes';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
 import { importStrings } from '../../i18n/imports';
 
-const MAX_FILE_BYTES = 5 * 1024 * 1024;
+const MAX_FILE_BYTES = 5 * BYTES_PER_MIB;
 
 /** The steps share one route, which keeps the file and setup codes out of the navigation state. */
 export function ImportFlow({ route }) {

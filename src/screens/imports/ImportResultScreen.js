@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useShareCsv } from './hooks/useShareCsv';
@@ -11,26 +11,22 @@ import { ItemList } from '../../components/ItemList';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useFeedback } from '../../hooks/useFeedback';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { commonStrings } from '../../i18n/common';
 import { importStrings } from '../../i18n/imports';
 import { joinDetails } from '../../utils/text';
 
 export function ImportResultScreen({ kind, result }) {
   const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
   const shareCsv = useShareCsv();
   const [hasSharedCodes, setHasSharedCodes] = useState(false);
   const invitedRows = result.rows.filter((row) => row.setupCode);
   const unmailedCount = invitedRows.length - result.mailedCount;
 
-  usePreventRemove(unmailedCount > 0 && !hasSharedCodes, async ({ data }) => {
-    const canLeave = await requestConfirmation({
-      title: importStrings.leaveCodesTitle,
-      message: importStrings.leaveCodesMessage,
-      confirmLabel: importStrings.leave,
-    });
-    if (canLeave) navigation.dispatch(data.action);
+  useLeaveGuard(unmailedCount > 0 && !hasSharedCodes, {
+    title: importStrings.leaveCodesTitle,
+    message: importStrings.leaveCodesMessage,
+    confirmLabel: importStrings.leave,
   });
 
   async function shareSetupCodes() {

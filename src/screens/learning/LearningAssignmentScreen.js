@@ -40,7 +40,7 @@ function LearningAssignment({ id }) {
 
   const form = useForm({ defaultValues: { note: '' } });
   const leaveScreen = useLeaveGuard(form.formState.isDirty && isOpen);
-  const completion = useServerMutation({
+  const completeMutation = useServerMutation({
     sendRequest: (apiClient, request) => completeLearningAssignment(apiClient, id, request),
     resources: [RESOURCES.learningAssignments],
     form,
@@ -57,8 +57,8 @@ function LearningAssignment({ id }) {
       <Button
         icon="checkmark"
         label={learningStrings.markComplete}
-        isBusy={completion.isPending}
-        onPress={form.handleSubmit((values) => completion.mutate(values))}
+        isBusy={completeMutation.isPending}
+        onPress={form.handleSubmit((values) => completeMutation.mutate(values))}
       />
     </>
   );

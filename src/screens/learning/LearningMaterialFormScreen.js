@@ -67,7 +67,7 @@ function MaterialForm({ material, isNew = false }) {
   });
 
   const leaveScreen = useLeaveGuard(form.formState.isDirty || upload.isUploading);
-  const save = useServerMutation({
+  const saveMutation = useServerMutation({
     sendRequest: (apiClient, request) => saveLearningMaterial(apiClient, material.id, request),
     resources: [RESOURCES.learningAssignments],
     form,
@@ -78,10 +78,10 @@ function MaterialForm({ material, isNew = false }) {
 
   function submitForm(values) {
     // The user has been told of a conflict, so saving again replaces the other version.
-    const revision = save.error?.currentRevision ?? openedRevision;
+    const revision = saveMutation.error?.currentRevision ?? openedRevision;
 
     if (upload.isUploading) showError(learningStrings.waitForUpload);
-    else save.mutate({ ...values, revision, dueAt: getDueInstant(values.dueAt) });
+    else saveMutation.mutate({ ...values, revision, dueAt: getDueInstant(values.dueAt) });
   }
 
   return (
@@ -91,7 +91,7 @@ function MaterialForm({ material, isNew = false }) {
       footer={
         <Button
           label={isNew ? assignmentStrings.assign : commonStrings.save}
-          isBusy={save.isPending}
+          isBusy={saveMutation.isPending}
           onPress={form.handleSubmit(submitForm)}
         />
       }

@@ -58,7 +58,7 @@ export function LearningMaterialScreen({ navigation, route }) {
 function DeleteButton({ id }) {
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
-  const deletion = useServerMutation({
+  const deleteMutation = useServerMutation({
     sendRequest: deleteLearningMaterial,
     resources: [RESOURCES.learningAssignments],
     successMessage: learningStrings.deleted,
@@ -72,14 +72,14 @@ function DeleteButton({ id }) {
       confirmLabel: commonStrings.delete,
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(id);
+    if (isConfirmed) deleteMutation.mutate(id);
   }
 
   return (
     <Button
       variant="dangerText"
       label={learningStrings.deleteAssignment}
-      isBusy={deletion.isPending}
+      isBusy={deleteMutation.isPending}
       onPress={confirmDeletion}
     />
   );

@@ -37,7 +37,7 @@ function AdvanceYearForm({ query }) {
   const [requestId] = useState(randomUUID);
   const [choices, setChoices] = useState(INITIAL_CHOICES);
   const leaveScreen = useLeaveGuard(choices !== INITIAL_CHOICES);
-  const advance = useServerMutation({
+  const advanceMutation = useServerMutation({
     sendRequest: advanceAcademicYear,
     resources: MEMBER_RESOURCES,
     successMessage: academicYearStrings.advanced,
@@ -58,7 +58,7 @@ function AdvanceYearForm({ query }) {
       message: academicYearStrings.formatConfirmation(counts),
       confirmLabel: academicYearStrings.title,
     });
-    if (isConfirmed) advance.mutate({ id: requestId, decisions });
+    if (isConfirmed) advanceMutation.mutate({ id: requestId, decisions });
   }
 
   return (
@@ -71,7 +71,7 @@ function AdvanceYearForm({ query }) {
             <Button
               label={academicYearStrings.review}
               disabled={counts.hold === decisions.length}
-              isBusy={advance.isPending}
+              isBusy={advanceMutation.isPending}
               onPress={confirmAdvance}
             />
           </>

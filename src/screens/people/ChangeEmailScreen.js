@@ -22,19 +22,21 @@ export function ChangeEmailScreen() {
   const { user } = useSession();
   const form = useForm({ defaultValues: { email: '', currentPassword: '' } });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
-  const change = useServerMutation({
+  const changeMutation = useServerMutation({
     sendRequest: changeOwnEmail,
     resources: MEMBER_RESOURCES,
     form,
     successMessage: changeEmailStrings.changed,
     onSuccess: () => leaveScreen(),
   });
-  const submitForm = form.handleSubmit((values) => change.mutate(values));
+  const submitForm = form.handleSubmit((values) => changeMutation.mutate(values));
 
   return (
     <Screen
       title={changeEmailStrings.title}
-      footer={<Button label={commonStrings.save} isBusy={change.isPending} onPress={submitForm} />}
+      footer={
+        <Button label={commonStrings.save} isBusy={changeMutation.isPending} onPress={submitForm} />
+      }
     >
       <ScrollBody gap="lg">
         <Card>

@@ -54,26 +54,19 @@ export function PersonFormScreen({ route, navigation }) {
   const roles = useWatch({ control, name: 'roles' });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
-  const create = useServerMutation({
-    sendRequest: createMember,
+  const openSetupCode = (createdUser) =>
+    navigation.replace(ROUTE_NAMES.issuedSetupCode, {
+      member: createdUser,
+      issuedCode: createdUser,
+    });
+  const saveMutation = useServerMutation({
+    sendRequest: member ? updateMember : createMember,
     resources: MEMBER_RESOURCES,
     form,
-    onSuccess: (createdUser) =>
-      leaveScreen(() =>
-        navigation.replace(ROUTE_NAMES.issuedSetupCode, {
-          member: createdUser,
-          issuedCode: createdUser,
-        }),
-      ),
+    successMessage: member && peopleStrings.saved,
+    onSuccess: (savedUser) =>
+      leaveScreen(member ? navigation.goBack : () => openSetupCode(savedUser)),
   });
-  const update = useServerMutation({
-    sendRequest: updateMember,
-    resources: MEMBER_RESOURCES,
-    form,
-    successMessage: peopleStrings.saved,
-    onSuccess: () => leaveScreen(),
-  });
-  const save = member ? update : create;
 
   async function submitForm(values) {
     const isResigning = member?.id === user.id && !values.roles.includes(USER_ROLES.admin);
@@ -85,16 +78,17 @@ export function PersonFormScreen({ route, navigation }) {
         confirmLabel: peopleStrings.resign,
         isDestructive: true,
       }));
-    if (isConfirmed) save.mutate(buildRequest(values, member));
+    if (isConfirmed) saveMutation.mutate(buildRequest(values, member));
   }
 
   return (
     <Screen
+      isModal
       title={member ? peopleStrings.editPerson : peopleStrings.addPerson}
       footer={
         <Button
           label={commonStrings.save}
-          isBusy={save.isPending}
+          isBusy={saveMutation.isPending}
           onPress={form.handleSubmit(submitForm)}
         />
       }

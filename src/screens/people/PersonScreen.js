@@ -1,22 +1,24 @@
 import { AccountActions } from './components/AccountActions';
-import { AccountStatusBadge } from './components/AccountStatusBadge';
-import { LabeledValue } from './components/LabeledValue';
 import { MemberRecordLinks } from './components/MemberRecordLinks';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
+import { ProfileCard } from './components/ProfileCard';
+import { TrainingRecordLinks } from './components/TrainingRecordLinks';
 import { Button } from '../../components/Button';
-import { Card, Inset } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { USER_ROLES } from '../../constants/roles';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useListedRecordQuery } from '../../hooks/useListedRecordQuery';
 import { useSession } from '../../hooks/useSession';
 import { commonStrings } from '../../i18n/common';
 import { peopleStrings } from '../../i18n/people';
 import { getMemberQuery } from '../../services/membersApi';
-import { formatRoles } from '../../utils/people';
+import { holdsRole } from '../../utils/people';
+
+/** Graduates who stay on as faculty no longer hold the trainee role, and still have records. */
+function hasTrainingRecords(member) {
+  return holdsRole(member, USER_ROLES.trainee) || Boolean(member.graduatedAt);
+}
 
 export function PersonScreen({ route, navigation }) {
   const { user } = useSession();
@@ -40,6 +42,7 @@ export function PersonScreen({ route, navigation }) {
           {(member) => (
             <>
               <ProfileCard member={member} />
+              {hasTrainingRecords(member) && <TrainingRecordLinks member={member} />}
               <MemberRecordLinks member={member} />
               {member.id !== user.id && <AccountActions member={member} />}
             </>
@@ -47,24 +50,5 @@ export function PersonScreen({ route, navigation }) {
         </QueryView>
       </ScrollBody>
     </Screen>
-  );
-}
-
-function ProfileCard({ member }) {
-  return (
-    <Card>
-      <Row gap="md">
-        <Avatar name={member.displayName} size={52} />
-        <Column gap="none" fill>
-          <AppText variant="section">{member.displayName}</AppText>
-          <AppText color="textMuted">{formatRoles(member)}</AppText>
-          <AccountStatusBadge member={member} />
-        </Column>
-      </Row>
-      <Inset gap="sm">
-        <LabeledValue label={peopleStrings.username} value={member.username} />
-        <LabeledValue label={peopleStrings.email} value={member.email ?? peopleStrings.noEmail} />
-      </Inset>
-    </Card>
   );
 }

@@ -103,7 +103,7 @@ function SharePdfButton({ summary }) {
   const { shareSheet } = useServices().adapters;
   const { showError } = useFeedback();
   const fileName = `${summary.trainee.displayName} ${formatPeriod(summary.period.startDate)}.pdf`;
-  const share = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () => shareSheet.sharePdf({ fileName, html: renderSummaryHtml(summary) }),
     onError: showError,
   });
@@ -112,8 +112,8 @@ function SharePdfButton({ summary }) {
     <Button
       icon="share-outline"
       label={summaryStrings.sharePdf}
-      isBusy={share.isPending}
-      onPress={() => share.mutate()}
+      isBusy={shareMutation.isPending}
+      onPress={() => shareMutation.mutate()}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { OwnExportsScreen, ProgramExportsScreen } from './ExportScreens';
+import { OwnExportsScreen } from './OwnExportsScreen';
+import { ProgramExportsScreen } from './ProgramExportsScreen';
 import { TraineeSummaryScreen } from './TraineeSummaryScreen';
 import { USER_ROLES } from '../../constants/roles';
 import { ROUTE_NAMES } from '../../constants/routeNames';

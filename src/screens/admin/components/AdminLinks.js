@@ -14,6 +14,7 @@ export function DailyLinks({ overview }) {
         tone="accent"
         icon="send-outline"
         title={adminStrings.assignEvaluations}
+        subtitle={adminStrings.assignEvaluationsHint}
         routeName={ROUTE_NAMES.assignEvaluations}
       />
       <LinkRow
@@ -36,6 +37,13 @@ export function DailyLinks({ overview }) {
         title={adminStrings.pendingLogs}
         subtitle={adminStrings.formatPendingLogs(overview.pendingLogCount)}
         routeName={ROUTE_NAMES.pendingLogs}
+      />
+      <LinkRow
+        tone="accent"
+        icon="chatbubbles-outline"
+        title={adminStrings.sendMessage}
+        subtitle={adminStrings.sendMessageHint}
+        routeName={ROUTE_NAMES.composeMessage}
       />
     </RowGroup>
   );

@@ -12,7 +12,7 @@ export function DeclineButton({ evaluation: { origin, subjectName }, onDecline }
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const decline = useMutation({
+  const declineMutation = useMutation({
     mutationFn: (reason) => onDecline(reason),
     onSuccess() {
       showSuccess(evaluationStrings.declined);
@@ -40,7 +40,7 @@ export function DeclineButton({ evaluation: { origin, subjectName }, onDecline }
         requiredMessage={evaluationStrings.declineReasonRequired}
         confirmLabel={evaluationStrings.declineTitle}
         isDestructive
-        mutation={decline}
+        mutation={declineMutation}
       />
     </>
   );

@@ -13,7 +13,7 @@ import { signEvaluation } from '../../../services/evaluationsApi';
 export function SignatureFooter({ evaluation: { id, revision } }) {
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sign = useRecordMutation(RESOURCES.evaluations, {
+  const signMutation = useRecordMutation(RESOURCES.evaluations, {
     sendRequest: (apiClient, comment) => signEvaluation(apiClient, id, { revision, comment }),
     successMessage: evaluationStrings.signed,
     isErrorShownInline: isSheetOpen,
@@ -34,8 +34,8 @@ export function SignatureFooter({ evaluation: { id, revision } }) {
           fill
           icon="pencil"
           label={evaluationStrings.sign}
-          isBusy={sign.isPending}
-          onPress={() => sign.mutate()}
+          isBusy={signMutation.isPending}
+          onPress={() => signMutation.mutate()}
         />
       </Row>
       <CommentSheet
@@ -45,7 +45,7 @@ export function SignatureFooter({ evaluation: { id, revision } }) {
         message={evaluationStrings.signMessage}
         label={evaluationStrings.comment}
         confirmLabel={evaluationStrings.signTitle}
-        mutation={sign}
+        mutation={signMutation}
       />
     </>
   );

@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { EmptyState } from '../../../components/EmptyState';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { RowGroup } from '../../../components/RowGroup';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { useSession } from '../../../hooks/useSession';
 import { feedbackStrings } from '../../../i18n/feedback';
 import { taskStrings } from '../../../i18n/tasks';
 import { joinDetails } from '../../../utils/text';
@@ -34,14 +38,29 @@ export function TemplateRows({ label, error, query, value, onChange }) {
           templates.length > 0 ? (
             <RowGroup>{templates.map(renderRow)}</RowGroup>
           ) : (
-            <EmptyState
-              icon="documents-outline"
-              title={feedbackStrings.noFormsTitle}
-              message={feedbackStrings.noFormsMessage}
-            />
+            <NoTemplatesState />
           )
         }
       </QueryView>
     </FieldFrame>
+  );
+}
+
+function NoTemplatesState() {
+  const navigation = useNavigation();
+  const { isAdmin } = useSession();
+
+  return (
+    <EmptyState
+      icon="documents-outline"
+      title={feedbackStrings.noFormsTitle}
+      message={isAdmin ? feedbackStrings.noFormsAdminMessage : feedbackStrings.noFormsMessage}
+      action={
+        isAdmin && {
+          label: feedbackStrings.openForms,
+          onPress: () => navigation.navigate(ROUTE_NAMES.templates),
+        }
+      }
+    />
   );
 }

@@ -11,6 +11,7 @@ import { homeStrings } from '../../../i18n/home';
 import { taskStrings } from '../../../i18n/tasks';
 import { getAdminOverviewQuery } from '../../../services/tasksApi';
 import { formatTaskSubtitle, isTaskOverdue } from '../../../utils/tasks';
+import { SetupPanel } from '../../admin/components/SetupPanel';
 import { findOpenCheckIn } from '../../conferences/checkInWindow';
 import { CheckInPanel } from '../../conferences/components/CheckInPanel';
 import { useHomeSchedule } from '../../schedules/hooks/useHomeSchedule';
@@ -20,7 +21,8 @@ import { useNextTask } from '../hooks/useNextTask';
 export function UrgentAction({ home }) {
   const { isAdmin } = useSession();
   const overviewQuery = useQuery({ ...getAdminOverviewQuery(), enabled: isAdmin });
-  const { openViolationCount, inboxCount } = (isAdmin && overviewQuery.data) || {};
+  const { openViolationCount, inboxCount, otherMemberCount, formCount } =
+    (isAdmin && overviewQuery.data) || {};
   const nextTask = useNextTask(home);
   const { entries, now } = useHomeSchedule(home);
   const openCheckIn = findOpenCheckIn(entries, now);
@@ -47,6 +49,7 @@ export function UrgentAction({ home }) {
     );
   }
   if (nextTask) return <TaskPanel task={nextTask} eyebrow={homeStrings.upNext} />;
+  if (otherMemberCount === 0 || formCount === 0) return <SetupPanel />;
 
   return (
     <ActionPanel

@@ -10,7 +10,7 @@ import { useShareCsv } from '../hooks/useShareCsv';
 export function ColumnGuide({ kind }) {
   const { hint, columns, optionalColumns } = importStrings.kinds[kind];
   const shareCsv = useShareCsv();
-  const shareSample = useServerMutation({
+  const shareSampleMutation = useServerMutation({
     sendRequest: fetchImportSample,
     onSuccess: ({ csv }, sampleKind) =>
       shareCsv(importStrings.formatSampleFileName(importStrings.kinds[sampleKind].title), csv),
@@ -37,8 +37,8 @@ export function ColumnGuide({ kind }) {
         variant="tonal"
         icon="share-outline"
         label={importStrings.shareSample}
-        isBusy={shareSample.isPending}
-        onPress={() => shareSample.mutate(kind)}
+        isBusy={shareSampleMutation.isPending}
+        onPress={() => shareSampleMutation.mutate(kind)}
       />
     </Card>
   );

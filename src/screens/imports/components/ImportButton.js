@@ -6,7 +6,7 @@ import { IMPORT_ENDPOINTS, importFile } from '../../../services/importsApi';
 
 export function ImportButton({ request, summary: { changeCount, deletionCount }, onImported }) {
   const { requestConfirmation } = useFeedback();
-  const runImport = useServerMutation({
+  const importMutation = useServerMutation({
     sendRequest: importFile,
     resources: IMPORT_ENDPOINTS[request.kind].resources,
     onSuccess: (result) => onImported(result),
@@ -21,13 +21,13 @@ export function ImportButton({ request, summary: { changeCount, deletionCount },
         confirmLabel: importStrings.confirmReplace,
         isDestructive: true,
       }));
-    if (isConfirmed) runImport.mutate(request);
+    if (isConfirmed) importMutation.mutate(request);
   }
 
   return (
     <Button
       label={importStrings.formatImport(changeCount)}
-      isBusy={runImport.isPending}
+      isBusy={importMutation.isPending}
       onPress={confirmImport}
     />
   );

@@ -5,7 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { Column, Row } from '../../../components/Layout';
 import { SPACE } from '../../../constants/designTokens';
 import { importStrings } from '../../../i18n/imports';
-import { formatApiDate, formatDate, formatDateTime, formatTime } from '../../../utils/dates';
+import { formatApiDate, formatDateRange, formatDateTime, formatTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
 const ACTION_TONES = {
@@ -17,9 +17,8 @@ const ACTION_TONES = {
 };
 
 function formatImportPeriod({ startDate, endDate, start, end }) {
-  if (startDate) {
-    return [...new Set([startDate, endDate])].map((date) => formatDate(date)).join(' – ');
-  }
+  if (startDate) return formatDateRange(startDate, endDate);
+
   const formatEnd = formatApiDate(start) === formatApiDate(end) ? formatTime : formatDateTime;
   return `${formatDateTime(start)} – ${formatEnd(end)}`;
 }

@@ -117,16 +117,22 @@ test('the trend of a subcompetency has a gap for an unrated period', async () =>
   ).toBeOnTheScreen();
 });
 
-test('an administrator reads a trainee’s milestones, and is told of anonymous ratings', async () => {
-  await rateHistory(3, { isAnonymous: true });
-  await renderApp(program.admin, { route: ROUTE_NAMES.traineeMilestones });
+describe('an administrator who opens a trainee’s milestones', () => {
+  beforeEach(async () => {
+    await rateHistory(3, { isAnonymous: true });
+    await renderApp(program.admin, { route: ROUTE_NAMES.traineeMilestones });
+    await pressButton(/Ana Rivera/);
+  });
 
-  await pressButton(/Ana Rivera/);
+  test('sees anonymous ratings in the chart', async () => {
+    expect(
+      await screen.findByLabelText('Patient care: Self not rated, Faculty 3.0'),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByLabelText('Patient care: Self not rated, Faculty 3.0'),
-  ).toBeOnTheScreen();
-  expect(screen.getByText('Ana sees these figures without them.')).toBeOnTheScreen();
+  test('is told that the trainee does not see them', async () => {
+    expect(await screen.findByText('Ana sees these figures without them.')).toBeOnTheScreen();
+  });
 });
 
 test('an anonymous rating is invisible to its subject', async () => {

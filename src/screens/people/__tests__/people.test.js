@@ -138,11 +138,20 @@ describe('one person', () => {
     expect(screen.queryByLabelText('Email (optional)')).toBeNull();
   });
 
-  test('can be deactivated and reactivated', async () => {
+  test('can be deactivated', async () => {
     await openPerson(await program.addTrainee());
 
     await pressButton(/^Deactivate/);
     await confirmDialog('Deactivate');
+
+    expect(await screen.findByText('Ana Rivera deactivated')).toBeOnTheScreen();
+  });
+
+  test('can be reactivated', async () => {
+    const trainee = await program.addTrainee();
+    await program.admin.api.patch(`/admin/users/${trainee.id}`, { isActive: false });
+    await openPerson(trainee);
+
     await pressButton(/^Reactivate/);
 
     expect(await screen.findByText('Ana Rivera reactivated')).toBeOnTheScreen();
@@ -181,12 +190,4 @@ describe('one person', () => {
 
     expect(await screen.findByText(/A program needs an administrator/)).toBeOnTheScreen();
   });
-});
-
-test('an administrator can add to a faculty member’s portfolio', async () => {
-  await openPerson(await program.addFaculty());
-
-  await pressButton('Portfolio');
-
-  expect(await screen.findByRole('button', { name: 'Add document' })).toBeOnTheScreen();
 });

@@ -53,7 +53,7 @@ function SetupCodeRow({ member }) {
   const { requestConfirmation } = useFeedback();
   const { sendRequest, label, hint, dialog } = getSetupCodeAction(member);
   const expiresAt = member.setupCodeExpiresAt;
-  const issueCode = useServerMutation({
+  const issueCodeMutation = useServerMutation({
     sendRequest,
     resources: MEMBER_RESOURCES,
     onSuccess: (issuedCode) =>
@@ -61,7 +61,8 @@ function SetupCodeRow({ member }) {
   });
 
   async function confirmIssue() {
-    if (await requestConfirmation({ ...dialog, confirmLabel: label })) issueCode.mutate(member.id);
+    if (await requestConfirmation({ ...dialog, confirmLabel: label }))
+      issueCodeMutation.mutate(member.id);
   }
 
   return (
@@ -69,7 +70,7 @@ function SetupCodeRow({ member }) {
       icon="key-outline"
       title={label}
       subtitle={expiresAt ? peopleStrings.formatCodeExpiry(formatDate(expiresAt)) : hint}
-      disabled={issueCode.isPending}
+      disabled={issueCodeMutation.isPending}
       onPress={confirmIssue}
     />
   );
@@ -77,7 +78,7 @@ function SetupCodeRow({ member }) {
 
 function ActivationRow({ member }) {
   const { requestConfirmation } = useFeedback();
-  const update = useServerMutation({
+  const updateMutation = useServerMutation({
     sendRequest: (apiClient, isActive) => updateMember(apiClient, { id: member.id, isActive }),
     resources: MEMBER_RESOURCES,
     successMessage: peopleStrings.formatActivityChange,
@@ -90,7 +91,7 @@ function ActivationRow({ member }) {
       confirmLabel: peopleStrings.deactivate,
       isDestructive: true,
     });
-    if (isConfirmed) update.mutate(false);
+    if (isConfirmed) updateMutation.mutate(false);
   }
 
   if (!member.isActive) {
@@ -100,8 +101,8 @@ function ActivationRow({ member }) {
         icon="person-add-outline"
         title={peopleStrings.reactivate}
         subtitle={peopleStrings.reactivateHint}
-        disabled={update.isPending}
-        onPress={() => update.mutate(true)}
+        disabled={updateMutation.isPending}
+        onPress={() => updateMutation.mutate(true)}
       />
     );
   }
@@ -111,7 +112,7 @@ function ActivationRow({ member }) {
       icon="person-remove-outline"
       title={peopleStrings.deactivate}
       subtitle={peopleStrings.deactivateHint}
-      disabled={update.isPending}
+      disabled={updateMutation.isPending}
       onPress={confirmDeactivation}
     />
   );

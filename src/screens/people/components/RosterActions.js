@@ -30,14 +30,16 @@ export function RosterActions({ isOnlyMember }) {
           label={peopleStrings.importRoster}
           onPress={() => navigation.navigate(ROUTE_NAMES.imports, { kind: 'roster' })}
         />
-        <Button
-          fill
-          isSmall
-          variant="outlined"
-          icon={!isCompact && 'school-outline'}
-          label={academicYearStrings.title}
-          onPress={() => navigation.navigate(ROUTE_NAMES.advanceYear)}
-        />
+        {!isOnlyMember && (
+          <Button
+            fill
+            isSmall
+            variant="outlined"
+            icon={!isCompact && 'school-outline'}
+            label={academicYearStrings.title}
+            onPress={() => navigation.navigate(ROUTE_NAMES.advanceYear)}
+          />
+        )}
       </Row>
     </>
   );

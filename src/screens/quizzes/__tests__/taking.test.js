@@ -47,13 +47,20 @@ async function submitQuiz() {
   await confirmDialog('Submit');
 }
 
-test('submitting shows the score, and each wrong answer beside the correct one', async () => {
+test('submitting shows the score', async () => {
   await chooseAnswers(['Acidemia', 'Diarrhea']);
 
   await submitQuiz();
 
   expect(await screen.findByText('50%')).toBeOnTheScreen();
-  expect(screen.getByTestId(`answer-${program.quiz.questions[1].id}`)).toHaveTextContent(
+});
+
+test('a wrong answer is shown beside the correct one', async () => {
+  await chooseAnswers(['Acidemia', 'Diarrhea']);
+
+  await submitQuiz();
+
+  expect(await screen.findByTestId(`answer-${program.quiz.questions[1].id}`)).toHaveTextContent(
     /IncorrectDiarrhea.*Correct answerLactate/,
   );
 });
@@ -74,6 +81,14 @@ test('a quiz that was never opened opens offline', async () => {
   openQuiz();
 
   expect(await screen.findByText('1. What does pH 7.2 show?')).toBeOnTheScreen();
+});
+
+test('an offline quiz says that submitting needs a connection', async () => {
+  app.device.networkMonitor.setConnected(false);
+
+  openQuiz();
+
+  expect(await screen.findByText(/Submitting needs a connection/)).toBeOnTheScreen();
 });
 
 test('answers survive leaving the screen', async () => {

@@ -107,13 +107,15 @@ export function QuizSection({ quizzes }) {
     >
       <RowGroup>
         {quizzes.map(({ id, title, submittedAt, score }) => (
-          <ListRow
+          <LinkRow
             key={id}
             icon="help-circle-outline"
             tone="info"
             title={title}
             subtitle={formatDate(submittedAt)}
             trailing={<AppText variant="section">{formatPercentage(score)}</AppText>}
+            routeName={ROUTE_NAMES.quiz}
+            params={{ id }}
           />
         ))}
       </RowGroup>

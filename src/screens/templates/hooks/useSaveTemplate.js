@@ -26,7 +26,7 @@ export function useSaveTemplate({ templateId, form, onFieldError, onQuestionErro
   const { requestConfirmation, showError } = useFeedback();
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
-  const mutation = useServerMutation({
+  const saveMutation = useServerMutation({
     sendRequest: (apiClient, values) =>
       saveTemplate(apiClient, templateId, buildTemplateRequest(values)),
     resources: [RESOURCES.templates],
@@ -69,8 +69,11 @@ export function useSaveTemplate({ templateId, form, onFieldError, onQuestionErro
   }
 
   function sendValues(values) {
-    mutation.mutate(values, { onError: handleError });
+    saveMutation.mutate(values, { onError: handleError });
   }
 
-  return { submitForm: form.handleSubmit(sendValues, onFieldError), isSaving: mutation.isPending };
+  return {
+    submitForm: form.handleSubmit(sendValues, onFieldError),
+    isSaving: saveMutation.isPending,
+  };
 }

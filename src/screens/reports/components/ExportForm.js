@@ -1,65 +1,53 @@
 import { useForm } from 'react-hook-form';
 
-import {
-  DateRangeFields,
-  getDefaultDateRange,
-  resolveDateRange,
-} from './components/DateRangeFields';
-import { Button } from '../../components/Button';
-import { ControlledField } from '../../components/ControlledField';
-import { FieldFrame } from '../../components/FieldFrame';
-import { Footnote } from '../../components/Footnote';
-import { ListRow } from '../../components/ListRow';
-import { PickerField } from '../../components/PickerField';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { useFeedback } from '../../hooks/useFeedback';
-import { usePeopleOptions } from '../../hooks/usePeopleOptions';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useServices } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
-import { exportStrings } from '../../i18n/reports';
-import { downloadExport } from '../../services/reportsApi';
-import { formatApiDate } from '../../utils/dates';
+import { DateRangeFields, getDefaultDateRange, resolveDateRange } from './DateRangeFields';
+import { Button } from '../../../components/Button';
+import { ControlledField } from '../../../components/ControlledField';
+import { FieldFrame } from '../../../components/FieldFrame';
+import { Footnote } from '../../../components/Footnote';
+import { ListRow } from '../../../components/ListRow';
+import { PickerField } from '../../../components/PickerField';
+import { RowGroup } from '../../../components/RowGroup';
+import { Screen } from '../../../components/Screen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { usePeopleOptions } from '../../../hooks/usePeopleOptions';
+import { useServerMutation } from '../../../hooks/useServerMutation';
+import { useServices } from '../../../hooks/useServices';
+import { useSession } from '../../../hooks/useSession';
+import { exportStrings } from '../../../i18n/reports';
+import { downloadExport } from '../../../services/reportsApi';
+import { formatApiDate } from '../../../utils/dates';
 
 const LINE_FEED = '\n'.charCodeAt(0);
 const OWN_RECORD_TYPES = ['procedure-logs', 'patient-logs', 'duty-entries'];
 const ICONS_BY_RECORD_TYPE = {
   evaluations: 'document-text-outline',
   'procedure-logs': 'medkit-outline',
-  'patient-logs': 'clipboard-outline',
+  'patient-logs': 'pulse-outline',
   'duty-entries': 'time-outline',
   violations: 'warning-outline',
   attendance: 'checkbox-outline',
   'audit-events': 'shield-checkmark-outline',
 };
 
-export function OwnExportsScreen() {
-  return <ExportForm title={exportStrings.ownTitle} recordTypes={OWN_RECORD_TYPES} />;
-}
-
-export function ProgramExportsScreen() {
-  return (
-    <ExportForm
-      title={exportStrings.programTitle}
-      recordTypes={Object.keys(ICONS_BY_RECORD_TYPE)}
-      isProgramExport
-    />
-  );
-}
-
-function ExportForm({ title, recordTypes, isProgramExport = false }) {
+/** Shares the user's own records as CSV, or with `isProgramExport` those of their program. */
+export function ExportForm({ title, isProgramExport = false }) {
+  const recordTypes = isProgramExport ? Object.keys(ICONS_BY_RECORD_TYPE) : OWN_RECORD_TYPES;
   const { shareSheet } = useServices().adapters;
   const { showError } = useFeedback();
   const form = useForm({
     defaultValues: { records: recordTypes[0], userId: null, ...getDefaultDateRange() },
   });
   const { control } = form;
-  const download = useServerMutation({ sendRequest: downloadExport, form, onSuccess: shareExport });
+  const downloadMutation = useServerMutation({
+    sendRequest: downloadExport,
+    form,
+    onSuccess: shareExport,
+  });
 
   function submitForm({ records, userId, ...dateRange }) {
-    download.mutate({
+    downloadMutation.mutate({
       records,
       isProgramExport,
       params: { userId, ...resolveDateRange(dateRange) },
@@ -83,7 +71,7 @@ function ExportForm({ title, recordTypes, isProgramExport = false }) {
           <Button
             icon="share-outline"
             label={exportStrings.share}
-            isBusy={download.isPending}
+            isBusy={downloadMutation.isPending}
             onPress={form.handleSubmit(submitForm)}
           />
         </>

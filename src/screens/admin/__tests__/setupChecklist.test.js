@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPickedCsv } from '../../../../tests/support/importSteps';
-import { pressTab, renderApp } from '../../../../tests/support/renderApp';
+import { pressButton, pressTab, renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
 import { fetchImportSample, importFile } from '../../../services/importsApi';
 
@@ -9,6 +9,15 @@ async function importSample({ api }, kind) {
   const { csv } = await fetchImportSample(api, kind);
   await importFile(api, { kind, file: buildPickedCsv([csv]) });
 }
+
+test('Home leads the administrator of a new program to the checklist', async () => {
+  const { admin } = await createTestProgram();
+  await renderApp(admin);
+
+  await pressButton('Set up');
+
+  expect(await screen.findByText('0 of 5 done')).toBeOnTheScreen();
+});
 
 test('counts the setup steps that are done', async () => {
   const { admin } = await createTestProgram();

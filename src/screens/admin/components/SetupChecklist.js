@@ -4,8 +4,8 @@ import { Column } from '../../../components/Layout';
 import { LinkRow } from '../../../components/LinkRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
+import { checklistStrings } from '../../../i18n/admin';
 import { commonStrings } from '../../../i18n/common';
-import { checklistStrings } from '../../../i18n/people';
 
 function listSteps(overview) {
   return [
@@ -35,7 +35,7 @@ function listSteps(overview) {
       icon: 'documents-outline',
       title: checklistStrings.forms,
       hint: checklistStrings.formsHint,
-      routeName: ROUTE_NAMES.templates,
+      routeName: overview.formCount > 0 ? ROUTE_NAMES.templates : ROUTE_NAMES.newTemplate,
     },
     {
       isDone: Boolean(overview.scheduleEnd),
@@ -67,7 +67,7 @@ export function SetupChecklist({ overview }) {
       <Column gap="none">
         {steps.map(({ isDone, icon, title, hint, routeName }) => (
           <LinkRow
-            key={routeName}
+            key={title}
             icon={isDone ? 'checkmark' : icon}
             tone={isDone ? 'success' : 'accent'}
             title={title}
