@@ -47,7 +47,7 @@ export const logStrings = {
   editPatientLog: 'Edit patient log',
   privacyHint: 'Leave out patient names and record numbers.',
   noSupervisorHint: 'A program administrator will verify this log.',
-  noProcedureTypes: 'Your program hasn’t listed its procedures yet. Ask your coordinator.',
+  noProcedureTypes: 'No procedures are listed yet. A program administrator adds them.',
   procedureRequired: 'Choose a procedure',
   roleRequired: 'Choose your role',
   ageBandRequired: 'Choose the patient’s age',
@@ -106,7 +106,7 @@ export const logReviewStrings = {
   unverified: 'The log is pending again',
 
   formatVerifyCount: (count) => (count > 0 ? `Verify ${count}` : 'Verify'),
-  formatRejectCount: (count) => `Reject ${formatCount(count, 'log')}`,
+  formatRejectCount: (count) => (count === 1 ? 'Reject log' : `Reject ${count} logs`),
   formatVerifiedCount: (count) => `${formatCount(count, 'log')} verified`,
   formatRejectedCount: (count) => `${formatCount(count, 'log')} rejected`,
 };

@@ -3,6 +3,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps "Dr. Chen", "Dec 31" and "Room 410" from breaking across lines. */
+export function insertNoBreakSpaces(text) {
+  return text.replace(/ (\d)/g, '\u00a0$1').replace(/\bDr\. /g, 'Dr.\u00a0');
+}
+
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }

@@ -4,7 +4,7 @@ import { endsAfterDate, isRotation, startsBeforeDate } from './scheduleEntries';
 import { commonStrings } from '../../i18n/common';
 import { scheduleStrings } from '../../i18n/schedules';
 import { countDaysFromToday, formatDate, formatTime, formatWeekdayTime } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
+import { insertNoBreakSpaces, joinDetails } from '../../utils/text';
 
 const MINUTES_PER_HOUR = 60;
 
@@ -41,7 +41,7 @@ export function formatEntrySubtitle(entry, date) {
   return joinDetails(
     scheduleStrings.kinds[entry.kind],
     formatMultiDayDetail(entry, date),
-    entry.location,
+    entry.location && insertNoBreakSpaces(entry.location),
   );
 }
 

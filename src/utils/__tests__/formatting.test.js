@@ -1,6 +1,6 @@
 import { formatApiDate, formatDateRange, formatTimeRange, getWeekStart } from '../dates';
 import { formatInitials, formatShortName } from '../people';
-import { filterBySearch } from '../text';
+import { filterBySearch, insertNoBreakSpaces } from '../text';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
 
@@ -20,6 +20,10 @@ test('search ignores case, accents and word order', () => {
   expect(filterBySearch(['José Muñoz', 'Jo Park'], 'munoz JO', (name) => name)).toEqual([
     'José Muñoz',
   ]);
+});
+
+test('binds a number to its word, and a title to its name', () => {
+  expect(insertNoBreakSpaces('Dr. Chen in Room 410')).toBe('Dr.\u00a0Chen in Room\u00a0410');
 });
 
 test('a Sunday belongs to the week that started the Monday before', () => {

@@ -45,7 +45,7 @@ test('a supervisor rejects a patient log with a reason', async () => {
 
   await pressButton('Reject');
   await enterText('Reason', 'Not my patient');
-  await pressButton('Reject 1 log');
+  await pressButton('Reject log');
 
   expect(await screen.findByText(/Rejected by Dr. Omar Haddad/)).toBeOnTheScreen();
   expect(screen.getByText('Not my patient')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ test('an administrator rejects only the selected pending logs', async () => {
 
   await pressButton('Reject selected');
   await enterText('Reason', 'Name a supervisor');
-  await pressButton('Reject 1 log');
+  await pressButton('Reject log');
 
   await screen.findByText('1 log rejected');
   expect(await listProcedures(program.trainee)).toMatchObject([

@@ -1,7 +1,7 @@
 import { RecordRow } from '../../../components/RecordRow';
 import { formatRelativeDate } from '../../../utils/dates';
 import { getLogTitle } from '../../../utils/logs';
-import { joinDetails } from '../../../utils/text';
+import { insertNoBreakSpaces, joinDetails } from '../../../utils/text';
 
 export function LogRow({ logType, log, details }) {
   return (
@@ -9,7 +9,7 @@ export function LogRow({ logType, log, details }) {
       icon={logType.icon}
       tone={logType.tone}
       title={getLogTitle(log)}
-      subtitle={joinDetails(formatRelativeDate(log.date), details)}
+      subtitle={insertNoBreakSpaces(joinDetails(formatRelativeDate(log.date), details))}
       routeName={logType.routeName}
       record={log}
     />

@@ -6,14 +6,16 @@ import { VERIFICATION_STATUSES } from '../../../constants/verification';
 import { verificationStrings } from '../../../i18n/verification';
 import { SYNC_STATES } from '../../../sync/queueRules';
 import { formatDate } from '../../../utils/dates';
+import { insertNoBreakSpaces } from '../../../utils/text';
 
 function getNoticeProps(log, isOwner) {
   const { status, reviewerName, reviewedAt } = log;
+  const reviewDate = reviewedAt && insertNoBreakSpaces(formatDate(reviewedAt));
 
   if (status === VERIFICATION_STATUSES.verified) {
     const title = log.isImported
       ? verificationStrings.importedTitle
-      : verificationStrings.formatVerifiedBy(reviewerName, formatDate(reviewedAt));
+      : verificationStrings.formatVerifiedBy(reviewerName, reviewDate);
     return {
       tone: 'success',
       icon: 'lock-closed',
@@ -23,7 +25,7 @@ function getNoticeProps(log, isOwner) {
   }
 
   if (status === VERIFICATION_STATUSES.rejected) {
-    const title = verificationStrings.formatRejectedBy(reviewerName, formatDate(reviewedAt));
+    const title = verificationStrings.formatRejectedBy(reviewerName, reviewDate);
     return { tone: 'danger', icon: 'close-circle', title, message: log.rejectionReason };
   }
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { RotationSheet } from './RotationSheet';
 import { Button } from '../../../components/Button';
@@ -18,6 +19,7 @@ function validateEndDate(endDate, { startDate }) {
 export function RotationFields({ form: { control, setValue } }) {
   const rotationsQuery = useQuery(getRotationsQuery());
   const [isCreating, setIsCreating] = useState(false);
+  const firstDate = useWatch({ control, name: 'startDate' });
   const options = (rotationsQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
 
   return (
@@ -58,6 +60,7 @@ export function RotationFields({ form: { control, setValue } }) {
           component={DateField}
           icon={null}
           label={programScheduleStrings.lastDay}
+          minDate={firstDate}
         />
       </Grid>
       {isCreating && (

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { assignLearningMaterial } from '../../../../tests/support/documentFixtures';
+import {
+  createEvaluationProgram,
+  submitEvaluation,
+} from '../../../../tests/support/evaluationFixtures';
 import { createLogProgram, logProcedure } from '../../../../tests/support/logFixtures';
 import { startThread } from '../../../../tests/support/messageFixtures';
 import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
@@ -25,6 +29,16 @@ test('a count of 0 opens a list that names what is not pending', async () => {
   await pressButton('Evaluations to sign: 0');
 
   expect(await screen.findByText('No evaluations to sign')).toBeOnTheScreen();
+});
+
+test('a returned evaluation that is past due has both badges', async () => {
+  const program = await createEvaluationProgram();
+  const { id } = await submitEvaluation(program, -1);
+  await program.admin.api.post(`/admin/evaluations/${id}/return`, { comment: 'Say more' });
+
+  await renderApp(program.faculty, { route: ROUTE_NAMES.tasks });
+
+  expect(await screen.findByRole('button', { name: /Returned/ })).toHaveTextContent(/Overdue/);
 });
 
 test('an own pending procedure says who has to verify it', async () => {

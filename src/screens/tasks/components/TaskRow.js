@@ -1,4 +1,5 @@
 import { Badge } from '../../../components/Badge';
+import { Column } from '../../../components/Layout';
 import { LinkRow } from '../../../components/LinkRow';
 import { TASK_TYPES } from '../../../constants/taskTypes';
 import { useQueuedRecord } from '../../../hooks/useSyncedRecords';
@@ -8,19 +9,24 @@ import { getFailure } from '../../../sync/queueRules';
 import { formatTaskSubtitle, formatTaskTitle, isTaskOverdue } from '../../../utils/tasks';
 import { getQueuedStatus, isFinishedLocally } from '../queuedTasks';
 
-function getBadgeProps(task, queuedRecord) {
-  const status = getQueuedStatus(queuedRecord) ?? task.evaluationStatus;
+function listBadgeProps(task, queuedRecord) {
+  if (getFailure(queuedRecord)) return [{ label: taskStrings.notSent, tone: 'danger' }];
+  if (isFinishedLocally(queuedRecord))
+    return [{ label: taskStrings.waitingToSend, tone: 'warning' }];
 
-  if (getFailure(queuedRecord)) return { label: taskStrings.notSent, tone: 'danger' };
-  if (isFinishedLocally(queuedRecord)) return { label: taskStrings.waitingToSend, tone: 'warning' };
-  if (status === 'returned') return { label: taskStrings.returned, tone: 'warning' };
-  if (isTaskOverdue(task)) return { label: commonStrings.overdue, tone: 'danger' };
-  return status === 'draft' ? { label: taskStrings.draft } : null;
+  const status = getQueuedStatus(queuedRecord) ?? task.evaluationStatus;
+  return [
+    isTaskOverdue(task) && { label: commonStrings.overdue, tone: 'danger' },
+    status === 'returned' && { label: taskStrings.returned, tone: 'warning' },
+    status === 'draft' && { label: taskStrings.draft },
+  ].filter(Boolean);
 }
 
 export function TaskRow({ task }) {
   const { icon, tone, routeName } = TASK_TYPES[task.type];
-  const badgeProps = getBadgeProps(task, useQueuedRecord(task.id));
+  const badges = listBadgeProps(task, useQueuedRecord(task.id)).map((badgeProps) => (
+    <Badge key={badgeProps.label} {...badgeProps} />
+  ));
 
   return (
     <LinkRow
@@ -28,7 +34,13 @@ export function TaskRow({ task }) {
       tone={tone}
       title={formatTaskTitle(task)}
       subtitle={formatTaskSubtitle(task)}
-      trailing={badgeProps && <Badge {...badgeProps} />}
+      trailing={
+        badges.length > 0 && (
+          <Column gap="xs" align="flex-end">
+            {badges}
+          </Column>
+        )
+      }
       routeName={routeName}
       params={{ id: task.id }}
     />
