@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AppText } from './AppText';
@@ -73,29 +73,31 @@ export function ChipGroup({
   const scrollViewRef = useRef(null);
   const windowWidth = useWindowDimensions().width;
 
-  function scrollChipIntoView({ nativeEvent: { layout } }) {
-    if (layout.x + layout.width <= windowWidth) return;
-    scrollViewRef.current?.scrollTo({
-      x: layout.x - (windowWidth - layout.width) / 2,
-      animated: false,
-    });
-  }
+  const scrollChipIntoView = useCallback(
+    ({ nativeEvent: { layout } }) => {
+      if (layout.x + layout.width <= windowWidth) return;
+      scrollViewRef.current?.scrollTo({
+        x: layout.x - (windowWidth - layout.width) / 2,
+        animated: false,
+      });
+    },
+    [windowWidth],
+  );
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <ChipRow ref={scrollViewRef} wrap={wrap}>
         {leading}
         {options.map((option) => (
-          <Chip
+          <OptionChip
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            value={option.value}
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}
             isFilter={isFilter}
             onLayout={option.value === value ? scrollChipIntoView : undefined}
-            onPress={() => onChange(option.value)}
+            onChoose={onChange}
           />
         ))}
         {trailing}
@@ -103,6 +105,18 @@ export function ChipGroup({
     </FieldFrame>
   );
 }
+
+const OptionChip = memo(function OptionChip({ value, isSelected, onChoose, ...chipProps }) {
+  return (
+    <Chip
+      role="radio"
+      aria-checked={isSelected}
+      isSelected={isSelected}
+      onPress={() => onChoose(value)}
+      {...chipProps}
+    />
+  );
+});
 
 const createStyles = ({ colors, tones }) => ({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACE.lg },

@@ -28,7 +28,7 @@ export function QueryList({
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import {
   formatDateRange,
   formatTime,
@@ -10,8 +8,10 @@ import {
 import { joinDetails } from './text';
 import { dutyStrings } from '../i18n/dutyHours';
 
+const MS_PER_HOUR = 3_600_000;
+
 export function getShiftHours({ start, end }) {
-  return dayjs(end).diff(start, 'hour', true);
+  return (Date.parse(end) - Date.parse(start)) / MS_PER_HOUR;
 }
 
 export function roundHours(hours) {

@@ -5,7 +5,7 @@ import { useQuestionScroll } from './useQuestionScroll';
 import { findFirstInvalidQuestion, isAnswered } from '../../utils/answers';
 import { ItemList } from '../ItemList';
 
-const INITIAL_QUESTION_COUNT = 5;
+const ESTIMATED_HEADER_HEIGHT = 100;
 
 /**
  * The questions of a form. `ref.current.validateAnswers()` returns whether the answers can be
@@ -30,7 +30,7 @@ export function QuestionList({ ref, questions, answers, onAnswer, header }) {
       hasCardItems
       items={questions}
       header={header}
-      initialNumToRender={INITIAL_QUESTION_COUNT}
+      estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
       renderItem={(question, index) => (
         <QuestionCard
           question={question}

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { DailyLinks, DataLinks, ProgramLinks } from './components/AdminLinks';
 import { ReviewCounts } from './components/ReviewCounts';
 import { SetupChecklist } from './components/SetupChecklist';
+import { DeferredContent } from '../../components/DeferredContent';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -33,7 +34,9 @@ export function AdminScreen() {
               <ReviewCounts overview={overview} />
               <DailyLinks overview={overview} />
               <ProgramLinks overview={overview} />
-              <DataLinks />
+              <DeferredContent>
+                <DataLinks />
+              </DeferredContent>
             </>
           )}
         </QueryView>

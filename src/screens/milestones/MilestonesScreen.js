@@ -22,6 +22,8 @@ import { milestoneStrings } from '../../i18n/milestones';
 import { formatRoles, formatShortName } from '../../utils/people';
 import { joinDetails } from '../../utils/text';
 
+const ESTIMATED_HEADER_HEIGHT = 370;
+
 export function MilestonesScreen({ navigation, route }) {
   const { user, isAdmin, isTrainee } = useSession();
   const userId = route.params?.userId ?? user.id;
@@ -67,6 +69,7 @@ export function MilestonesScreen({ navigation, route }) {
             <PeriodOverview period={period} subject={subject} selfLabel={selfLabel} />
           )
         }
+        estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
         renderItem={({ id, title, rating }) => (
           <LevelRow
             title={title}

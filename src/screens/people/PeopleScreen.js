@@ -14,6 +14,7 @@ import { commonStrings } from '../../i18n/common';
 import { peopleStrings } from '../../i18n/people';
 import { getMembersQuery } from '../../services/membersApi';
 
+const ESTIMATED_HEADER_HEIGHT = 150;
 const DEFAULT_FILTER = { value: 'active', label: peopleStrings.active, params: { isActive: true } };
 const FILTERS = [
   DEFAULT_FILTER,
@@ -74,6 +75,7 @@ export function PeopleScreen({ navigation }) {
             <RosterActions isOnlyMember={query.data?.length === 1 && !query.isPlaceholderData} />
           )
         }
+        estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
         renderItem={(member) => <MemberRow member={member} />}
         empty={{
           icon: 'people-outline',

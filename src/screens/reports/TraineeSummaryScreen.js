@@ -1,5 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { CommentCard, MilestoneSection, ScoreSections } from './components/EvaluationSections';
 import {
@@ -13,6 +13,7 @@ import { SummarySection } from './components/SummarySection';
 import { renderSummaryHtml } from './summaryHtml';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
+import { DeferredContent } from '../../components/DeferredContent';
 import { QueryList } from '../../components/QueryList';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -57,6 +58,8 @@ export function TraineeSummaryScreen({ route }) {
           hasCardItems
           header={<SummarySections summary={summary} />}
           items={summary.comments}
+          // The header is several screens tall.
+          initialNumToRender={1}
           getKey={(_comment, index) => String(index)}
           renderItem={(comment) => <CommentCard comment={comment} />}
           ListEmptyComponent={null}
@@ -71,14 +74,13 @@ export function TraineeSummaryScreen({ route }) {
 }
 
 function SummarySections({ summary }) {
-  // The sections below the first screenful wait for a second render, so the first frame is early.
-  const showsLowerSections = useDeferredValue(true, false);
-
   return (
     <>
       <SummaryOverview summary={summary} />
       <MilestoneSection summary={summary} />
-      {showsLowerSections && <LowerSections summary={summary} />}
+      <DeferredContent>
+        <LowerSections summary={summary} />
+      </DeferredContent>
     </>
   );
 }

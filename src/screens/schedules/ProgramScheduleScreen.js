@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { WeekStrip } from './components/WeekStrip';
 import { KIND_OPTIONS } from './entryForm';
 import { useSelectedDate } from './hooks/useSelectedDate';
-import { isRotation, overlapsDate } from './scheduleEntries';
+import { filterByDate, isRotation } from './scheduleEntries';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -22,6 +22,7 @@ import { getProgramScheduleQuery } from '../../services/schedulesApi';
 import { formatDateRange, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
+const ESTIMATED_HEADER_HEIGHT = 160;
 const NO_FILTER = { userId: null, kind: null };
 const KIND_FILTER_OPTIONS = [{ value: null, label: commonStrings.all }, ...KIND_OPTIONS];
 
@@ -37,13 +38,11 @@ function formatPeriod(entry) {
 
 /** Returns the entries of `date` in sections: call, clinic, then rotations, each by title. */
 function listDayEntries(entries, date) {
-  return entries
-    .filter((entry) => overlapsDate(entry, date))
-    .sort(
-      (first, second) =>
-        formatSectionTitle(first).localeCompare(formatSectionTitle(second)) ||
-        first.userName.localeCompare(second.userName),
-    );
+  return filterByDate(entries, date).sort(
+    (first, second) =>
+      formatSectionTitle(first).localeCompare(formatSectionTitle(second)) ||
+      first.userName.localeCompare(second.userName),
+  );
 }
 
 export function ProgramScheduleScreen({ navigation }) {
@@ -113,6 +112,7 @@ export function ProgramScheduleScreen({ navigation }) {
             onChange={selectDate}
           />
         }
+        estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
         hasMinorSections
         getSectionTitle={formatSectionTitle}
         onClearFilter={isFiltered ? () => setFilter(NO_FILTER) : undefined}

@@ -21,20 +21,29 @@ export function endsAfterDate(entry, date) {
 }
 
 /** A rotation is compared by its dates, so that it does not shift with the phone's time zone. */
-export function overlapsDate(entry, date) {
-  if (isRotation(entry)) return entry.startDate <= date && date <= entry.endDate;
+function includesDate(rotation, date) {
+  return rotation.startDate <= date && date <= rotation.endDate;
+}
 
-  return dayjs(entry.end).isAfter(date) && dayjs(entry.start).isBefore(dayjs(date).add(1, 'day'));
+export function filterByDate(entries, date) {
+  const dayStart = dayjs(date).valueOf();
+  const dayEnd = dayjs(date).add(1, 'day').valueOf();
+
+  return entries.filter((entry) =>
+    isRotation(entry)
+      ? includesDate(entry, date)
+      : Date.parse(entry.end) > dayStart && Date.parse(entry.start) < dayEnd,
+  );
 }
 
 /** Returns the clinic, call and conference entries of `date`. */
 export function listTimedEntries(entries, date) {
-  return entries.filter((entry) => !isRotation(entry) && overlapsDate(entry, date));
+  return filterByDate(entries, date).filter((entry) => !isRotation(entry));
 }
 
 /** Returns the rotations that include at least one of `dates`. */
 export function listRotations(entries, dates) {
   return entries.filter(
-    (entry) => isRotation(entry) && dates.some((date) => overlapsDate(entry, date)),
+    (entry) => isRotation(entry) && dates.some((date) => includesDate(entry, date)),
   );
 }

@@ -11,6 +11,7 @@ import { WeekChart } from './WeekChart';
 import { ChipRow } from '../../../components/ChipGroup';
 import { PickerChip } from '../../../components/PickerField';
 import { QueryList } from '../../../components/QueryList';
+import { ESTIMATED_RECORD_ROW_HEIGHT } from '../../../components/RecordRow';
 import { RESOURCES } from '../../../constants/resources';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -26,6 +27,7 @@ import { joinDetails } from '../../../utils/text';
 import { useDutyEntries } from '../hooks/useDutyRecords';
 import { SHIFT_TYPE_OPTIONS, groupByWeek, sumHours } from '../shifts';
 
+const ESTIMATED_HEADER_HEIGHT = 580;
 const NO_FILTER = { status: null, shiftType: null };
 const STATUS_OPTIONS = buildOptions(verificationStrings.statuses);
 
@@ -83,6 +85,8 @@ export function DutyHoursSegment() {
       query={query}
       items={entries}
       header={header}
+      estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
+      estimatedItemHeight={ESTIMATED_RECORD_ROW_HEIGHT}
       refreshControl={refreshControl}
       getSectionTitle={(entry) => entry.sectionTitle}
       renderItem={(entry) => <DutyEntryRow entry={entry} />}

@@ -1,15 +1,14 @@
 import { DutyWeekCard } from './DutyWeekCard';
 import { QueryList } from '../../../components/QueryList';
 
-// A week's card fills most of a screen.
-const INITIAL_WEEK_COUNT = 4;
+const ESTIMATED_WEEK_HEIGHT = 340;
 
 /** A `QueryList` of `DutyWeekCard`s. */
 export function DutyWeekList({ showsPerson, ...listProps }) {
   return (
     <QueryList
       hasCardItems
-      initialNumToRender={INITIAL_WEEK_COUNT}
+      estimatedItemHeight={ESTIMATED_WEEK_HEIGHT}
       getKey={({ userId, weekStart }) => [userId, weekStart].join()}
       renderItem={(week) => <DutyWeekCard week={week} showsPerson={showsPerson} />}
       {...listProps}

@@ -5,12 +5,14 @@ import { ChipRow } from '../../../components/ChipGroup';
 import { Notice } from '../../../components/Notice';
 import { PickerChip } from '../../../components/PickerField';
 import { QueryList } from '../../../components/QueryList';
+import { ESTIMATED_RECORD_ROW_HEIGHT } from '../../../components/RecordRow';
 import { SearchField } from '../../../components/TextField';
 import { logStrings } from '../../../i18n/logs';
 import { verificationStrings } from '../../../i18n/verification';
 import { buildOptions } from '../../../utils/collections';
 import { formatMonth } from '../../../utils/dates';
 
+const ESTIMATED_HEADER_HEIGHT = 210;
 const STATUS_OPTIONS = buildOptions(verificationStrings.statuses);
 
 /** Shows `list`, a `useLogList`, under its search field and filters. */
@@ -60,6 +62,8 @@ export function LogList({
       query={query}
       items={logs}
       header={header}
+      estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
+      estimatedItemHeight={ESTIMATED_RECORD_ROW_HEIGHT}
       getSectionTitle={(log) => formatMonth(log.date)}
       renderItem={(log) => <LogRow logType={logType} log={log} details={formatDetails(log)} />}
       keyboardDismissMode="on-drag"

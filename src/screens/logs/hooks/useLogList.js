@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useQueuedRecords } from '../../../hooks/useSyncedRecords';
 import { getLogsQuery } from '../../../services/logsApi';
@@ -33,10 +33,12 @@ export function useLogList(resource, userId) {
   });
   const query = searchesServer ? searchQuery : fullQuery;
 
-  const olderMatches = (searchesServer && searchQuery.data) || [];
-  const serverLogs = removeDuplicates([...olderMatches, ...(fullQuery.data ?? [])]);
-  const allLogs = userId ? serverLogs : mergeList(serverLogs, queuedRecords);
-  const logs = filterLogs(allLogs, filter).sort(compareLogs);
+  const olderMatches = searchesServer ? searchQuery.data : undefined;
+  const allLogs = useMemo(() => {
+    const serverLogs = removeDuplicates([...(olderMatches ?? []), ...(fullQuery.data ?? [])]);
+    return (userId ? serverLogs : mergeList(serverLogs, queuedRecords)).sort(compareLogs);
+  }, [olderMatches, fullQuery.data, userId, queuedRecords]);
+  const logs = filterLogs(allLogs, filter);
   const isSearchOffline = searchesServer && Boolean(searchQuery.error?.isOffline);
 
   return {

@@ -1,6 +1,7 @@
 import { SummarySection } from './SummarySection';
 import { AppText } from '../../../components/AppText';
 import { Inset } from '../../../components/Card';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { ReviewCard } from '../../../components/ReviewCard';
 import { RowGroup } from '../../../components/RowGroup';
 import { summaryStrings as strings } from '../../../i18n/reports';
@@ -20,17 +21,19 @@ export function MilestoneSection({ summary }) {
   return (
     <SummarySection title={strings.milestones}>
       <CompetencyChart competencies={summary.milestones.competencies} selfLabel={strings.self} />
-      <RowGroup>
-        {ratedSubcompetencies.map((rated) => (
-          <LevelRow
-            key={rated.id}
-            title={rated.title}
-            subtitle={describeRatingCounts(rated)}
-            levels={rated}
-            selfLabel={strings.self}
-          />
-        ))}
-      </RowGroup>
+      <DeferredContent>
+        <RowGroup>
+          {ratedSubcompetencies.map((rated) => (
+            <LevelRow
+              key={rated.id}
+              title={rated.title}
+              subtitle={describeRatingCounts(rated)}
+              levels={rated}
+              selfLabel={strings.self}
+            />
+          ))}
+        </RowGroup>
+      </DeferredContent>
     </SummarySection>
   );
 }

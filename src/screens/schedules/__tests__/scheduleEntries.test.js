@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { listWeekDates } from '../../../utils/dates';
-import { overlapsDate } from '../scheduleEntries';
+import { filterByDate } from '../scheduleEntries';
 import { formatEntrySubtitle } from '../scheduleFormats';
 
 // Its instants are the midnights of a program 14 hours ahead of UTC.
@@ -22,7 +22,7 @@ function buildCall(localStart, localEnd) {
 }
 
 function listEntryDates(entry) {
-  return listWeekDates('2027-01-08').filter((date) => overlapsDate(entry, date));
+  return listWeekDates('2027-01-08').filter((date) => filterByDate([entry], date).length > 0);
 }
 
 test('puts a multi-day entry on every day that it touches', () => {

@@ -21,6 +21,8 @@ import { useSaveTemplate } from '../hooks/useSaveTemplate';
 import { TEMPLATE_KINDS, getMaxQuestionCount } from '../templateKinds';
 import { buildNewQuestion, copyQuestion, insertQuestion } from '../templateValues';
 
+const ESTIMATED_HEADER_HEIGHT = 330;
+
 /** Edits the template `templateId`, or without it creates one. `defaultValues` are read once. */
 export function TemplateEditor({ templateId, defaultValues }) {
   const { kind } = defaultValues;
@@ -121,6 +123,7 @@ export function TemplateEditor({ templateId, defaultValues }) {
             <FieldError message={fieldState.error?.message} />
           </>
         }
+        estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
         ListEmptyComponent={
           <EmptyState
             {...TEMPLATE_KINDS[kind]}
