@@ -4,10 +4,11 @@ use std::collections::HashSet;
 use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
 use tokio::sync::mpsc;
 use utoipa::ToSchema;
 use uuid::Uuid;
+
+use crate::database::Pool;
 
 /// The `NOTIFY` channel. Each payload is one `ChangeEvent` as JSON.
 pub const CHANGE_CHANNEL: &str = "precepta_changes";
@@ -64,7 +65,7 @@ pub type ChangeSender = mpsc::UnboundedSender<ChangeEvent>;
 ///
 /// `NOTIFY` holds a database-wide lock until its commit is flushed, so inside each write it would
 /// serialize all commits. Batches are sent from one task instead.
-pub fn spawn_publisher(pool: PgPool) -> ChangeSender {
+pub fn spawn_publisher(pool: Pool) -> ChangeSender {
     let (sender, mut receiver) = mpsc::unbounded_channel();
 
     tokio::spawn(async move {
@@ -80,7 +81,7 @@ pub fn spawn_publisher(pool: PgPool) -> ChangeSender {
     sender
 }
 
-async fn send_events(pool: &PgPool, events: HashSet<ChangeEvent>) -> anyhow::Result<()> {
+async fn send_events(pool: &Pool, events: HashSet<ChangeEvent>) -> anyhow::Result<()> {
     let payloads = events.iter().map(serde_json::to_string).collect::<Result<Vec<_>, _>>()?;
     sqlx::query!(
         "SELECT pg_notify($1, payload)

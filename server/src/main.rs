@@ -9,6 +9,10 @@ use sqlx::{Connection, PgConnection};
 use tracing_appender::non_blocking::NonBlockingBuilder;
 use tracing_subscriber::EnvFilter;
 
+/// Faster than glibc's allocator, which also keeps Argon2's 19 MiB blocks in every thread's arena.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 const LOG_BUFFER_LINE_COUNT: usize = 16_384;
 
 #[derive(Parser)]
@@ -40,27 +44,12 @@ enum Command {
 
 #[actix_web::main]
 async fn main() -> ExitCode {
-    #[cfg(all(target_os = "linux", target_env = "gnu"))]
-    configure_allocator();
-
     match run_command(Arguments::parse()).await {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error:#}");
             ExitCode::FAILURE
         }
-    }
-}
-
-/// Makes glibc return large blocks to the system. By default it raises both thresholds once a large
-/// block is freed, and every thread's arena then keeps Argon2's 19 MiB blocks.
-#[cfg(all(target_os = "linux", target_env = "gnu"))]
-fn configure_allocator() {
-    const THRESHOLD_BYTES: libc::c_int = 1024 * 1024;
-
-    for parameter in [libc::M_MMAP_THRESHOLD, libc::M_TRIM_THRESHOLD] {
-        // SAFETY: `mallopt` takes no pointers, and no other thread has started yet.
-        unsafe { libc::mallopt(parameter, THRESHOLD_BYTES) };
     }
 }
 

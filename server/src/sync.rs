@@ -3,13 +3,13 @@
 use actix_web::body::BoxBody;
 use actix_web::{HttpRequest, HttpResponse, Responder, ResponseError};
 use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
 use sqlx::types::Json;
-use sqlx::{PgConnection, PgPool};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
 use crate::changes::Resource;
-use crate::database::{Database, Transaction};
+use crate::database::{Database, Pool, Transaction};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::validation::{check_field, validate_range};
 
@@ -42,7 +42,7 @@ impl DeleteQuery {
 }
 
 /// Responds with the stored record, or with 204 to a repeated save of a record deleted since.
-pub struct SavedRecord<Record>(Option<Record>);
+pub struct SavedRecord<Record>(pub Option<Record>);
 
 impl<Record: Serialize> Responder for SavedRecord<Record> {
     type Body = BoxBody;
@@ -176,13 +176,12 @@ async fn build_denial(connection: &mut PgConnection, write: SyncWrite) -> sqlx::
         return Ok(build_not_found(write));
     }
 
-    let mut conflict = ApiError::new(
+    let conflict = ApiError::new(
         ErrorCode::RevisionConflict,
         "This was changed on another device",
         format!("revision {} is not above the stored revision {}", write.revision, stored.revision),
     );
-    conflict.current_revision = Some(stored.revision);
-    Ok(conflict)
+    Ok(conflict.with_current_revision(stored.revision))
 }
 
 /// The one 404 of synced writes, so that an unknown id and another user's id look the same.
@@ -190,7 +189,7 @@ pub fn build_not_found(write: SyncWrite) -> ApiError {
     ApiError::not_found("record", write.record_id)
 }
 
-async fn insert_refusal(pool: &PgPool, write: SyncWrite, refusal: &ApiError) -> sqlx::Result<()> {
+async fn insert_refusal(pool: &Pool, write: SyncWrite, refusal: &ApiError) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO sync_writes (user_id, write_id, record_id, refusal)
          VALUES ($1, $2, $3, $4)
@@ -206,7 +205,7 @@ async fn insert_refusal(pool: &PgPool, write: SyncWrite, refusal: &ApiError) -> 
 }
 
 /// Returns the stored outcome of the write: `Ok` if it was applied, otherwise its refusal.
-async fn replay_outcome(pool: &PgPool, write: SyncWrite) -> ApiResult<()> {
+async fn replay_outcome(pool: &Pool, write: SyncWrite) -> ApiResult<()> {
     let outcome = sqlx::query!(
         r#"SELECT record_id, refusal AS "refusal: Json<ApiError>"
            FROM sync_writes

@@ -1,10 +1,11 @@
 //! The credentials of a user: lookup by the names typed at sign-in, and password changes.
 
-use sqlx::{PgConnection, PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::throttle::{SecretKind, Throttle};
 use super::{CurrentUser, passwords, sessions, setup_codes};
+use crate::database::Pool;
 use crate::error::{ApiError, ApiResult};
 
 pub struct Account {
@@ -39,7 +40,7 @@ pub async fn find_account(
 
 /// Returns the account if `password` is its password. Failures are throttled.
 pub async fn authenticate_account(
-    pool: &PgPool,
+    pool: &Pool,
     institution_code: &str,
     username: &str,
     password: &str,
@@ -57,7 +58,7 @@ pub async fn authenticate_account(
 
 /// Confirms a sensitive change. Answers 422, because the app reads a 401 as an expired session.
 pub async fn confirm_current_password(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
     password: &str,
 ) -> ApiResult<()> {

@@ -3,6 +3,7 @@ use std::ops::Deref;
 
 use actix_web::dev::Payload;
 use actix_web::{FromRequest, HttpMessage, HttpRequest};
+use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
 use uuid::Uuid;
 
@@ -21,6 +22,8 @@ pub struct CurrentUser {
     pub pgy_level: Option<i32>,
     /// The time zone of the user's program.
     pub time_zone: Tz,
+    /// When a person or procedure type of the institution was last renamed.
+    pub names_changed_at: DateTime<Utc>,
 }
 
 impl CurrentUser {

@@ -24,10 +24,12 @@ pub async fn find_session_user(
 ) -> ApiResult<Option<CurrentUser>> {
     let row = sqlx::query!(
         r#"SELECT users.id, users.institution_id, users.program_id, users.display_name,
-                  users.roles AS "roles: Vec<Role>", users.pgy_level, programs.time_zone
+                  users.roles AS "roles: Vec<Role>", users.pgy_level, programs.time_zone,
+                  institutions.names_changed_at
            FROM sessions
            JOIN users ON users.id = sessions.user_id
            JOIN programs ON programs.id = users.program_id
+           JOIN institutions ON institutions.id = users.institution_id
            WHERE sessions.id = $1 AND sessions.expires_at > now() AND users.is_active"#,
         session_id
     )
@@ -44,6 +46,7 @@ pub async fn find_session_user(
         roles: row.roles,
         pgy_level: row.pgy_level,
         time_zone: parse_stored_time_zone(&row.time_zone)?,
+        names_changed_at: row.names_changed_at,
     }))
 }
 

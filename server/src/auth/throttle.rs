@@ -1,10 +1,10 @@
 //! Slows down the guessing of secrets, per account and kind of secret.
 
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::accounts::normalize_identifier;
 use super::secrets::hash_secret;
+use crate::database::Pool;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const FAILURES_BEFORE_DELAY: i32 = 5;
@@ -34,7 +34,7 @@ impl Throttle {
     }
 
     /// Fails with 429 while a delay runs.
-    pub async fn check_delay(&self, pool: &PgPool) -> ApiResult<()> {
+    pub async fn check_delay(&self, pool: &Pool) -> ApiResult<()> {
         let remaining_seconds = sqlx::query_scalar!(
             r#"SELECT ceil(extract(epoch FROM blocked_until - now()))::integer AS "seconds!"
                FROM throttle_counters
@@ -49,7 +49,7 @@ impl Throttle {
 
     /// Counts a failure or clears the counter. During a delay it fails with 429 whatever
     /// `is_correct` is, so parallel guesses learn no more than sequential ones.
-    pub async fn record_attempt(&self, pool: &PgPool, is_correct: bool) -> ApiResult<()> {
+    pub async fn record_attempt(&self, pool: &Pool, is_correct: bool) -> ApiResult<()> {
         if is_correct {
             self.check_delay(pool).await?;
             return Ok(self.clear_counter(pool).await?);
@@ -59,7 +59,7 @@ impl Throttle {
         if is_counted { Ok(()) } else { self.check_delay(pool).await }
     }
 
-    pub async fn clear_counter(&self, pool: &PgPool) -> sqlx::Result<()> {
+    pub async fn clear_counter(&self, pool: &Pool) -> sqlx::Result<()> {
         sqlx::query!(
             "DELETE FROM throttle_counters
              WHERE key_hash = $1",
@@ -71,7 +71,7 @@ impl Throttle {
     }
 
     /// Returns false, and leaves the counter as it is, while a delay runs.
-    async fn count_failure(&self, pool: &PgPool) -> sqlx::Result<bool> {
+    async fn count_failure(&self, pool: &Pool) -> sqlx::Result<bool> {
         let result = sqlx::query!(
             "INSERT INTO throttle_counters AS counter (key_hash, failure_count, expires_at)
              VALUES ($1, 1, now() + interval '24 hours')

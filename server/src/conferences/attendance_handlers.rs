@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, post};
-use sqlx::PgPool;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -11,7 +10,7 @@ use super::requests::{AttendeeQuery, RecordAttendanceRequest};
 use super::{attendance, cme_evaluations, queries, rules};
 use crate::audit::{self, Action};
 use crate::auth::{AdminUser, CurrentUser};
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::pagination::{Page, PageQuery};
 use crate::users::directory::{authorize_record_owner, resolve_people};
@@ -132,7 +131,7 @@ fn validate_other_people(admin: &AdminUser, user_ids: &[Uuid]) -> ApiResult<()> 
     Ok(())
 }
 
-async fn load_page(pool: &PgPool, ids: Page<Uuid>) -> ApiResult<Json<Page<Attendance>>> {
+async fn load_page(pool: &Pool, ids: Page<Uuid>) -> ApiResult<Json<Page<Attendance>>> {
     let items = attendance::load_records(pool, &ids.items).await?;
     Ok(Json(ids.with_items(items)))
 }

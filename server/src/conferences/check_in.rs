@@ -3,7 +3,7 @@
 use actix_web::post;
 use actix_web::web::{Data, Json};
 use chrono::Utc;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::models::{Attendance, AttendanceMethod, Conference};
@@ -12,7 +12,7 @@ use super::{attendance, queries, rules};
 use crate::auth::CurrentUser;
 use crate::auth::secrets::normalize_code;
 use crate::auth::throttle::{SecretKind, Throttle};
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::users::directory::find_people;
 use crate::validation::ValidJson;
@@ -84,7 +84,7 @@ async fn check_in_with_code(
 }
 
 async fn find_conference_id(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
     code: &str,
 ) -> sqlx::Result<Option<Uuid>> {

@@ -2,13 +2,14 @@
 
 use chrono::{TimeDelta, Utc};
 use itertools::Itertools;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::models::Document;
 use super::queries::load_documents;
 use crate::audit::{self, Action};
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::error::{ApiError, ApiResult};
 
 const MAX_UNATTACHED_AGE: TimeDelta = TimeDelta::days(7);
@@ -74,7 +75,7 @@ pub async fn replace_attachments(
 }
 
 /// Deletes the uploads of forms that were never saved, and returns their ids.
-pub async fn delete_expired_uploads(pool: &PgPool) -> sqlx::Result<Vec<Uuid>> {
+pub async fn delete_expired_uploads(pool: &Pool) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "DELETE FROM documents
          WHERE kind = 'attachment' AND learning_material_id IS NULL AND created_at < $1

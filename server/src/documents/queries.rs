@@ -1,11 +1,12 @@
 use chrono::{TimeDelta, Utc};
 use itertools::Itertools;
-use sqlx::{PgConnection, PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::models::{ConferenceHandouts, Document, DocumentKind, UploadTarget};
 use super::upload::ReceivedFile;
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{InstantKey, Page, PageRequest};
 
@@ -59,7 +60,7 @@ pub async fn load_readable_document(
 
 /// Fails with 404 unless the conference belongs to the institution of `user`.
 pub async fn load_conference_program_id(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
     conference_id: Uuid,
 ) -> ApiResult<Uuid> {
@@ -76,7 +77,7 @@ pub async fn load_conference_program_id(
 }
 
 pub async fn list_portfolio(
-    pool: &PgPool,
+    pool: &Pool,
     owner_id: Uuid,
     page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<Document>> {
@@ -100,7 +101,7 @@ pub async fn list_portfolio(
 }
 
 pub async fn list_handouts(
-    pool: &PgPool,
+    pool: &Pool,
     conference_id: Uuid,
     page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<Document>> {
@@ -127,7 +128,7 @@ fn get_sort_key(document: &Document) -> InstantKey {
 }
 
 pub async fn list_upcoming_handouts(
-    pool: &PgPool,
+    pool: &Pool,
     program_id: Uuid,
     page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<ConferenceHandouts>> {

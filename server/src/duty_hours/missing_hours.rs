@@ -2,13 +2,12 @@ use actix_web::get;
 use actix_web::web::{Data, Json, Query};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
-use sqlx::PgPool;
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::auth::AdminUser;
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery, PageRequest};
 use crate::time_zones::get_local_date;
@@ -48,7 +47,7 @@ async fn list_trainees_without_hours(
 }
 
 async fn find_trainees(
-    pool: &PgPool,
+    pool: &Pool,
     admin: &AdminUser,
     page: &PageRequest<(String, Uuid)>,
 ) -> sqlx::Result<Vec<TraineeWithoutHours>> {

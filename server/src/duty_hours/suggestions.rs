@@ -4,7 +4,7 @@ use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, delete, get, put};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
@@ -13,7 +13,7 @@ use super::entries::MAX_ENTRY_DURATION;
 use super::{ScheduledShiftKind, ShiftType};
 use crate::auth::CurrentUser;
 use crate::changes::{Audience, Resource};
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::Page;
 use crate::users::Role;
@@ -138,7 +138,7 @@ fn trim_to_valid_entries(shifts: Vec<DutySuggestion>) -> Vec<DutySuggestion> {
 
 /// A rejected entry hides a shift too: its owner corrects that entry instead of logging another.
 async fn list_unlogged_shifts(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
 ) -> sqlx::Result<Vec<DutySuggestion>> {
     sqlx::query!(

@@ -1,16 +1,16 @@
 //! Selects and orders the pages of evaluation lists.
 
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::filters::{OwnEvaluationFilter, ProgramEvaluationFilter, Relation, ReviewQueue};
 use super::models::{EvaluationStatus, EvaluationSummary};
 use super::queries;
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::pagination::{InstantKey, Page, PageRequest};
 
 pub async fn list_own_evaluations(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
     filter: &OwnEvaluationFilter,
     page: &PageRequest<InstantKey>,
@@ -39,7 +39,7 @@ pub async fn list_own_evaluations(
 
 /// Returns unredacted summaries of the evaluations that the trainee requested, newest first.
 pub async fn list_requested_evaluations(
-    pool: &PgPool,
+    pool: &Pool,
     trainee_id: Uuid,
     page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<EvaluationSummary>> {
@@ -64,7 +64,7 @@ pub async fn list_requested_evaluations(
 }
 
 pub async fn list_program_evaluations(
-    pool: &PgPool,
+    pool: &Pool,
     admin: &CurrentUser,
     filter: &ProgramEvaluationFilter,
     page: &PageRequest<InstantKey>,
@@ -77,7 +77,7 @@ pub async fn list_program_evaluations(
 }
 
 async fn list_keys_by_due_date(
-    pool: &PgPool,
+    pool: &Pool,
     admin: &CurrentUser,
     filter: &ProgramEvaluationFilter,
     page: &PageRequest<InstantKey>,
@@ -105,7 +105,7 @@ async fn list_keys_by_due_date(
 }
 
 async fn list_keys_newest_first(
-    pool: &PgPool,
+    pool: &Pool,
     admin: &CurrentUser,
     filter: &ProgramEvaluationFilter,
     page: &PageRequest<InstantKey>,
@@ -137,7 +137,7 @@ async fn list_keys_newest_first(
 }
 
 async fn load_page(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
     ids: Page<Uuid>,
 ) -> sqlx::Result<Page<EvaluationSummary>> {

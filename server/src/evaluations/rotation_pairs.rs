@@ -5,13 +5,12 @@ use actix_web::web::{Data, Json, Query};
 use chrono::NaiveDate;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::rotation_assignment::{EvaluationPair, find_assigned_pairs};
 use crate::auth::AdminUser;
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery, PageRequest};
 use crate::validation::{check_field, validate_date, validate_date_order, validate_request};
@@ -88,7 +87,7 @@ pub async fn list_rotation_pairs(
 }
 
 async fn find_pairs(
-    pool: &PgPool,
+    pool: &Pool,
     program_id: Uuid,
     filter: &RotationPairFilter,
     page: &PageRequest<SortKey>,

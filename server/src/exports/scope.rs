@@ -2,15 +2,15 @@
 
 use chrono::NaiveDate;
 use chrono_tz::Tz;
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::date_ranges::{DateRangeQuery, TimeBounds};
 use crate::error::ApiResult;
 
 pub struct ExportScope {
-    pub pool: PgPool,
+    pub pool: Pool,
     pub program_id: Uuid,
     pub time_zone: Tz,
     /// The one person to export, or `None` for the whole program.
@@ -31,7 +31,7 @@ pub struct Member {
 
 impl ExportScope {
     /// The scope of the caller's own records.
-    pub fn new(pool: &PgPool, caller: &CurrentUser, range: &DateRangeQuery) -> ApiResult<Self> {
+    pub fn new(pool: &Pool, caller: &CurrentUser, range: &DateRangeQuery) -> ApiResult<Self> {
         Ok(Self {
             pool: pool.clone(),
             program_id: caller.program_id,

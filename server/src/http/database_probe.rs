@@ -9,22 +9,21 @@ use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceRequest, ServiceResponse};
 use actix_web::middleware::Next;
 use actix_web::web::Data;
-use sqlx::PgPool;
 use sqlx::postgres::PgConnectOptions;
 use tokio::time::{sleep, timeout};
 
-use crate::database::create_pool;
+use crate::database::Pool;
 use crate::error::ApiError;
 
 const PROBE_INTERVAL: Duration = Duration::from_millis(700);
 const PROBE_TIMEOUT: Duration = Duration::from_secs(2);
 
 /// Has a connection of its own, so that a busy pool does not look like an outage.
-pub struct DatabaseProbe(PgPool);
+pub struct DatabaseProbe(Pool);
 
 impl DatabaseProbe {
     pub fn new(options: PgConnectOptions) -> Self {
-        Self(create_pool(options, 1))
+        Self(Pool::new(options, 1))
     }
 
     async fn wait_for_outage(&self) -> ApiError {

@@ -23,13 +23,15 @@ use self::database_probe::{DatabaseProbe, fail_during_outage};
 use crate::auth::middleware::authenticate_request;
 use crate::auth::tokens::TokenKeys;
 use crate::config::Config;
-use crate::database::{Database, create_pool};
+use crate::database::{Database, Pool};
+use crate::logs::NameCache;
 use crate::{changes, jobs, live};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 const BACKGROUND_CONNECTION_COUNT: u32 = 4;
 const MAX_DEFAULT_WORKER_COUNT: u32 = 8;
 const LISTEN_BACKLOG: u32 = 2048;
+const PREFLIGHT_MAX_AGE_SECONDS: usize = 7200;
 
 /// Longer than clients and proxies keep an idle connection, so that none reuses one as it closes.
 const KEEP_ALIVE_DURATION: Duration = Duration::from_secs(330);
@@ -55,13 +57,14 @@ pub async fn start_server(
     let worker_count = config.worker_count.unwrap_or(core_count.min(MAX_DEFAULT_WORKER_COUNT));
     let connections_per_worker = (config.database_max_connections / worker_count).max(1);
 
-    let background_pool = create_pool(database_options.clone(), BACKGROUND_CONNECTION_COUNT);
+    let background_pool = Pool::new(database_options.clone(), BACKGROUND_CONNECTION_COUNT);
     let change_sender = changes::spawn_publisher(background_pool.clone());
     let live_hub = Data::from(live::start_hub(database_options.clone()));
     jobs::start_scheduler(Database::new(background_pool, change_sender.clone()), &config).await?;
 
     let database_probe = Data::new(DatabaseProbe::new(database_options.clone()));
     let token_keys = Data::new(TokenKeys::new(&config.jwt_secret)?);
+    let name_cache = Data::new(NameCache::default());
     let config = Data::new(config);
 
     let closing_hub = live_hub.clone();
@@ -73,13 +76,14 @@ pub async fn start_server(
 
     let server = HttpServer::new(move || {
         // A pool per worker keeps each connection's I/O on the thread that uses it.
-        let pool = create_pool(database_options.clone(), connections_per_worker);
+        let pool = Pool::new(database_options.clone(), connections_per_worker);
         let origins = &config.cors_allowed_origins;
 
         App::new()
             .app_data(Data::new(Database::new(pool, change_sender.clone())))
             .app_data(database_probe.clone())
             .app_data(token_keys.clone())
+            .app_data(name_cache.clone())
             .app_data(config.clone())
             .app_data(live_hub.clone())
             .configure(framework_errors::configure_error_handlers)
@@ -124,4 +128,5 @@ fn build_cors(allowed_origins: &[String]) -> Cors {
         .allow_any_method()
         .allow_any_header()
         .expose_any_header()
+        .max_age(PREFLIGHT_MAX_AGE_SECONDS)
 }

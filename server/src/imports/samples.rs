@@ -4,12 +4,11 @@ use actix_web::get;
 use actix_web::web::{Data, Json, Path};
 use chrono::{Days, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
 use utoipa::ToSchema;
 
 use super::csv_text::format_csv;
 use crate::auth::{AdminUser, CurrentUser};
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
 use crate::time_zones::get_local_date;
 
@@ -116,7 +115,7 @@ fn format_procedures(names: &SampleNames, today: NaiveDate) -> ApiResult<String>
     )
 }
 
-async fn load_sample_names(pool: &PgPool, admin: &CurrentUser) -> sqlx::Result<SampleNames> {
+async fn load_sample_names(pool: &Pool, admin: &CurrentUser) -> sqlx::Result<SampleNames> {
     sqlx::query_as!(
         SampleNames,
         r#"SELECT (SELECT coalesce(min(username), $3) FROM users

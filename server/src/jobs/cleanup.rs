@@ -1,9 +1,9 @@
-use sqlx::PgPool;
+use crate::database::Pool;
 
 const NOTIFICATION_RETENTION_DAYS: i32 = 90;
 
 /// Each table has its own statement, so that no locks are held on two tables at once.
-pub async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
+pub async fn delete_expired_rows(pool: &Pool) -> sqlx::Result<()> {
     let statements = [
         sqlx::query!("DELETE FROM sessions WHERE expires_at <= now()"),
         sqlx::query!("DELETE FROM setup_codes WHERE expires_at <= now()"),

@@ -2,11 +2,11 @@
 
 use chrono::{DateTime, Days, NaiveTime, Utc};
 use chrono_tz::Tz;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::config::Config;
-use crate::database::{Database, Transaction};
+use crate::database::{Database, Pool, Transaction};
 use crate::mail::queue_digests;
 use crate::notifications::insert_notifications;
 use crate::notifications::open_tasks::list_open_tasks;
@@ -72,7 +72,7 @@ async fn run_program(
     Ok(())
 }
 
-async fn schedule_new_programs(pool: &PgPool, now: DateTime<Utc>) -> anyhow::Result<()> {
+async fn schedule_new_programs(pool: &Pool, now: DateTime<Utc>) -> anyhow::Result<()> {
     let programs = sqlx::query!(
         "SELECT id, time_zone
          FROM programs

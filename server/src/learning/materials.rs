@@ -3,19 +3,20 @@
 //! Progress leaves out deactivated people who had not finished, since they never will, and the
 //! administrator who asks, who has only a learner's rights on their own assignment.
 
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::models::{
     LearnerProgress, LearningMaterial, LearningMaterialSummary, SaveLearningMaterialRequest,
 };
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::documents::attachments::list_attachments;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{InstantKey, Page, PageRequest};
 
 pub async fn list_materials(
-    pool: &PgPool,
+    pool: &Pool,
     admin: &CurrentUser,
     page: &PageRequest<InstantKey>,
 ) -> sqlx::Result<Page<LearningMaterialSummary>> {

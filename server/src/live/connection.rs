@@ -5,7 +5,6 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use actix_ws::{Closed, Message, MessageStream, ProtocolError, Session};
-use sqlx::PgPool;
 use tokio::time::{Instant, MissedTickBehavior, interval_at, timeout};
 use uuid::Uuid;
 
@@ -14,6 +13,7 @@ use super::protocol::{ClientMessage, CloseCause, ServerMessage};
 use crate::auth::sessions::find_session_user;
 use crate::auth::tokens::TokenKeys;
 use crate::changes::Resource;
+use crate::database::Pool;
 use crate::notifications::list_notifications;
 use crate::pagination::PageRequest;
 
@@ -28,13 +28,13 @@ const RECENT_NOTIFICATION_COUNT: i64 = 20;
 pub struct Connection {
     session: Session,
     frames: MessageStream,
-    pool: PgPool,
+    pool: Pool,
     last_frame_at: Instant,
     recent_notification_ids: Vec<Uuid>,
 }
 
 impl Connection {
-    pub fn new(session: Session, frames: MessageStream, pool: PgPool) -> Self {
+    pub fn new(session: Session, frames: MessageStream, pool: Pool) -> Self {
         let last_frame_at = Instant::now();
         Self { session, frames, pool, last_frame_at, recent_notification_ids: Vec::new() }
     }

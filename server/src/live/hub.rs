@@ -175,6 +175,7 @@ mod tests {
             roles: Vec::new(),
             pgy_level: None,
             time_zone: chrono_tz::UTC,
+            names_changed_at: chrono::Utc::now(),
         };
         let mut subscription = Subscription::new(hub.clone(), user.session_id);
         subscription.join_audiences(&user);

@@ -6,12 +6,12 @@ use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::Executor;
-use sqlx::postgres::{PgConnectOptions, PgListener, PgNotification};
+use sqlx::postgres::{PgConnectOptions, PgListener, PgNotification, PgPoolOptions};
 use tokio::time::{sleep, timeout};
 
 use super::hub::Hub;
 use crate::changes::CHANGE_CHANNEL;
-use crate::database::create_pool;
+use crate::database::ACQUIRE_TIMEOUT;
 
 /// Database triggers send the id of each session whose sockets must close.
 const SESSION_CHANNEL: &str = "precepta_sessions";
@@ -40,7 +40,10 @@ async fn forward_events(
     hub: &Hub,
     database_options: PgConnectOptions,
 ) -> anyhow::Result<Infallible> {
-    let mut listener = PgListener::connect_with(&create_pool(database_options, 1)).await?;
+    // `PgListener` takes its one connection only from SQLx's own pool.
+    let pool =
+        PgPoolOptions::new().acquire_timeout(ACQUIRE_TIMEOUT).connect_lazy_with(database_options);
+    let mut listener = PgListener::connect_with(&pool).await?;
     listener.eager_reconnect(false);
     timeout(QUERY_TIMEOUT, listener.listen_all([CHANGE_CHANNEL, SESSION_CHANNEL])).await??;
     hub.mark_listening();

@@ -45,17 +45,13 @@ impl CommonLogFields {
     }
 }
 
-pub struct ValidatedSave {
-    pub supervisor_name: Option<String>,
-    previous_log: Option<LogHeader>,
-}
-
+/// Checks the fields, and locks and returns the log that they replace.
 pub async fn validate_save(
     transaction: &mut Transaction,
     owner: &CurrentUser,
     log_type: LogType,
     fields: &CommonLogFields,
-) -> ApiResult<ValidatedSave> {
+) -> ApiResult<Option<LogHeader>> {
     // Only an imported log exists before its first revision, and the upsert guards that case.
     let previous_log = match fields.revision {
         FIRST_REVISION => None,
@@ -65,13 +61,11 @@ pub async fn validate_save(
     check_field("date", validate_date(&fields.date, &()))?;
     rules::validate_log_date(fields.date, Utc::now(), fields.time_zone.unwrap_or(owner.time_zone))?;
 
-    let mut supervisor_name = None;
     if let Some(id) = fields.supervisor_id {
         let supervisor = resolve_person(&mut **transaction, owner, "supervisorId", id).await?;
         rules::validate_supervisor(&supervisor, owner)?;
-        supervisor_name = Some(supervisor.display_name);
     }
-    Ok(ValidatedSave { supervisor_name, previous_log })
+    Ok(previous_log)
 }
 
 /// Publishes a stored save, and notifies the supervisor unless the log was their task already.
@@ -80,13 +74,13 @@ pub async fn publish_save(
     owner: &CurrentUser,
     log_type: LogType,
     fields: &CommonLogFields,
-    save: &ValidatedSave,
+    previous_log: Option<LogHeader>,
 ) -> sqlx::Result<()> {
     let resource = log_type.get_resource();
     transaction.publish_owned_change(resource, owner.id, owner.program_id);
     transaction.publish_change_to_users(resource, fields.supervisor_id.as_slice());
 
-    if let Some(previous_log) = &save.previous_log {
+    if let Some(previous_log) = previous_log {
         transaction.publish_change_to_users(resource, previous_log.supervisor_id.as_slice());
         if previous_log.status == VerificationStatus::Pending
             && previous_log.supervisor_id == fields.supervisor_id

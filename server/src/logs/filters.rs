@@ -2,11 +2,11 @@
 
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Deserialize;
-use sqlx::PgPool;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::error::ApiResult;
 use crate::users::directory::authorize_record_owner;
 use crate::validation::{check_field, trim_optional_text, validate_optional_name};
@@ -27,25 +27,34 @@ pub struct LogQuery {
     search: Option<String>,
 }
 
-pub struct LogFilter<'query> {
+pub struct LogFilter {
     pub owner_id: Uuid,
+    pub owner_program_id: Uuid,
     pub status: Option<VerificationStatus>,
-    pub search: Option<&'query str>,
+    /// A `LIKE` pattern for each word of the search.
+    pub word_patterns: Option<Vec<String>>,
 }
 
 impl LogQuery {
     pub async fn authorize_filter(
         &self,
-        pool: &PgPool,
+        pool: &Pool,
         caller: &CurrentUser,
-    ) -> ApiResult<LogFilter<'_>> {
+    ) -> ApiResult<LogFilter> {
         let search = trim_optional_text(self.search.as_deref());
         check_field("search", validate_optional_name(search.unwrap_or_default(), &()))?;
 
-        let owner_id = match self.user_id {
-            Some(user_id) => authorize_record_owner(pool, caller, user_id).await?.id,
-            None => caller.id,
+        let (owner_id, owner_program_id) = match self.user_id {
+            Some(id) => (id, authorize_record_owner(pool, caller, id).await?.program_id),
+            None => (caller.id, caller.program_id),
         };
-        Ok(LogFilter { owner_id, status: self.status, search })
+        let word_patterns =
+            search.map(|text| text.split_whitespace().map(build_word_pattern).collect());
+        Ok(LogFilter { owner_id, owner_program_id, status: self.status, word_patterns })
     }
+}
+
+fn build_word_pattern(word: &str) -> String {
+    let literal_word = word.replace('\\', r"\\").replace('%', r"\%").replace('_', r"\_");
+    format!("%{literal_word}%")
 }

@@ -6,6 +6,7 @@ mod events;
 mod filters;
 mod headers;
 mod models;
+mod names;
 mod patients;
 mod procedure_types;
 mod procedures;
@@ -13,6 +14,7 @@ mod review;
 mod rules;
 
 pub use models::{AgeBand, CareSetting, ProcedureRole};
+pub use names::NameCache;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

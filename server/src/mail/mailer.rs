@@ -7,10 +7,10 @@ use futures_util::future::join_all;
 use lettre::message::header::ContentType;
 use lettre::message::{Mailbox, SinglePart};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
-use sqlx::PgPool;
 
 use super::outbox::{self, ClaimedMail};
 use crate::config::Config;
+use crate::database::Pool;
 
 /// Covers the whole SMTP dialogue. The transport's own timeout covers only the connect.
 const SEND_TIMEOUT: Duration = Duration::from_secs(30);
@@ -37,7 +37,7 @@ impl Mailer {
     }
 
     /// Attempts every mail that is due.
-    pub async fn send_due_mails(&self, pool: &PgPool) -> sqlx::Result<()> {
+    pub async fn send_due_mails(&self, pool: &Pool) -> sqlx::Result<()> {
         loop {
             let mails = outbox::claim_due_mails(pool, CONCURRENT_SEND_COUNT).await?;
             if mails.is_empty() {
@@ -49,7 +49,7 @@ impl Mailer {
         }
     }
 
-    async fn attempt_mail(&self, pool: &PgPool, mail: &ClaimedMail) -> sqlx::Result<()> {
+    async fn attempt_mail(&self, pool: &Pool, mail: &ClaimedMail) -> sqlx::Result<()> {
         if let Some(address) = &mail.address
             && let Err(error) = self.send_mail(address, mail).await
         {

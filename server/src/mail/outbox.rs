@@ -2,8 +2,10 @@
 
 use chrono::{DateTime, Utc};
 use itertools::Itertools;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
+
+use crate::database::Pool;
 
 /// A claimed mail is due again after this time, in case its process stopped.
 const CLAIM_DURATION_SECONDS: f64 = 120.0;
@@ -80,7 +82,7 @@ pub async fn discard_setup_mails(
 }
 
 /// Reserves up to `max_count` due mails for this process. No lock is held while they are sent.
-pub async fn claim_due_mails(pool: &PgPool, max_count: i64) -> sqlx::Result<Vec<ClaimedMail>> {
+pub async fn claim_due_mails(pool: &Pool, max_count: i64) -> sqlx::Result<Vec<ClaimedMail>> {
     sqlx::query_as!(
         ClaimedMail,
         "WITH due AS MATERIALIZED (
@@ -104,7 +106,7 @@ pub async fn claim_due_mails(pool: &PgPool, max_count: i64) -> sqlx::Result<Vec<
     .await
 }
 
-pub async fn delete_mail(pool: &PgPool, mail_id: Uuid) -> sqlx::Result<()> {
+pub async fn delete_mail(pool: &Pool, mail_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM mail_outbox
          WHERE id = $1",
@@ -115,7 +117,7 @@ pub async fn delete_mail(pool: &PgPool, mail_id: Uuid) -> sqlx::Result<()> {
     Ok(())
 }
 
-pub async fn schedule_retry(pool: &PgPool, mail: &ClaimedMail) -> sqlx::Result<()> {
+pub async fn schedule_retry(pool: &Pool, mail: &ClaimedMail) -> sqlx::Result<()> {
     let delay_seconds = INITIAL_RETRY_DELAY_SECONDS * f64::from(mail.attempt_count).exp2();
     sqlx::query!(
         "UPDATE mail_outbox

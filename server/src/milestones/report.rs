@@ -3,7 +3,6 @@
 use std::collections::HashMap;
 
 use itertools::Itertools;
-use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
 
@@ -13,13 +12,14 @@ use super::rules::{RatedEvaluation, compute_periods};
 use super::self_assessments::find_unfinished_id;
 use super::subcompetencies::list_program_subcompetencies;
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::templates::questions::Answers;
 use crate::users::directory::Person;
 
 /// The caller has checked that `viewer` may read the records of `subject`. Anonymous evaluations
 /// are left out when they are the same person.
 pub async fn load_milestone_report(
-    pool: &PgPool,
+    pool: &Pool,
     viewer: &CurrentUser,
     subject: &Person,
 ) -> sqlx::Result<MilestoneReport> {
@@ -51,7 +51,7 @@ pub async fn load_milestone_report(
 
 /// Ordered by submission.
 async fn list_rated_evaluations(
-    pool: &PgPool,
+    pool: &Pool,
     viewer_id: Uuid,
     subject_id: Uuid,
 ) -> sqlx::Result<Vec<RatedEvaluation>> {
@@ -95,7 +95,7 @@ async fn list_rated_evaluations(
 
 /// Returns the subcompetency id of each linked question in the sets, by question id.
 async fn load_subcompetency_ids(
-    pool: &PgPool,
+    pool: &Pool,
     question_set_ids: &[Uuid],
 ) -> sqlx::Result<HashMap<Uuid, Uuid>> {
     let links = sqlx::query!(

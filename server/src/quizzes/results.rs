@@ -1,10 +1,11 @@
 //! What administrators read about their program's quizzes. Their own attempts are left out.
 
-use sqlx::{PgExecutor, PgPool};
+use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::models::{QuizAttemptFilter, QuizQuestionResult, QuizTotals};
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::pagination::PageRequest;
 use crate::templates::FormTemplate;
 
@@ -91,7 +92,7 @@ pub async fn load_totals(
 }
 
 pub async fn list_question_results(
-    pool: &PgPool,
+    pool: &Pool,
     admin: &CurrentUser,
     template: &FormTemplate,
 ) -> sqlx::Result<Vec<QuizQuestionResult>> {

@@ -4,7 +4,6 @@ use actix_web::get;
 use actix_web::web::{Data, Json, Query};
 use itertools::Itertools;
 use serde::Deserialize;
-use sqlx::PgPool;
 use sqlx::types::Json as JsonColumn;
 use utoipa::IntoParams;
 use uuid::Uuid;
@@ -13,7 +12,7 @@ use super::question_results::{
     QuestionResponse, TemplateResults, aggregate_responses, list_responses,
 };
 use crate::auth::CurrentUser;
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
 use crate::evaluations::pooling::MIN_BATCH_EVALUATOR_COUNT;
 use crate::pagination::{Page, PageQuery};
@@ -66,7 +65,7 @@ pub async fn list_anonymous_summaries(
 /// A batch with a voided or declined evaluation is left out whole: without only that evaluation,
 /// the difference from the earlier summary would be its answers.
 pub async fn load_anonymous_summaries(
-    pool: &PgPool,
+    pool: &Pool,
     subject_id: Uuid,
 ) -> sqlx::Result<Vec<TemplateResults>> {
     let evaluations = sqlx::query_as!(

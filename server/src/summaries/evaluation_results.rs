@@ -3,12 +3,12 @@
 use chrono::NaiveDate;
 use itertools::Itertools;
 use serde::Serialize;
-use sqlx::PgPool;
 use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::question_results::{TemplateResults, aggregate_responses, list_responses};
+use crate::database::Pool;
 use crate::milestones::ReviewPeriod;
 use crate::templates::question_sets::QuestionSets;
 use crate::templates::questions::{Answers, QuestionType};
@@ -37,7 +37,7 @@ pub struct NamedEvaluation {
 
 /// Lists the period's completed evaluations by other people, newest first.
 pub async fn list_named_evaluations(
-    pool: &PgPool,
+    pool: &Pool,
     subject_id: Uuid,
     period: ReviewPeriod,
 ) -> sqlx::Result<Vec<NamedEvaluation>> {

@@ -6,7 +6,6 @@ use actix_web::get;
 use actix_web::web::{Data, Json, Query};
 use chrono::{Days, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
@@ -18,7 +17,7 @@ use super::question_results::TemplateResults;
 use super::trainee_queries::{self as queries, DutyTotals, QuizScore};
 use crate::auth::CurrentUser;
 use crate::conferences::{AttendanceRate, load_attendance_rates};
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::date_ranges::TimeBounds;
 use crate::duty_hours::{Violation, list_user_violations};
 use crate::error::{ApiError, ApiResult};
@@ -100,7 +99,7 @@ pub async fn get_trainee_summary(
 }
 
 async fn load_summary(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
     trainee: Person,
     date: Option<NaiveDate>,
@@ -156,7 +155,7 @@ fn list_periods(first_date: NaiveDate, today: NaiveDate) -> Vec<SummaryPeriod> {
 }
 
 async fn list_period_violations(
-    pool: &PgPool,
+    pool: &Pool,
     user: &CurrentUser,
     trainee_id: Uuid,
     period: ReviewPeriod,

@@ -1,10 +1,10 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
 use serde::Serialize;
-use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::database::Pool;
 use crate::date_ranges::TimeBounds;
 use crate::time_zones::get_local_date;
 
@@ -28,7 +28,7 @@ pub struct QuizScore {
 
 /// Returns the first date on which the user had an account, a duty entry or a visible evaluation.
 pub async fn get_first_record_date(
-    pool: &PgPool,
+    pool: &Pool,
     user_id: Uuid,
     time_zone: Tz,
 ) -> sqlx::Result<NaiveDate> {
@@ -49,7 +49,7 @@ pub async fn get_first_record_date(
 
 /// Sums the unrejected entries that start within `bounds`.
 pub async fn load_duty_totals(
-    pool: &PgPool,
+    pool: &Pool,
     user_id: Uuid,
     bounds: TimeBounds,
 ) -> sqlx::Result<DutyTotals> {
@@ -70,7 +70,7 @@ pub async fn load_duty_totals(
 
 /// Newest first.
 pub async fn list_quiz_scores(
-    pool: &PgPool,
+    pool: &Pool,
     user_id: Uuid,
     bounds: TimeBounds,
 ) -> sqlx::Result<Vec<QuizScore>> {

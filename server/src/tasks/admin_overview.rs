@@ -2,11 +2,10 @@ use actix_web::get;
 use actix_web::web::{Data, Json};
 use chrono::{DateTime, Utc};
 use serde::Serialize;
-use sqlx::PgPool;
 use utoipa::ToSchema;
 
 use crate::auth::AdminUser;
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
 
 /// The figures on the Admin tab. None counts a record about the caller.
@@ -44,7 +43,7 @@ pub async fn get_admin_overview(
     Ok(Json(load_overview(&database.pool, &admin).await?))
 }
 
-async fn load_overview(pool: &PgPool, admin: &AdminUser) -> sqlx::Result<AdminOverview> {
+async fn load_overview(pool: &Pool, admin: &AdminUser) -> sqlx::Result<AdminOverview> {
     sqlx::query_as!(
         AdminOverview,
         r#"WITH members AS (

@@ -8,7 +8,6 @@ use chrono::NaiveDate;
 use garde::Validate;
 use itertools::Itertools;
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
@@ -16,7 +15,7 @@ use uuid::Uuid;
 use super::models::DutyEntry;
 use super::queries;
 use crate::auth::AdminUser;
-use crate::database::Database;
+use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
 use crate::numbers::convert_to_hours;
 use crate::pagination::{Page, PageQuery, PageRequest};
@@ -110,7 +109,7 @@ fn build_week(row: WeekRow, entries_by_id: &mut HashMap<Uuid, DutyEntry>) -> Dut
 
 /// Sorts the users first, so that only the histories that fill the page are read.
 async fn list_week_rows(
-    pool: &PgPool,
+    pool: &Pool,
     admin: &AdminUser,
     filter: &DutyWeekFilter,
     page: &PageRequest<(String, Uuid, NaiveDate)>,

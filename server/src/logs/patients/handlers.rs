@@ -3,7 +3,7 @@ use actix_web::{HttpResponse, delete, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::models::{PatientLog, SavePatientLogRequest, SettingFilter};
+use super::models::{PatientLog, PatientLogRow, SavePatientLogRequest, SettingFilter};
 use super::queries;
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::{Database, Transaction};
@@ -11,6 +11,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::logs::editing;
 use crate::logs::filters::LogQuery;
 use crate::logs::models::LogType;
+use crate::logs::names::NameCache;
 use crate::logs::review::{self, Decision, RejectLogRequest, VerifyPatientLogRequest};
 use crate::pagination::{Page, PageQuery};
 use crate::sync::{self, DeleteQuery, SavedRecord};
@@ -39,14 +40,16 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 async fn list_patient_logs(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     query: Query<LogQuery>,
     setting_filter: Query<SettingFilter>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<PatientLog>>> {
     let page = page.parse()?;
     let filter = query.authorize_filter(&database.pool, &user).await?;
-    let logs = queries::list_logs(&database.pool, &filter, setting_filter.setting, &page).await?;
-    Ok(Json(page.build_page(logs, |log| (log.date, log.created_at, log.id))))
+    let rows = queries::list_logs(&database.pool, &filter, setting_filter.setting, &page).await?;
+    let logs = name_cache.add_names(&database.pool, &user, rows).await?;
+    Ok(Json(page.build_page(logs, |log| (log.row.date, log.row.created_at, log.row.id))))
 }
 
 /// Creates or edits one of the caller's patient logs.
@@ -62,29 +65,33 @@ async fn list_patient_logs(
 async fn save_patient_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     request: Json<SavePatientLogRequest>,
 ) -> ApiResult<SavedRecord<PatientLog>> {
-    sync::apply_save(
+    let SavedRecord(row) = sync::apply_save(
         &database,
         request.common.to_write(LOG_TYPE, &user),
         async |transaction| store_log(transaction, &user, &request).await,
         async |connection| Ok(queries::find_log(connection, &user, request.common.id).await?),
     )
-    .await
+    .await?;
+
+    let Some(row) = row else { return Ok(SavedRecord(None)) };
+    Ok(SavedRecord(Some(name_cache.add_names_to_row(&database.pool, &user, row).await?)))
 }
 
 async fn store_log(
     transaction: &mut Transaction,
     owner: &CurrentUser,
     request: &SavePatientLogRequest,
-) -> ApiResult<PatientLog> {
+) -> ApiResult<PatientLogRow> {
     validate_request(request)?;
-    let save = editing::validate_save(transaction, owner, LOG_TYPE, &request.common).await?;
+    let previous_log =
+        editing::validate_save(transaction, owner, LOG_TYPE, &request.common).await?;
 
-    let log =
-        queries::upsert_log(transaction, owner, request, save.supervisor_name.as_deref()).await?;
-    editing::publish_save(transaction, owner, LOG_TYPE, &request.common, &save).await?;
-    Ok(log)
+    let row = queries::upsert_log(transaction, owner, request).await?;
+    editing::publish_save(transaction, owner, LOG_TYPE, &request.common, previous_log).await?;
+    Ok(row)
 }
 
 /// Returns a patient log to its owner, its supervisor or an administrator.
@@ -93,10 +100,10 @@ async fn store_log(
 async fn get_patient_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
 ) -> ApiResult<Json<PatientLog>> {
-    let log = queries::find_log(&database.pool, &user, *id).await?;
-    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+    load_log(&database, &name_cache, &user, *id).await
 }
 
 /// Deletes one of the caller's patient logs, unless it is verified.
@@ -121,14 +128,13 @@ async fn delete_patient_log(
 async fn verify_patient_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
     request: Json<VerifyPatientLogRequest>,
 ) -> ApiResult<Json<PatientLog>> {
     let decision = Decision::verify(None);
-    let mut transaction = database.begin().await?;
-    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
-        .await?;
-    commit_review(transaction, &user, *id).await
+    review::review_log(&database, &user, LOG_TYPE, *id, request.revision, &decision).await?;
+    load_log(&database, &name_cache, &user, *id).await
 }
 
 /// Rejects a pending patient log as its supervisor or an administrator.
@@ -137,14 +143,13 @@ async fn verify_patient_log(
 async fn reject_patient_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
     request: ValidJson<RejectLogRequest>,
 ) -> ApiResult<Json<PatientLog>> {
     let decision = Decision::reject(&request.reason);
-    let mut transaction = database.begin().await?;
-    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
-        .await?;
-    commit_review(transaction, &user, *id).await
+    review::review_log(&database, &user, LOG_TYPE, *id, request.revision, &decision).await?;
+    load_log(&database, &name_cache, &user, *id).await
 }
 
 /// Makes a verified patient log pending again.
@@ -153,19 +158,20 @@ async fn reject_patient_log(
 async fn unverify_patient_log(
     admin: AdminUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
 ) -> ApiResult<Json<PatientLog>> {
-    let mut transaction = database.begin().await?;
-    review::unverify_log(&mut transaction, &admin, LOG_TYPE, *id).await?;
-    commit_review(transaction, &admin, *id).await
+    review::unverify_log(&database, &admin, LOG_TYPE, *id).await?;
+    load_log(&database, &name_cache, &admin, *id).await
 }
 
-async fn commit_review(
-    mut transaction: Transaction,
-    reviewer: &CurrentUser,
+async fn load_log(
+    database: &Database,
+    name_cache: &NameCache,
+    reader: &CurrentUser,
     id: Uuid,
 ) -> ApiResult<Json<PatientLog>> {
-    let log = queries::find_log(&mut *transaction, reviewer, id).await?;
-    transaction.commit().await?;
-    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+    let row = queries::find_log(&database.pool, reader, id).await?;
+    let row = row.ok_or_else(|| ApiError::not_found("log", id))?;
+    Ok(Json(name_cache.add_names_to_row(&database.pool, reader, row).await?))
 }

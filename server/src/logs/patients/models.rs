@@ -5,29 +5,52 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::logs::editing::CommonLogFields;
+use crate::logs::names::{InstitutionNames, LogPeople, LogRow};
 use crate::logs::{AgeBand, CareSetting};
 use crate::validation::validate_text;
 use crate::verification::VerificationStatus;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct PatientLog {
+pub struct PatientLogRow {
     pub id: Uuid,
     pub revision: i32,
     pub user_id: Uuid,
-    pub user_name: String,
     pub program_id: Uuid,
     pub date: NaiveDate,
     pub setting: CareSetting,
     pub diagnosis: String,
     pub age_band: AgeBand,
     pub supervisor_id: Option<Uuid>,
-    pub supervisor_name: Option<String>,
     pub status: VerificationStatus,
     pub rejection_reason: Option<String>,
-    pub reviewer_name: Option<String>,
+    #[serde(skip)]
+    pub reviewed_by: Option<Uuid>,
     pub reviewed_at: Option<DateTime<Utc>>,
     pub created_at: DateTime<Utc>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct PatientLog {
+    #[serde(flatten)]
+    pub row: PatientLogRow,
+    #[serde(flatten)]
+    people: LogPeople,
+}
+
+impl LogRow for PatientLogRow {
+    type Log = PatientLog;
+
+    fn list_named_ids(&self) -> impl Iterator<Item = Uuid> {
+        [self.user_id].into_iter().chain(self.supervisor_id).chain(self.reviewed_by)
+    }
+
+    fn into_log(self, names: &InstitutionNames) -> PatientLog {
+        PatientLog {
+            people: names.get_people(self.user_id, self.supervisor_id, self.reviewed_by),
+            row: self,
+        }
+    }
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

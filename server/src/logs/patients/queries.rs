@@ -1,7 +1,7 @@
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::models::{PatientLog, SavePatientLogRequest};
+use super::models::{PatientLogRow, SavePatientLogRequest};
 use crate::auth::CurrentUser;
 use crate::logs::filters::{LogFilter, LogSortKey};
 use crate::logs::{AgeBand, CareSetting};
@@ -10,42 +10,34 @@ use crate::verification::VerificationStatus;
 
 pub async fn list_logs(
     executor: impl PgExecutor<'_>,
-    filter: &LogFilter<'_>,
+    filter: &LogFilter,
     setting: Option<CareSetting>,
     page: &PageRequest<LogSortKey>,
-) -> sqlx::Result<Vec<PatientLog>> {
+) -> sqlx::Result<Vec<PatientLogRow>> {
     sqlx::query_as!(
-        PatientLog,
-        r#"WITH log AS (
-               SELECT *,
-                      (SELECT display_name FROM users WHERE id = supervisor_id) AS supervisor_name,
-                      (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
-               FROM patient_logs
-           )
-           SELECT log.id, revision, user_id, owner.display_name AS user_name, owner.program_id, date,
-                  setting AS "setting: _", diagnosis, age_band AS "age_band: _", supervisor_id,
-                  supervisor_name, status AS "status: _", rejection_reason, reviewer_name,
-                  reviewed_at, log.created_at
-           FROM log
-           JOIN users AS owner ON owner.id = user_id
+        PatientLogRow,
+        r#"SELECT id, revision, user_id, $9::uuid AS "program_id!", date, setting AS "setting: _",
+                  diagnosis, age_band AS "age_band: _", supervisor_id, status AS "status: _",
+                  rejection_reason, reviewed_by, reviewed_at, created_at
+           FROM patient_logs
            WHERE user_id = $1
              AND coalesce(status = $2, true)
-             AND ($3::text IS NULL OR NOT EXISTS (
-                 SELECT FROM string_to_table(lower($3), ' ') AS word
-                 WHERE strpos(lower(concat_ws(' ', diagnosis, supervisor_name)), word) = 0
-             ))
+             AND ($3::text[] IS NULL OR concat_ws(
+                 ' ', diagnosis, (SELECT display_name FROM users WHERE id = supervisor_id)
+             ) ILIKE ALL($3))
              AND coalesce(setting = $4, true)
-             AND (date, log.created_at, log.id) < (coalesce($5::date, 'infinity'), $6, $7)
-           ORDER BY date DESC, log.created_at DESC, log.id DESC
+             AND (date, created_at, id) < (coalesce($5::date, 'infinity'), $6, $7)
+           ORDER BY date DESC, created_at DESC, id DESC
            LIMIT $8"#,
         filter.owner_id,
         filter.status as Option<VerificationStatus>,
-        filter.search,
+        filter.word_patterns.as_deref(),
         setting as Option<CareSetting>,
         page.cursor.map(|(date, _, _)| date),
         page.cursor.map(|(_, created_at, _)| created_at),
         page.cursor.map(|(_, _, id)| id),
-        page.row_limit
+        page.row_limit,
+        filter.owner_program_id
     )
     .fetch_all(executor)
     .await
@@ -56,14 +48,12 @@ pub async fn find_log(
     executor: impl PgExecutor<'_>,
     reader: &CurrentUser,
     id: Uuid,
-) -> sqlx::Result<Option<PatientLog>> {
+) -> sqlx::Result<Option<PatientLogRow>> {
     sqlx::query_as!(
-        PatientLog,
-        r#"SELECT log.id, revision, user_id, owner.display_name AS user_name, owner.program_id, date,
-                  setting AS "setting: _", diagnosis, age_band AS "age_band: _", supervisor_id,
-                  status AS "status: _", rejection_reason, reviewed_at, log.created_at,
-                  (SELECT display_name FROM users WHERE id = supervisor_id) AS supervisor_name,
-                  (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
+        PatientLogRow,
+        r#"SELECT log.id, revision, user_id, owner.program_id, date, setting AS "setting: _",
+                  diagnosis, age_band AS "age_band: _", supervisor_id, status AS "status: _",
+                  rejection_reason, reviewed_by, reviewed_at, log.created_at
            FROM patient_logs AS log
            JOIN users AS owner ON owner.id = user_id
            WHERE log.id = $1 AND ($2 IN (user_id, supervisor_id) OR owner.program_id = $3)"#,
@@ -80,10 +70,9 @@ pub async fn upsert_log(
     connection: &mut PgConnection,
     owner: &CurrentUser,
     request: &SavePatientLogRequest,
-    supervisor_name: Option<&str>,
-) -> sqlx::Result<PatientLog> {
+) -> sqlx::Result<PatientLogRow> {
     sqlx::query_as!(
-        PatientLog,
+        PatientLogRow,
         r#"INSERT INTO patient_logs
                (id, user_id, revision, date, setting, diagnosis, age_band, supervisor_id)
            VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
@@ -91,10 +80,9 @@ pub async fn upsert_log(
            SET revision = $3, date = $4, setting = $5, diagnosis = $6, age_band = $7,
                supervisor_id = $8, status = 'pending', rejection_reason = NULL, reviewed_by = NULL,
                reviewed_at = NULL
-           RETURNING id, revision, user_id, $9::text AS "user_name!", $10::uuid AS "program_id!",
-                     date, setting AS "setting: _", diagnosis, age_band AS "age_band: _",
-                     supervisor_id, $11::text AS supervisor_name, status AS "status: _",
-                     rejection_reason, NULL::text AS reviewer_name, reviewed_at, created_at"#,
+           RETURNING id, revision, user_id, $9::uuid AS "program_id!", date, setting AS "setting: _",
+                     diagnosis, age_band AS "age_band: _", supervisor_id, status AS "status: _",
+                     rejection_reason, reviewed_by, reviewed_at, created_at"#,
         request.common.id,
         owner.id,
         request.common.revision,
@@ -103,9 +91,7 @@ pub async fn upsert_log(
         request.diagnosis,
         request.common.age_band as AgeBand,
         request.common.supervisor_id,
-        owner.display_name,
-        owner.program_id,
-        supervisor_name
+        owner.program_id
     )
     .fetch_one(connection)
     .await

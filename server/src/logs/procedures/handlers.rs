@@ -3,7 +3,7 @@ use actix_web::{HttpResponse, delete, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::models::{ProcedureFilter, ProcedureLog, SaveProcedureLogRequest};
+use super::models::{ProcedureFilter, ProcedureLog, ProcedureLogRow, SaveProcedureLogRequest};
 use super::queries;
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::{Database, Transaction};
@@ -11,6 +11,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::logs::editing;
 use crate::logs::filters::LogQuery;
 use crate::logs::models::LogType;
+use crate::logs::names::NameCache;
 use crate::logs::review::{self, Decision, RejectLogRequest, VerifyProcedureLogRequest};
 use crate::pagination::{Page, PageQuery};
 use crate::sync::{self, DeleteQuery, SavedRecord};
@@ -39,14 +40,16 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 async fn list_procedure_logs(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     query: Query<LogQuery>,
     procedure_filter: Query<ProcedureFilter>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<ProcedureLog>>> {
     let page = page.parse()?;
     let filter = query.authorize_filter(&database.pool, &user).await?;
-    let logs = queries::list_logs(&database.pool, &filter, &procedure_filter, &page).await?;
-    Ok(Json(page.build_page(logs, |log| (log.date, log.created_at, log.id))))
+    let rows = queries::list_logs(&database.pool, &filter, &procedure_filter, &page).await?;
+    let logs = name_cache.add_names(&database.pool, &user, rows).await?;
+    Ok(Json(page.build_page(logs, |log| (log.row.date, log.row.created_at, log.row.id))))
 }
 
 /// Creates or edits one of the caller's procedure logs.
@@ -62,27 +65,31 @@ async fn list_procedure_logs(
 async fn save_procedure_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     request: Json<SaveProcedureLogRequest>,
 ) -> ApiResult<SavedRecord<ProcedureLog>> {
-    sync::apply_save(
+    let SavedRecord(row) = sync::apply_save(
         &database,
         request.common.to_write(LOG_TYPE, &user),
         async |transaction| store_log(transaction, &user, &request).await,
         async |connection| Ok(queries::find_log(connection, &user, request.common.id).await?),
     )
-    .await
+    .await?;
+
+    let Some(row) = row else { return Ok(SavedRecord(None)) };
+    Ok(SavedRecord(Some(name_cache.add_names_to_row(&database.pool, &user, row).await?)))
 }
 
 async fn store_log(
     transaction: &mut Transaction,
     owner: &CurrentUser,
     request: &SaveProcedureLogRequest,
-) -> ApiResult<ProcedureLog> {
+) -> ApiResult<ProcedureLogRow> {
     validate_request(request)?;
-    let save = editing::validate_save(transaction, owner, LOG_TYPE, &request.common).await?;
+    let previous_log =
+        editing::validate_save(transaction, owner, LOG_TYPE, &request.common).await?;
 
-    let supervisor_name = save.supervisor_name.as_deref();
-    let Some(log) = queries::upsert_log(transaction, owner, request, supervisor_name).await? else {
+    let Some(row) = queries::upsert_log(transaction, owner, request).await? else {
         let write = request.common.to_write(LOG_TYPE, owner);
         editing::lock_editable_log(transaction, LOG_TYPE, write).await?;
         return Err(ApiError::validation_failed(
@@ -95,8 +102,8 @@ async fn store_log(
         ));
     };
 
-    editing::publish_save(transaction, owner, LOG_TYPE, &request.common, &save).await?;
-    Ok(log)
+    editing::publish_save(transaction, owner, LOG_TYPE, &request.common, previous_log).await?;
+    Ok(row)
 }
 
 /// Returns a procedure log to its owner, its supervisor or an administrator.
@@ -105,10 +112,10 @@ async fn store_log(
 async fn get_procedure_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
 ) -> ApiResult<Json<ProcedureLog>> {
-    let log = queries::find_log(&database.pool, &user, *id).await?;
-    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+    load_log(&database, &name_cache, &user, *id).await
 }
 
 /// Deletes one of the caller's procedure logs, unless it is verified.
@@ -133,14 +140,13 @@ async fn delete_procedure_log(
 async fn verify_procedure_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
     request: Json<VerifyProcedureLogRequest>,
 ) -> ApiResult<Json<ProcedureLog>> {
     let decision = Decision::verify(request.verified_role);
-    let mut transaction = database.begin().await?;
-    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
-        .await?;
-    commit_review(transaction, &user, *id).await
+    review::review_log(&database, &user, LOG_TYPE, *id, request.revision, &decision).await?;
+    load_log(&database, &name_cache, &user, *id).await
 }
 
 /// Rejects a pending procedure log as its supervisor or an administrator.
@@ -149,14 +155,13 @@ async fn verify_procedure_log(
 async fn reject_procedure_log(
     user: CurrentUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
     request: ValidJson<RejectLogRequest>,
 ) -> ApiResult<Json<ProcedureLog>> {
     let decision = Decision::reject(&request.reason);
-    let mut transaction = database.begin().await?;
-    review::review_logs(&mut transaction, &user, LOG_TYPE, &[(*id, request.revision)], &decision)
-        .await?;
-    commit_review(transaction, &user, *id).await
+    review::review_log(&database, &user, LOG_TYPE, *id, request.revision, &decision).await?;
+    load_log(&database, &name_cache, &user, *id).await
 }
 
 /// Makes a verified procedure log pending again.
@@ -165,19 +170,20 @@ async fn reject_procedure_log(
 async fn unverify_procedure_log(
     admin: AdminUser,
     database: Data<Database>,
+    name_cache: Data<NameCache>,
     id: Path<Uuid>,
 ) -> ApiResult<Json<ProcedureLog>> {
-    let mut transaction = database.begin().await?;
-    review::unverify_log(&mut transaction, &admin, LOG_TYPE, *id).await?;
-    commit_review(transaction, &admin, *id).await
+    review::unverify_log(&database, &admin, LOG_TYPE, *id).await?;
+    load_log(&database, &name_cache, &admin, *id).await
 }
 
-async fn commit_review(
-    mut transaction: Transaction,
-    reviewer: &CurrentUser,
+async fn load_log(
+    database: &Database,
+    name_cache: &NameCache,
+    reader: &CurrentUser,
     id: Uuid,
 ) -> ApiResult<Json<ProcedureLog>> {
-    let log = queries::find_log(&mut *transaction, reviewer, id).await?;
-    transaction.commit().await?;
-    log.map(Json).ok_or_else(|| ApiError::not_found("log", id))
+    let row = queries::find_log(&database.pool, reader, id).await?;
+    let row = row.ok_or_else(|| ApiError::not_found("log", id))?;
+    Ok(Json(name_cache.add_names_to_row(&database.pool, reader, row).await?))
 }

@@ -5,25 +5,22 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::logs::editing::CommonLogFields;
+use crate::logs::names::{InstitutionNames, LogPeople, LogRow};
 use crate::logs::{AgeBand, ProcedureRole};
 use crate::validation::validate_optional_text;
 use crate::verification::VerificationStatus;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct ProcedureLog {
+pub struct ProcedureLogRow {
     pub id: Uuid,
     pub revision: i32,
     pub user_id: Uuid,
-    pub user_name: String,
     pub program_id: Uuid,
     pub date: NaiveDate,
     pub procedure_type_id: Uuid,
-    /// The name of the procedure type.
-    pub procedure_type: String,
     pub role: ProcedureRole,
     pub supervisor_id: Option<Uuid>,
-    pub supervisor_name: Option<String>,
     /// Null only in an imported log.
     pub age_band: Option<AgeBand>,
     pub notes: String,
@@ -31,10 +28,41 @@ pub struct ProcedureLog {
     /// The role that counts toward competency. Set while the log is verified.
     pub verified_role: Option<ProcedureRole>,
     pub rejection_reason: Option<String>,
-    pub reviewer_name: Option<String>,
+    #[serde(skip)]
+    pub reviewed_by: Option<Uuid>,
     pub reviewed_at: Option<DateTime<Utc>>,
     pub is_imported: bool,
     pub created_at: DateTime<Utc>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ProcedureLog {
+    #[serde(flatten)]
+    pub row: ProcedureLogRow,
+    #[serde(flatten)]
+    people: LogPeople,
+    /// The name of the procedure type.
+    procedure_type: String,
+}
+
+impl LogRow for ProcedureLogRow {
+    type Log = ProcedureLog;
+
+    fn list_named_ids(&self) -> impl Iterator<Item = Uuid> {
+        [self.user_id, self.procedure_type_id]
+            .into_iter()
+            .chain(self.supervisor_id)
+            .chain(self.reviewed_by)
+    }
+
+    fn into_log(self, names: &InstitutionNames) -> ProcedureLog {
+        ProcedureLog {
+            people: names.get_people(self.user_id, self.supervisor_id, self.reviewed_by),
+            procedure_type: names.get_name(self.procedure_type_id),
+            row: self,
+        }
+    }
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

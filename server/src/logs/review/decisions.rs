@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use crate::audit::{self, Action};
 use crate::auth::CurrentUser;
-use crate::database::Transaction;
+use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
 use crate::logs::headers::{LogHeader, lock_logs};
 use crate::logs::models::{LogType, ProcedureRole};
@@ -49,15 +49,31 @@ pub async fn review_logs(
     Ok(apply_decision(transaction, reviewer, log_type, &logs, decision).await?)
 }
 
+/// Reviews one log, in a transaction of its own.
+pub async fn review_log(
+    database: &Database,
+    reviewer: &CurrentUser,
+    log_type: LogType,
+    id: Uuid,
+    read_revision: i32,
+    decision: &Decision<'_>,
+) -> ApiResult<()> {
+    let mut transaction = database.begin().await?;
+    review_logs(&mut transaction, reviewer, log_type, &[(id, read_revision)], decision).await?;
+    Ok(transaction.commit().await?)
+}
+
 pub async fn unverify_log(
-    transaction: &mut Transaction,
+    database: &Database,
     admin: &CurrentUser,
     log_type: LogType,
     id: Uuid,
 ) -> ApiResult<()> {
-    let logs = lock_logs(transaction, log_type, &[id]).await?;
+    let mut transaction = database.begin().await?;
+    let logs = lock_logs(&mut transaction, log_type, &[id]).await?;
     rules::validate_unverification(get_log(&logs, id)?, admin)?;
-    Ok(apply_decision(transaction, admin, log_type, &logs, &Decision::UNVERIFY).await?)
+    apply_decision(&mut transaction, admin, log_type, &logs, &Decision::UNVERIFY).await?;
+    Ok(transaction.commit().await?)
 }
 
 fn get_log(logs: &[LogHeader], id: Uuid) -> ApiResult<&LogHeader> {

@@ -5,6 +5,6 @@ mod handlers;
 mod pending;
 mod requests;
 
-pub use decisions::{Decision, review_logs, unverify_log};
+pub use decisions::{Decision, review_log, unverify_log};
 pub use handlers::configure_routes;
 pub use requests::{RejectLogRequest, VerifyPatientLogRequest, VerifyProcedureLogRequest};

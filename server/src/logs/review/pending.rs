@@ -1,10 +1,10 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
-use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::auth::CurrentUser;
+use crate::database::Pool;
 use crate::logs::models::{CareSetting, LogType, ProcedureRole};
 use crate::pagination::{Page, PageRequest};
 
@@ -35,7 +35,7 @@ pub enum PendingScope {
 }
 
 pub async fn list_pending_logs(
-    pool: &PgPool,
+    pool: &Pool,
     reviewer: &CurrentUser,
     scope: PendingScope,
     page: &PageRequest<(NaiveDate, Uuid)>,

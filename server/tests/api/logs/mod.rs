@@ -3,6 +3,7 @@ mod competency;
 mod entries;
 pub mod fixtures;
 mod lists;
+mod names;
 mod procedure_types;
 mod review;
 mod sync_contract;

@@ -15,7 +15,7 @@ async fn removes_expired_sessions_codes_and_mails_and_keeps_the_others() {
     )
     .await;
 
-    delete_expired_rows(&app.pool).await.unwrap();
+    delete_expired_rows(&app.database.create_pool(1)).await.unwrap();
 
     let owner_ids: Vec<uuid::Uuid> = sqlx::query_scalar(
         "SELECT user_id FROM sessions

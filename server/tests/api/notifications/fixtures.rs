@@ -49,8 +49,8 @@ impl<'a> TestClock<'a> {
     }
 
     pub async fn run_daily_job(&self, day_index: u64, hour: u32) {
-        let pool = &self.app.pool;
-        let database = Database::new(pool.clone(), spawn_publisher(pool.clone()));
+        let pool = self.app.database.create_pool(2);
+        let database = Database::new(pool.clone(), spawn_publisher(pool));
         let now = self.get_instant(day_index, hour);
         run_due_programs(&database, &self.app.config, now).await.unwrap();
     }

@@ -8,6 +8,7 @@ mod errors;
 mod foreign_ids;
 mod limits;
 mod pagination;
+mod pool;
 mod races;
 #[cfg(unix)]
 mod storage_faults;

@@ -2,7 +2,7 @@
 
 use std::hash::{DefaultHasher, Hash, Hasher};
 
-use precepta_server::database::MIGRATOR;
+use precepta_server::database::{MIGRATOR, Pool};
 use sqlx::postgres::PgConnectOptions;
 use sqlx::{AssertSqlSafe, ConnectOptions, Connection, PgConnection};
 use uuid::Uuid;
@@ -33,6 +33,11 @@ impl TestDatabase {
 
     pub fn get_options(&self) -> PgConnectOptions {
         get_server_options().database(&self.name)
+    }
+
+    /// Creates a pool of the kind that the server's functions take.
+    pub fn create_pool(&self, max_connections: u32) -> Pool {
+        Pool::new(self.get_options(), max_connections)
     }
 
     pub fn get_url(&self) -> String {
