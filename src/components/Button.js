@@ -72,7 +72,7 @@ const createStyles = ({ colors, tones }) => ({
     maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
   small: { minHeight: MIN_TARGET_SIZE },

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 import { MIN_TARGET_SIZE, SPACE } from '../constants/designTokens';
+import { useFontScale } from '../hooks/useFontScale';
 import { useStyles } from '../hooks/useStyles';
 
 /** A selected chip is outlined in a form, and filled with `isFilter`. */
@@ -19,6 +20,7 @@ export function Chip({
   ...touchableProps
 }) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useFontScale() > 1;
   const selectedColor = isFilter ? 'onFill' : 'accent';
   const selectedStyle = isFilter ? styles.selectedFilter : styles.selectedChoice;
   const color = isSelected ? selectedColor : 'textSecondary';
@@ -26,7 +28,7 @@ export function Chip({
   return (
     <Touchable
       aria-label={label}
-      style={[styles.chip, isSelected && selectedStyle]}
+      style={[styles.chip, hasLargeText && styles.wideChip, isSelected && selectedStyle]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
@@ -135,6 +137,7 @@ const createStyles = ({ colors, tones }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  wideChip: { flexShrink: 1, maxWidth: 340 },
   selectedChoice: { borderColor: tones.accent.text, backgroundColor: tones.accent.tint },
   selectedFilter: { borderColor: colors.buttonFill, backgroundColor: colors.buttonFill },
 });

@@ -14,6 +14,9 @@ import { useServices } from '../../../hooks/useServices';
 import { useStyles } from '../../../hooks/useStyles';
 import { checkInStrings } from '../../../i18n/conferences';
 
+// A second line would cover the viewfinder.
+const MAX_HINT_FONT_SCALE = 1.3;
+
 /** The camera preview with its viewfinder and torch, or the reason why the camera does not run. */
 export function ScannerView({ isBusy, onScan }) {
   const { QrScanner } = useServices().adapters;
@@ -38,7 +41,12 @@ export function ScannerView({ isBusy, onScan }) {
         {isBusy && <ActivityIndicator aria-hidden size="large" color={indicatorColor} />}
       </View>
       <View style={styles.hint}>
-        <AppText variant="captionStrong" color="onFill" isCentered>
+        <AppText
+          variant="captionStrong"
+          color="onFill"
+          isCentered
+          maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+        >
           {isBusy ? checkInStrings.checkingIn : checkInStrings.aimHint}
         </AppText>
       </View>
