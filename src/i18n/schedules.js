@@ -36,6 +36,7 @@ export const programScheduleStrings = {
   add: 'Add',
   import: 'Import',
   person: 'Person',
+  allKinds: 'All types',
   emptyTitle: 'Nothing on this day',
   emptyMessage: 'Add rotations, clinic and call here, or import them from a spreadsheet.',
 

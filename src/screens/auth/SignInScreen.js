@@ -25,13 +25,14 @@ import { authStrings } from '../../i18n/auth';
 import { commonStrings } from '../../i18n/common';
 import { getErrorMessage } from '../../services/errors';
 
-// Below this height, the full brand panel would push the Sign in button off the screen.
+// Below this height at normal text size, the full brand panel would push the Sign in button off the screen.
 const MIN_HEIGHT_FOR_FULL_BRAND = 780;
 
 export function SignInScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_BRAND;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_HEIGHT_FOR_FULL_BRAND;
   const isFocused = useIsFocused();
   const { session, sessionStore } = useServices();
   const expiredIdentity = useStore(sessionStore, (state) => state.expiredIdentity);

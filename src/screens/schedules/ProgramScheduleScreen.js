@@ -8,7 +8,7 @@ import { useSelectedDate } from './hooks/useSelectedDate';
 import { filterByDate, isRotation } from './scheduleEntries';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/ChipGroup';
+import { ChipRow } from '../../components/ChipGroup';
 import { Row } from '../../components/Layout';
 import { LinkRow } from '../../components/LinkRow';
 import { PickerChip } from '../../components/PickerField';
@@ -24,7 +24,6 @@ import { joinDetails } from '../../utils/text';
 
 const ESTIMATED_HEADER_HEIGHT = 160;
 const NO_FILTER = { userId: null, kind: null };
-const KIND_FILTER_OPTIONS = [{ value: null, label: commonStrings.all }, ...KIND_OPTIONS];
 
 function formatSectionTitle(entry) {
   return joinDetails(scheduleStrings.kinds[entry.kind], entry.title);
@@ -36,11 +35,12 @@ function formatPeriod(entry) {
     : `${dayjs(entry.start).format('ddd')} ${formatTimeRange(entry.start, entry.end)}`;
 }
 
-/** Returns the entries of `date` in sections: call, clinic, then rotations, each by title. */
+/** Returns the entries of `date` in sections: call, clinic, then rotations, each by title and start. */
 function listDayEntries(entries, date) {
   return filterByDate(entries, date).sort(
     (first, second) =>
       formatSectionTitle(first).localeCompare(formatSectionTitle(second)) ||
+      Date.parse(first.start) - Date.parse(second.start) ||
       first.userName.localeCompare(second.userName),
   );
 }
@@ -53,22 +53,23 @@ export function ProgramScheduleScreen({ navigation }) {
   const isFiltered = Boolean(filter.userId ?? filter.kind);
 
   const filterChips = (
-    <ChipGroup
-      isFilter
-      options={KIND_FILTER_OPTIONS}
-      value={filter.kind}
-      onChange={(kind) => setFilter({ ...filter, kind })}
-      leading={
-        <PickerChip
-          title={programScheduleStrings.person}
-          allLabel={commonStrings.groups.everyone}
-          query={people.query}
-          options={people.options}
-          value={filter.userId}
-          onChange={(userId) => setFilter({ ...filter, userId })}
-        />
-      }
-    />
+    <ChipRow>
+      <PickerChip
+        title={programScheduleStrings.person}
+        allLabel={commonStrings.groups.everyone}
+        query={people.query}
+        options={people.options}
+        value={filter.userId}
+        onChange={(userId) => setFilter({ ...filter, userId })}
+      />
+      <PickerChip
+        title={programScheduleStrings.kind}
+        allLabel={programScheduleStrings.allKinds}
+        options={KIND_OPTIONS}
+        value={filter.kind}
+        onChange={(kind) => setFilter({ ...filter, kind })}
+      />
+    </ChipRow>
   );
 
   return (
@@ -95,7 +96,7 @@ export function ProgramScheduleScreen({ navigation }) {
             icon="add"
             label={programScheduleStrings.add}
             onPress={() =>
-              navigation.navigate(ROUTE_NAMES.scheduleEntryForm, { date: selectedDate })
+              navigation.navigate(ROUTE_NAMES.scheduleEntryForm, { date: selectedDate, ...filter })
             }
           />
         </Row>

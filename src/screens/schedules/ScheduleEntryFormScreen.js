@@ -21,14 +21,15 @@ import {
   deleteScheduleEntry,
   updateScheduleEntry,
 } from '../../services/schedulesApi';
-import { formatApiDate } from '../../utils/dates';
 import { buildNameRules } from '../../utils/formRules';
 
 const resources = [RESOURCES.scheduleEntries];
 
 export function ScheduleEntryFormScreen({ route }) {
-  const { entry, date = formatApiDate() } = route.params ?? {};
-  const form = useForm({ defaultValues: entry ? buildEditValues(entry) : buildNewValues(date) });
+  const { entry, ...initialFields } = route.params ?? {};
+  const form = useForm({
+    defaultValues: entry ? buildEditValues(entry) : buildNewValues(initialFields),
+  });
   const { control } = form;
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const kind = useWatch({ control, name: 'kind' });

@@ -15,10 +15,10 @@ export const KIND_OPTIONS = ['rotation', 'clinic', 'call'].map((kind) => ({
   label: scheduleStrings.kinds[kind],
 }));
 
-export function buildNewValues(date) {
+export function buildNewValues({ date = formatApiDate(), kind, userId }) {
   return {
-    kind: 'rotation',
-    userIds: [],
+    kind: kind ?? 'rotation',
+    userIds: userId ? [userId] : [],
     title: '',
     location: '',
     times: buildTimeRange(date, DEFAULT_START_TIME, DEFAULT_END_TIME),
@@ -31,10 +31,8 @@ export function buildNewValues(date) {
 export function buildEditValues(entry) {
   const { kind, userId, title, location, start, end, rotationId, startDate, endDate } = entry;
   return {
-    ...buildNewValues(formatApiDate(startDate ?? start)),
+    ...buildNewValues({ date: formatApiDate(startDate ?? start), kind, userId }),
     ...(isRotation(entry) ? { rotationId, startDate, endDate } : { title, times: { start, end } }),
-    kind,
-    userIds: [userId],
     location: location ?? '',
   };
 }

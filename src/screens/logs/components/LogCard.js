@@ -5,6 +5,7 @@ import { Card, Inset } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Layout';
 import { VerificationBadges } from '../../../components/VerificationBadges';
+import { SPACE } from '../../../constants/designTokens';
 import { logStrings } from '../../../i18n/logs';
 import { formatWeekdayDate } from '../../../utils/dates';
 import { getLogTitle } from '../../../utils/logs';
@@ -48,13 +49,11 @@ export function LogCard({ logType, log, isOwner, facts }) {
 
 function Fact({ label, value }) {
   return (
-    <Row accessible gap="lg" align="flex-start">
+    <Row accessible wrap gap="none" justify="space-between" style={styles.fact}>
       <AppText color="textMuted">{label}</AppText>
-      <AppText variant="bodyStrong" style={styles.value}>
-        {value}
-      </AppText>
+      <AppText variant="bodyStrong">{value}</AppText>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({ fact: { columnGap: SPACE.lg } });

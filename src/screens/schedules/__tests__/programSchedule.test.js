@@ -118,13 +118,43 @@ test('cancels an entry after confirmation', async () => {
   expect(await screen.findByText('Nothing on this day')).toBeOnTheScreen();
 });
 
+test('lists the outgoing call before the incoming one', async () => {
+  const program = await createTraineeProgram();
+  const handover = dayjs().hour(7);
+  const outgoingTrainee = await program.addTrainee('Li Wen');
+  await scheduleCall(program, { start: handover, end: handover.add(1, 'day') });
+  await scheduleCall(
+    { ...program, trainee: outgoingTrainee },
+    { start: handover.subtract(1, 'day'), end: handover },
+  );
+
+  await renderApp(program.admin, { route: ROUTE_NAMES.programSchedule });
+
+  const [firstRow] = await screen.findAllByRole('button', { name: /Ana Rivera|Li Wen/ });
+  expect(firstRow).toHaveTextContent(/Li Wen/);
+});
+
 test('clears a filter that hides everything', async () => {
   await openScheduleWithCall();
 
+  await pressButton('All types');
   await pressControl('radio', 'Clinic');
   await pressButton('Clear');
 
   expect(await screen.findByText('Ana Rivera')).toBeOnTheScreen();
+});
+
+test('starts a new entry with the filtered person and type', async () => {
+  await openScheduleWithCall();
+  await pressButton('Everyone');
+  await pressControl('radio', /Ana Rivera/);
+  await pressButton('All types');
+  await pressControl('radio', 'Clinic');
+
+  await pressButton('Add');
+
+  expect(await screen.findByRole('button', { name: 'People: Ana Rivera' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Clinic' })).toBeChecked();
 });
 
 test('says beside the field that a rotation’s name is taken', async () => {
