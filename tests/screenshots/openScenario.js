@@ -7,10 +7,12 @@
  * @property {'loading' | 'error' | 'offline'} [network] Offline starts once the cache is filled.
  * @property {(page: import('@playwright/test').Page, seed: object) => Promise<void>} [prepare]
  *   Brings the open screen into the state to capture.
+ * @property {boolean} [hasLongNames] Lengthens the names of some people, places and procedures.
  * @property {number} [height] A taller viewport, to show a long screen whole.
  * @property {('loading' | 'error' | 'offline' | 'empty')[]} [omittedStates] States that are not
  *   derived from this scenario, as for a form whose only requests fill its pickers.
  */
+const { lengthenNames } = require('./longNames');
 const { failDataRequests, holdDataRequests, isDataUrl } = require('./networkStates');
 const { signInAccount } = require('../../dev/lib/accounts');
 const { openApp, openRoute } = require('../browser/appPage');
@@ -27,6 +29,7 @@ async function openScenario(page, { webApp, seed }, scenario) {
   const params = await getParams?.(account, seed);
   const waitUntilIdle = network === 'loading' ? () => waitUntilSettled(page) : trackRequests(page);
 
+  if (scenario.hasLongNames) await lengthenNames(page, server);
   if (network === 'loading') await holdDataRequests(page, server);
   if (network === 'error') await failDataRequests(page, server);
 

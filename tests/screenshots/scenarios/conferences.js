@@ -57,6 +57,7 @@ const form = { username: 'dbrooks', route: 'ConferenceForm', height: 1400 };
 
 module.exports = [
   { ...detail, name: 'detail-open' },
+  { ...detail, name: 'detail-long-names', hasLongNames: true },
   { ...detail, name: 'detail-attended', username: 'ykim' },
   { ...detail, name: 'detail-cancelled', getParams: buildParamsGetter(findCancelled) },
   {
@@ -79,6 +80,7 @@ module.exports = [
   { ...scanner, name: 'scanner-foreign', prepare: (page) => scanText(page, 'Cafeteria menu') },
   { ...scanner, name: 'scanner-invalid', prepare: (page) => tapButton(page, 'Check in with code') },
   { ...scanner, name: 'scanner-denied', prepare: buildCameraStatusStep('denied') },
+  { ...scanner, name: 'scanner-failed', prepare: buildCameraStatusStep('failed') },
   { name: 'history', username: 'arivera', route: 'AttendanceHistory' },
   { name: 'cme', username: 'ohaddad', route: 'CmeHistory' },
   { name: 'list', username: 'dbrooks', route: 'ProgramConferences' },
@@ -90,6 +92,8 @@ module.exports = [
   },
   { name: 'code', username: 'dbrooks', route: 'ConferenceCode', getParams: getOpenParams },
   { ...attendees, name: 'attendees' },
+  { ...attendees, name: 'attendees-long-names', hasLongNames: true },
+  { ...attendees, name: 'attendees-cancelled', getParams: buildParamsGetter(findCancelled) },
   { ...attendees, name: 'attendees-add', prepare: chooseTrainees },
   { ...attendees, name: 'attendees-empty', getParams: buildParamsGetter(findFuture) },
   { name: 'rates-by-conference', username: 'dbrooks', route: 'ProgramAttendance' },

@@ -10,6 +10,7 @@ async function submitWrongPassword(page) {
 
 module.exports = [
   { name: 'sign-in', route: 'SignIn' },
+  { name: 'sign-in-invalid', route: 'SignIn', prepare: (page) => tapButton(page, 'Sign in') },
   { name: 'sign-in-refused', route: 'SignIn', prepare: submitWrongPassword },
   {
     name: 'setup-code-invalid',
@@ -20,6 +21,7 @@ module.exports = [
   { name: 'home-trainee', username: 'arivera', route: 'Home' },
   { name: 'home-trainee-whole', username: 'arivera', route: 'Home', height: 1700 },
   { name: 'home-faculty', username: 'ohaddad', route: 'Home' },
+  { name: 'home-long-names', username: 'arivera', route: 'Home', hasLongNames: true, height: 1400 },
   { name: 'home-nurse', username: 'koneill', route: 'Home' },
 
   { name: 'tasks', username: 'arivera', route: 'Tasks' },
@@ -28,6 +30,18 @@ module.exports = [
     username: 'ohaddad',
     route: 'Tasks',
     prepare: (page) => tapControl(page, 'tab', 'Completed'),
+  },
+  {
+    name: 'tasks-messages',
+    username: 'koneill',
+    route: 'Tasks',
+    getParams: () => ({ type: 'message' }),
+  },
+  {
+    name: 'tasks-own-procedures',
+    username: 'arivera',
+    route: 'Tasks',
+    getParams: () => ({ type: 'procedure' }),
   },
   {
     name: 'tasks-no-matches',
@@ -44,6 +58,12 @@ module.exports = [
     prepare: (page) => tapButton(page, 'Sign out'),
   },
   { name: 'change-password', username: 'arivera', route: 'ChangePassword' },
+  {
+    name: 'change-password-invalid',
+    username: 'arivera',
+    route: 'ChangePassword',
+    prepare: (page) => tapButton(page, 'Change password'),
+  },
 
   { name: 'admin', username: 'mchen', route: 'Admin' },
   { name: 'program-settings', username: 'mchen', route: 'ProgramSettings' },

@@ -33,12 +33,23 @@ async function addUsualShift(page) {
   await tapButton(page, 'Add your usual shift');
 }
 
+async function saveReversedLeave(page) {
+  await tapButton(page, /^Last day/);
+  await page.getByLabel('YYYY-MM-DD').fill('2020-01-01');
+  await tapButton(page, 'Set');
+  await tapButton(page, 'Save');
+}
+
+async function filterByCallFrequency(page) {
+  await tapButton(page, 'All rules');
+  await tapControl(page, 'radio', 'Call frequency');
+}
+
 const trainee = { username: 'arivera' };
 const admin = { username: 'dbrooks' };
 const emptyProgram = { username: 'pstone' };
 
 module.exports = [
-  { name: 'home', ...trainee, route: 'Home' },
   { name: 'segment', ...trainee, route: 'Logs', prepare: openSegment, height: 1500 },
   {
     name: 'segment-offline',
@@ -86,6 +97,7 @@ module.exports = [
     route: 'LeaveForm',
     getParams: buildParamsGetter('/leave-periods'),
   },
+  { name: 'leave-form-invalid', ...trainee, route: 'LeaveForm', prepare: saveReversedLeave },
   { name: 'own-violations', ...trainee, route: 'OwnViolations' },
   {
     name: 'own-violations-explain',
@@ -101,6 +113,7 @@ module.exports = [
     route: 'Violations',
     prepare: buildTabOpener(/^At risk/),
   },
+  { name: 'violations-no-matches', ...admin, route: 'Violations', prepare: filterByCallFrequency },
   { name: 'verification', ...admin, route: 'HourVerification' },
   {
     name: 'verification-reject',
@@ -124,6 +137,6 @@ module.exports = [
     route: 'PersonHours',
     getParams: (_account, { accounts }) => ({ userId: accounts.lwen.id }),
   },
-  { name: 'rules', ...admin, route: 'DutyRules', height: 1250 },
+  { name: 'rules', ...admin, route: 'DutyRules', height: 1000 },
   { name: 'rules-invalid', ...admin, route: 'DutyRules', prepare: saveBlankLimit },
 ];

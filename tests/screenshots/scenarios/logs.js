@@ -72,6 +72,13 @@ module.exports = [
     name: 'procedures-no-matches',
     prepare: (page) => page.getByRole('searchbox').fill('bronchoscopy'),
   },
+  { ...logsTab, name: 'procedures-long-names', hasLongNames: true },
+  {
+    ...logsTab,
+    name: 'patients-empty',
+    username: 'pstone',
+    getParams: () => ({ segment: 'patients' }),
+  },
   { ...logsTab, name: 'patients', getParams: () => ({ segment: 'patients' }) },
 
   {
@@ -84,6 +91,12 @@ module.exports = [
     name: 'procedure-form-supervisors',
     prepare: (page) => tapButton(page, 'Supervisor: All'),
   },
+  {
+    ...procedureForm,
+    name: 'procedure-form-long-names',
+    hasLongNames: true,
+    prepare: (page) => tapControl(page, 'radio', /^Ultrasound-guided/),
+  },
   { ...procedureForm, name: 'procedure-form-invalid', username: 'pstone', prepare: tapSave },
   { ...patientForm, name: 'patient-form' },
   { ...patientForm, name: 'patient-form-invalid', prepare: tapSave },
@@ -95,6 +108,7 @@ module.exports = [
     getParams: buildFirstItemGetter('/procedure-logs?status=rejected'),
   },
   { ...supervisedProcedure, name: 'procedure-review' },
+  { ...ownProcedure, name: 'procedure-long-names', hasLongNames: true },
   {
     ...supervisedProcedure,
     name: 'procedure-rejection',
@@ -145,7 +159,20 @@ module.exports = [
     username: 'dbrooks',
     getParams: (_, { accounts }) => ({ userId: accounts.awhitfield.id }),
   },
-  { ...ownReport, name: 'competency-no-person', username: 'koneill' },
+  { ...ownReport, name: 'competency-people', username: 'koneill' },
+  {
+    ...ownReport,
+    name: 'competency-people-no-matches',
+    username: 'koneill',
+    prepare: (page) => page.getByRole('searchbox').fill('Zebediah'),
+  },
+  {
+    ...ownReport,
+    name: 'competency-no-types',
+    username: 'pstone',
+    getParams: (account) => ({ userId: account.id }),
+  },
+  { ...ownReport, name: 'competency-long-names', hasLongNames: true },
 
   { name: 'procedure-types', username: 'dbrooks', route: 'ProcedureTypes' },
   {
@@ -153,6 +180,12 @@ module.exports = [
     username: 'dbrooks',
     route: 'ProcedureTypeForm',
     getParams: buildFirstItemGetter('/procedure-types'),
+  },
+  {
+    name: 'procedure-type-form-invalid',
+    username: 'dbrooks',
+    route: 'ProcedureTypeForm',
+    prepare: tapSave,
   },
 
   { ...logsTab, name: 'sync', prepare: fillSyncQueue },

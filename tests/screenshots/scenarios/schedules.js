@@ -46,8 +46,8 @@ const entryForm = { username: 'dbrooks', route: 'ScheduleEntryForm' };
 const rotations = { username: 'dbrooks', route: 'Rotations' };
 
 module.exports = [
-  { name: 'home-today', username: 'arivera', route: 'Home', height: 1400 },
   { ...schedules, name: 'week' },
+  { ...schedules, name: 'week-long-names', hasLongNames: true },
   {
     ...schedules,
     name: 'next-week',
