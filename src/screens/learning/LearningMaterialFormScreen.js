@@ -15,6 +15,7 @@ import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { assignmentStrings } from '../../i18n/assignments';
 import { commonStrings } from '../../i18n/common';
@@ -56,6 +57,7 @@ function MaterialForm({ material, isNew = false }) {
     },
   });
   const { control } = form;
+  const [bodyRef, nextKeyProps] = useNextField();
   const [openedRevision] = useState(material.revision);
   const hasFinishedLearners = material.learners.some((learner) => learner.completedAt);
 
@@ -103,6 +105,7 @@ function MaterialForm({ material, isNew = false }) {
           rules={buildNameRules(learningStrings.titleRequired)}
           component={TextField}
           label={learningStrings.title}
+          {...nextKeyProps}
         />
         <ControlledField
           control={control}
@@ -110,6 +113,7 @@ function MaterialForm({ material, isNew = false }) {
           rules={buildTextRules(learningStrings.bodyRequired)}
           component={TextField}
           label={learningStrings.body}
+          ref={bodyRef}
           hint={learningStrings.bodyHint}
           multiline
         />

@@ -9,6 +9,7 @@ import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNextField } from '../../hooks/useNextField';
 import { useSession } from '../../hooks/useSession';
 import { messageStrings } from '../../i18n/messages';
 import { createThread } from '../../services/messagesApi';
@@ -19,6 +20,7 @@ export function ComposeMessageScreen({ route }) {
   const form = useForm({
     defaultValues: { toIds: route.params?.toIds ?? [], subject: '', body: '' },
   });
+  const [bodyRef, nextKeyProps] = useNextField();
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const sendMutation = useIdempotentMutation({
     sendRequest: createThread,
@@ -61,6 +63,7 @@ export function ComposeMessageScreen({ route }) {
           component={TextField}
           label={messageStrings.subject}
           hint={messageStrings.subjectHint}
+          {...nextKeyProps}
         />
         <ControlledField
           control={form.control}
@@ -68,6 +71,7 @@ export function ComposeMessageScreen({ route }) {
           rules={buildTextRules(messageStrings.bodyRequired)}
           component={TextField}
           label={messageStrings.body}
+          ref={bodyRef}
           multiline
         />
       </ScrollBody>

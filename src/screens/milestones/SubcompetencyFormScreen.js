@@ -14,6 +14,7 @@ import { SwitchField } from '../../components/SwitchField';
 import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { commonStrings } from '../../i18n/common';
 import { subcompetencyStrings } from '../../i18n/milestones';
@@ -51,6 +52,7 @@ function SubcompetencyForm({ subcompetency, competencyNames }) {
   );
   const form = useForm({ defaultValues: { ...subcompetency, levelDescriptions } });
   const { control } = form;
+  const [titleRef, nextKeyProps] = useNextField();
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const saveMutation = useServerMutation({
     sendRequest: saveSubcompetency,
@@ -82,6 +84,7 @@ function SubcompetencyForm({ subcompetency, competencyNames }) {
           placeholder={subcompetencyStrings.codePlaceholder}
           autoCapitalize="characters"
           autoCorrect={false}
+          {...nextKeyProps}
         />
         <ControlledField
           control={control}
@@ -89,6 +92,7 @@ function SubcompetencyForm({ subcompetency, competencyNames }) {
           rules={buildNameRules(subcompetencyStrings.nameRequired)}
           component={TextField}
           label={subcompetencyStrings.name}
+          ref={titleRef}
           placeholder={subcompetencyStrings.namePlaceholder}
         />
         <ControlledField

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { PasswordField } from '../../components/TextField';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useSession } from '../../hooks/useSession';
 import { authStrings } from '../../i18n/auth';
@@ -21,6 +22,7 @@ import { buildNameRules } from '../../utils/formRules';
 export function ChangeEmailScreen() {
   const { user } = useSession();
   const form = useForm({ defaultValues: { email: '', currentPassword: '' } });
+  const [passwordRef, nextKeyProps] = useNextField();
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const changeMutation = useServerMutation({
     sendRequest: changeOwnEmail,
@@ -53,6 +55,7 @@ export function ChangeEmailScreen() {
           label={changeEmailStrings.newEmail}
           hint={changeEmailStrings.emailHint}
           autoComplete="email"
+          {...nextKeyProps}
         />
         <ControlledField
           control={form.control}
@@ -61,6 +64,9 @@ export function ChangeEmailScreen() {
           component={PasswordField}
           label={settingsStrings.currentPassword}
           autoComplete="current-password"
+          ref={passwordRef}
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
         />
       </ScrollBody>
     </Screen>

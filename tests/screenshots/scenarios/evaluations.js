@@ -14,9 +14,23 @@ const getReturnedParams = buildParamsGetter(
 );
 const getUnsignedParams = buildParamsGetter('/admin/evaluations?queue=awaiting_signature');
 
+function buildPersonScenario(name, subjectUsername) {
+  function getParams(_account, seed) {
+    const { id, displayName } = seed.accounts[subjectUsername];
+    return { userId: id, userName: displayName };
+  }
+  return { name, username: 'dbrooks', route: 'PersonEvaluations', getParams };
+}
+
 async function selectAllRows(page) {
   await tapButton(page, 'Select');
   await tapButton(page, 'Select all');
+}
+
+async function filterByNurse(page) {
+  await tapButton(page, 'About anyone');
+  await page.getByRole('searchbox').fill('Heidi');
+  await tapControl(page, 'radio', /Heidi Larsen/);
 }
 
 async function chooseTrainees(page) {
@@ -94,4 +108,25 @@ module.exports = [
     route: 'AssignByRotation',
     prepare: (page) => tapButton(page, 'Assign'),
   },
+  {
+    name: 'assign-no-forms',
+    username: 'pstone',
+    route: 'AssignEvaluations',
+    prepare: (page) => tapButton(page, /^Form/),
+  },
+  {
+    name: 'submitted',
+    username: 'dbrooks',
+    route: 'Evaluation',
+    getParams: buildParamsGetter('/admin/evaluations?queue=inbox&status=submitted'),
+    height: 1100,
+  },
+  {
+    name: 'review-no-matches',
+    username: 'dbrooks',
+    route: 'EvaluationReview',
+    prepare: filterByNurse,
+  },
+  buildPersonScenario('of-person', 'arivera'),
+  buildPersonScenario('of-person-empty', 'hlarsen'),
 ];

@@ -46,8 +46,45 @@ async function openInboxOfOne(page) {
   await openRoute(page, 'DirectorInbox');
 }
 
+async function openLongRoster(page) {
+  await rewriteResponse(page, /\/admin\/users\?.*role=faculty/, ({ items }) => ({
+    items: repeatItems(items, 1_000, { displayName: LONG_NAME }),
+  }));
+  await tapControl(page, 'radio', 'Faculty');
+}
+
+async function openLongTemplate(page, seed) {
+  await rewriteResponse(page, /\/admin\/templates\//, ({ questions }) => ({
+    name: LONG_TITLE,
+    questions: repeatItems(questions, 60, { text: LONG_TITLE }),
+  }));
+  await openRoute(page, 'TemplateEditor', { id: seed.templates.rotation.id });
+  await tapButton(page, 'Add question');
+  await page.getByRole('textbox', { name: 'Question' }).fill('Overall');
+  await tapButton(page, 'Done');
+  await page.getByText('61. Overall').waitFor();
+}
+
+async function openLargeQuizResults(page) {
+  await rewriteResponse(page, /\/admin\/quiz-results/, ({ items }) => ({
+    items: [
+      {
+        ...items[0],
+        title: LONG_TITLE,
+        assignedCount: 1_000,
+        submittedCount: 640,
+        overdueCount: 360,
+      },
+    ],
+  }));
+  await openRoute(page, 'QuizResults');
+}
+
 module.exports = [
   { name: '60-questions', username: 'tberg', route: 'Tasks', prepare: submitLongForm },
   { name: '1000-tasks', username: 'ohaddad', route: 'Tasks', prepare: openLongTaskList },
   { name: 'one-evaluation', username: 'dbrooks', route: 'Admin', prepare: openInboxOfOne },
+  { name: '1000-people', username: 'dbrooks', route: 'People', prepare: openLongRoster },
+  { name: '61st-question', username: 'dbrooks', route: 'Admin', prepare: openLongTemplate },
+  { name: '1000-learners', username: 'dbrooks', route: 'Admin', prepare: openLargeQuizResults },
 ];

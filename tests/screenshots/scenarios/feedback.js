@@ -74,4 +74,10 @@ module.exports = [
     route: 'EvaluationHistory',
     prepare: openAnonymousTab,
   },
+  {
+    name: 'start-invalid',
+    username: 'ohaddad',
+    route: 'StartFeedback',
+    prepare: (page) => tapButton(page, /^Handover/),
+  },
 ];

@@ -48,4 +48,10 @@ module.exports = [
     prepare: (page) => tapControl(page, 'radio', 'PGY-3'),
   },
   { name: 'change-email', username: 'arivera', route: 'ChangeEmail' },
+  {
+    name: 'change-email-invalid',
+    username: 'arivera',
+    route: 'ChangeEmail',
+    prepare: (page) => tapButton(page, 'Save'),
+  },
 ];
