@@ -1,10 +1,10 @@
 //! Adds the names of people and procedure types to logs. Joining them in SQL would cost more than
 //! reading the logs themselves.
 
-use std::collections::HashMap;
 use std::sync::Arc;
 
 use chrono::{DateTime, Utc};
+use rustc_hash::FxHashMap;
 use serde::Serialize;
 use sqlx::PgExecutor;
 use tokio::sync::RwLock;
@@ -32,7 +32,7 @@ pub struct LogPeople {
 
 pub struct InstitutionNames {
     changed_at: DateTime<Utc>,
-    names_by_id: HashMap<Uuid, String>,
+    names_by_id: FxHashMap<Uuid, String>,
 }
 
 impl InstitutionNames {
@@ -58,7 +58,7 @@ impl InstitutionNames {
 /// Holds names by institution id. A rename shows in the next request on every server process,
 /// because each request's session lookup reads `names_changed_at`.
 #[derive(Default)]
-pub struct NameCache(RwLock<HashMap<Uuid, Arc<InstitutionNames>>>);
+pub struct NameCache(RwLock<FxHashMap<Uuid, Arc<InstitutionNames>>>);
 
 impl NameCache {
     /// Turns `rows`, which `reader` is allowed to read, into logs.
@@ -108,7 +108,7 @@ impl NameCache {
 async fn list_names(
     executor: impl PgExecutor<'_>,
     institution_id: Uuid,
-) -> sqlx::Result<HashMap<Uuid, String>> {
+) -> sqlx::Result<FxHashMap<Uuid, String>> {
     let rows = sqlx::query!(
         r#"SELECT id AS "id!", display_name AS "name!"
            FROM users

@@ -16,9 +16,10 @@ pub async fn list_logs(
 ) -> sqlx::Result<Vec<PatientLogRow>> {
     sqlx::query_as!(
         PatientLogRow,
-        r#"SELECT id, revision, user_id, $9::uuid AS "program_id!", date, setting AS "setting: _",
-                  diagnosis, age_band AS "age_band: _", supervisor_id, status AS "status: _",
-                  rejection_reason, reviewed_by, reviewed_at, created_at
+        r#"SELECT id, revision, user_id, $9::uuid AS "program_id!", date,
+                  setting AS "setting: CareSetting", diagnosis, age_band AS "age_band: AgeBand",
+                  supervisor_id, status AS "status: VerificationStatus", rejection_reason,
+                  reviewed_by, reviewed_at, created_at
            FROM patient_logs
            WHERE user_id = $1
              AND coalesce(status = $2, true)
@@ -51,9 +52,10 @@ pub async fn find_log(
 ) -> sqlx::Result<Option<PatientLogRow>> {
     sqlx::query_as!(
         PatientLogRow,
-        r#"SELECT log.id, revision, user_id, owner.program_id, date, setting AS "setting: _",
-                  diagnosis, age_band AS "age_band: _", supervisor_id, status AS "status: _",
-                  rejection_reason, reviewed_by, reviewed_at, log.created_at
+        r#"SELECT log.id, revision, user_id, owner.program_id, date,
+                  setting AS "setting: CareSetting", diagnosis, age_band AS "age_band: AgeBand",
+                  supervisor_id, status AS "status: VerificationStatus", rejection_reason,
+                  reviewed_by, reviewed_at, log.created_at
            FROM patient_logs AS log
            JOIN users AS owner ON owner.id = user_id
            WHERE log.id = $1 AND ($2 IN (user_id, supervisor_id) OR owner.program_id = $3)"#,
@@ -80,9 +82,10 @@ pub async fn upsert_log(
            SET revision = $3, date = $4, setting = $5, diagnosis = $6, age_band = $7,
                supervisor_id = $8, status = 'pending', rejection_reason = NULL, reviewed_by = NULL,
                reviewed_at = NULL
-           RETURNING id, revision, user_id, $9::uuid AS "program_id!", date, setting AS "setting: _",
-                     diagnosis, age_band AS "age_band: _", supervisor_id, status AS "status: _",
-                     rejection_reason, reviewed_by, reviewed_at, created_at"#,
+           RETURNING id, revision, user_id, $9::uuid AS "program_id!", date,
+                     setting AS "setting: CareSetting", diagnosis, age_band AS "age_band: AgeBand",
+                     supervisor_id, status AS "status: VerificationStatus", rejection_reason,
+                     reviewed_by, reviewed_at, created_at"#,
         request.common.id,
         owner.id,
         request.common.revision,

@@ -8,7 +8,7 @@ use crate::logs::{AgeBand, ProcedureRole};
 use crate::pagination::PageRequest;
 use crate::verification::VerificationStatus;
 
-/// Optional filters use `coalesce`: with `IS NULL OR`, PostgreSQL plans every execution again.
+/// Enum columns name their type: with `_`, SQLx would check the type of every value at run time.
 pub async fn list_logs(
     executor: impl PgExecutor<'_>,
     filter: &LogFilter,
@@ -18,9 +18,10 @@ pub async fn list_logs(
     sqlx::query_as!(
         ProcedureLogRow,
         r#"SELECT id, revision, user_id, $10::uuid AS "program_id!", date, procedure_type_id,
-                  role AS "role: _", supervisor_id, age_band AS "age_band: _", notes,
-                  status AS "status: _", verified_role AS "verified_role: _", rejection_reason,
-                  reviewed_by, reviewed_at, is_imported, created_at
+                  role AS "role: ProcedureRole", supervisor_id, age_band AS "age_band: AgeBand",
+                  notes, status AS "status: VerificationStatus",
+                  verified_role AS "verified_role: ProcedureRole", rejection_reason, reviewed_by,
+                  reviewed_at, is_imported, created_at
            FROM procedure_logs
            WHERE user_id = $1
              AND coalesce(status = $2, true)
@@ -59,9 +60,10 @@ pub async fn find_log(
     sqlx::query_as!(
         ProcedureLogRow,
         r#"SELECT log.id, revision, user_id, owner.program_id, date, procedure_type_id,
-                  role AS "role: _", supervisor_id, age_band AS "age_band: _", notes,
-                  status AS "status: _", verified_role AS "verified_role: _", rejection_reason,
-                  reviewed_by, reviewed_at, is_imported, log.created_at
+                  role AS "role: ProcedureRole", supervisor_id, age_band AS "age_band: AgeBand",
+                  notes, status AS "status: VerificationStatus",
+                  verified_role AS "verified_role: ProcedureRole", rejection_reason, reviewed_by,
+                  reviewed_at, is_imported, log.created_at
            FROM procedure_logs AS log
            JOIN users AS owner ON owner.id = user_id
            WHERE log.id = $1 AND ($2 IN (user_id, supervisor_id) OR owner.program_id = $3)"#,
@@ -93,9 +95,10 @@ pub async fn upsert_log(
                reviewed_by = NULL, reviewed_at = NULL, is_imported = false
            WHERE log.user_id = $2 AND log.status <> 'verified'
            RETURNING id, revision, user_id, $10 AS "program_id!", date, procedure_type_id,
-                     role AS "role: _", supervisor_id, age_band AS "age_band: _", notes,
-                     status AS "status: _", verified_role AS "verified_role: _", rejection_reason,
-                     reviewed_by, reviewed_at, is_imported, created_at"#,
+                     role AS "role: ProcedureRole", supervisor_id, age_band AS "age_band: AgeBand",
+                     notes, status AS "status: VerificationStatus",
+                     verified_role AS "verified_role: ProcedureRole", rejection_reason, reviewed_by,
+                     reviewed_at, is_imported, created_at"#,
         request.common.id,
         owner.id,
         request.common.revision,
