@@ -10,6 +10,7 @@ export const authStrings = {
   rememberMe: 'Remember me',
   forgotPassword: 'Forgot password?',
   haveSetupCode: 'I have a setup code',
+  needsConnection: 'Signing in needs a connection',
   sessionEndedTitle: 'Please sign in again',
   sessionEndedMessage: 'Your drafts and unsent logs are safe on this phone.',
 

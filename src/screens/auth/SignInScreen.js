@@ -17,6 +17,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { PasswordField } from '../../components/TextField';
 import { SPACE } from '../../constants/designTokens';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useServices } from '../../hooks/useServices';
@@ -33,6 +34,7 @@ export function SignInScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isShortScreen = height / fontScale < MIN_HEIGHT_FOR_FULL_BRAND;
+  const isOffline = useIsOffline();
   const isFocused = useIsFocused();
   const { session, sessionStore } = useServices();
   const expiredIdentity = useStore(sessionStore, (state) => state.expiredIdentity);
@@ -82,6 +84,13 @@ export function SignInScreen({ navigation }) {
               icon="time-outline"
               title={authStrings.sessionEndedTitle}
               message={authStrings.sessionEndedMessage}
+            />
+          )}
+          {isOffline && !signIn.isError && (
+            <Notice
+              tone="warning"
+              icon="cloud-offline-outline"
+              title={authStrings.needsConnection}
             />
           )}
           <AccountFields control={control} {...nextToPassword} />

@@ -17,7 +17,7 @@ export function CompetencyReportScreen({ navigation, route }) {
   const { user, isAdmin, isTrainee } = useSession();
   const [userId, setUserId] = useState(route.params?.userId ?? (isTrainee ? user.id : null));
   const { people, options, query } = usePeopleOptions({ includesInstitution: true });
-  const person = people.find(({ id }) => id === userId);
+  const person = userId === user.id ? user : people.find(({ id }) => id === userId);
 
   const personRow = (
     <PersonRow person={person} picker={{ options, query, value: userId, onChange: setUserId }} />

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 
+import { HomeSkeleton } from './components/HomeSkeleton';
 import { RecordLinks } from './components/RecordLinks';
 import { RejectedLogs } from './components/RejectedLogs';
 import { Shortcuts } from './components/Shortcuts';
@@ -11,7 +12,6 @@ import { Row } from '../../components/Layout';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TARGET_SIZE } from '../../constants/designTokens';
 import { ROUTE_NAMES } from '../../constants/routeNames';
@@ -49,7 +49,7 @@ export function HomeScreen({ navigation }) {
       }
     >
       <ScrollBody onRefresh={query.refetch}>
-        <QueryView query={query} skeleton={<Skeleton shape="tiles" count={6} columnCount={3} />}>
+        <QueryView query={query} skeleton={<HomeSkeleton />}>
           {(home) => (
             <>
               <UrgentAction home={home} />

@@ -10,6 +10,7 @@ import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ControlledField } from '../../components/ControlledField';
 import { Column } from '../../components/Layout';
 import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { RefetchErrorBanner } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
@@ -108,6 +109,7 @@ function ProcedureLogForm({ editedLog }) {
             query={typesQuery}
             emptyMessage={logStrings.noProcedureTypes}
           />
+          {!typesQuery.data && typesQuery.isError && <RefetchErrorBanner query={typesQuery} />}
           <ProcedureProgress userId={user.id} procedureTypeId={procedureTypeId} />
         </Column>
         <LogDateField control={control} />

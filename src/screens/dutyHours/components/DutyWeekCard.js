@@ -1,29 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DutyWeekEntryRow } from './DutyWeekEntryRow';
 import { RejectEntrySheet } from './RejectEntrySheet';
 import { ViewHoursButton } from './ViewHoursButton';
-import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Inset } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
-import { Row } from '../../../components/Layout';
 import { ReviewCard } from '../../../components/ReviewCard';
-import { Touchable } from '../../../components/Touchable';
-import { VerificationBadges } from '../../../components/VerificationBadges';
 import { SPACE } from '../../../constants/designTokens';
-import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { hourVerificationStrings } from '../../../i18n/dutyHours';
-import { formatTimeRange } from '../../../utils/dates';
-import {
-  formatHours,
-  formatShiftSubtitle,
-  formatShiftTitle,
-  formatWeek,
-} from '../../../utils/dutyHours';
+import { formatHours, formatWeek } from '../../../utils/dutyHours';
 import { joinDetails } from '../../../utils/text';
 import { useEntryVerification } from '../hooks/useEntryVerification';
 import { isPending } from '../shifts';
@@ -68,7 +57,7 @@ export function DutyWeekCard({ week, showsPerson = false }) {
     >
       <Inset gap="none" style={styles.entries}>
         {week.entries.map((entry) => (
-          <EntryLine
+          <DutyWeekEntryRow
             key={entry.id}
             entry={entry}
             onReject={() => setRejection({ entryId: entry.id, isOpen: true })}
@@ -88,37 +77,6 @@ export function DutyWeekCard({ week, showsPerson = false }) {
   );
 }
 
-function EntryLine({ entry, onReject }) {
-  const navigation = useNavigation();
-
-  return (
-    <Row>
-      <Touchable
-        onPress={() => navigation.navigate(ROUTE_NAMES.dutyEntry, { id: entry.id })}
-        style={styles.entry}
-      >
-        <AppText variant="label">{formatShiftTitle(entry)}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {entry.shiftType === 'regular'
-            ? formatTimeRange(entry.start, entry.end)
-            : formatShiftSubtitle(entry)}
-        </AppText>
-      </Touchable>
-      {isPending(entry) ? (
-        <Button
-          variant="dangerText"
-          label={hourVerificationStrings.reject}
-          aria-label={`${hourVerificationStrings.reject} ${formatShiftTitle(entry)}`}
-          onPress={onReject}
-        />
-      ) : (
-        <VerificationBadges record={entry} />
-      )}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   entries: { paddingVertical: SPACE.xs },
-  entry: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.sm },
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { FAULTS, startFaultProxy } from '../../../../tests/support/faultProxy';
 import {
   createLogProgram,
   logPatient,
@@ -20,7 +21,10 @@ import {
   pickDateOrTime,
   pressButton,
   pressControl,
+  renderApp,
 } from '../../../../tests/support/renderApp';
+import { getTestServer } from '../../../../tests/support/testProgram';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;
 
@@ -71,6 +75,18 @@ test('a future date is refused offline, and the notes are kept', async () => {
 
   expect(await screen.findByText('The date can’t be in the future')).toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('First pass');
+});
+
+test('the form offers Retry when the procedure list cannot be loaded', async () => {
+  const proxy = await startFaultProxy(getTestServer().baseUrl);
+  proxy.chooseFault = ({ url }) => url.startsWith('/procedure-types') && FAULTS.serverError;
+  await renderApp(program.trainee, {
+    route: ROUTE_NAMES.procedureLogForm,
+    adapters: { apiBaseUrl: proxy.baseUrl },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toHaveTextContent(/Server busy/);
+  proxy.stopProxy();
 });
 
 test('closing a form with input asks first', async () => {

@@ -17,3 +17,11 @@ test.each([
   const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
   expect(focusedInput.props['aria-label']).toBe(expectedLabel);
 });
+
+test('says offline that signing in needs a connection', async () => {
+  const { device } = await renderApp(null);
+
+  device.networkMonitor.setConnected(false);
+
+  expect(await screen.findByText('Signing in needs a connection')).toBeOnTheScreen();
+});
