@@ -18,7 +18,7 @@ function listMaterials({ accounts, trainees, faculty, nurses, coordinator }) {
   return {
     open: {
       title: 'Tachycardia on the wards',
-      body: 'Read the slides, then work through the rhythm strip: rate, regularity, P waves, QRS width.\n\nBring one question to morning report. Our protocol is at https://example.org/protocols/tachycardia.',
+      body: 'Read the slides, then work through the rhythm strip: rate, regularity, P waves, QRS width.\n\nBring one question to morning report. Our protocol is at https://example.org/svt.',
       dueInDays: 4,
       files: {
         'Approach to tachycardia.pdf': buildSlides('Tachycardia on the wards', 'Core curriculum'),

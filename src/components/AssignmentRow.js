@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from './AppText';
 import { CompletionBar } from './CompletionBar';
 import { Column, Row } from './Layout';
 import { LinkRow } from './LinkRow';
+import { SPACE } from '../constants/designTokens';
 import { assignmentStrings } from '../i18n/assignments';
 
 /** A `LinkRow` for a quiz or learning material, with the progress of the people who have it. */
@@ -18,7 +21,7 @@ export function AssignmentRow({
   return (
     <LinkRow icon={isFinished ? 'checkmark-done' : icon} {...rowProps}>
       <Column gap="xs">
-        <Row wrap>
+        <Row wrap gap="none" style={styles.details}>
           <AppText variant="caption" color="textMuted">
             {detail}
           </AppText>
@@ -35,3 +38,7 @@ export function AssignmentRow({
     </LinkRow>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { columnGap: SPACE.sm },
+});

@@ -48,6 +48,8 @@ export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, .
 
   return (
     <LinkRow
+      // First, so that a flag stays visible in selection mode.
+      {...rowProps}
       leading={<Avatar name={name} />}
       title={name}
       subtitle={joinDetails(title, submittedAt ? formatDate(submittedAt) : formatDueDate(dueAt))}
@@ -61,7 +63,6 @@ export function EvaluationRow({ evaluation, leadingPerson = 'subject', detail, .
       }
       routeName={ROUTE_NAMES.evaluation}
       params={{ id }}
-      {...rowProps}
     >
       {Boolean(detail) && (
         <AppText variant="caption" color="textMuted" numberOfLines={1}>

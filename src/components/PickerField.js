@@ -13,11 +13,10 @@ function formatSelection({ options, value }) {
     .filter((option) => selectedValues.has(option.value))
     .map((option) => option.label);
 
-  const listedLabels = labels.slice(0, MAX_LISTED_LABEL_COUNT).join(', ');
-  const unlistedCount = labels.length - MAX_LISTED_LABEL_COUNT;
-  return unlistedCount > 0
-    ? commonStrings.formatMoreCount(listedLabels, unlistedCount)
-    : listedLabels;
+  // One name leaves room for the count, which the field would otherwise cut off.
+  return labels.length > MAX_LISTED_LABEL_COUNT
+    ? commonStrings.formatMoreCount(labels[0], labels.length - 1)
+    : labels.join(', ');
 }
 
 /** A form field that opens a `PickerSheet`, and takes that sheet's props. */

@@ -2,9 +2,12 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Row } from './Layout';
-import { RADIUS } from '../constants/designTokens';
+import { RADIUS, SPACE } from '../constants/designTokens';
 import { useColor } from '../hooks/useDesignTokens';
 import { useStyles } from '../hooks/useStyles';
+
+// A caption that would leave less moves under the bar.
+const MIN_TRACK_WIDTH = 48;
 
 /** `label` is for screen readers; `caption` is shown beside the bar. */
 export function ProgressBar({ value, max, label, caption, color = 'brand' }) {
@@ -13,7 +16,7 @@ export function ProgressBar({ value, max, label, caption, color = 'brand' }) {
   const percentage = max > 0 ? Math.round(Math.min(value / max, 1) * 100) : 100;
 
   return (
-    <Row gap="md">
+    <Row gap="none" wrap style={styles.row}>
       <View
         accessible
         role="progressbar"
@@ -35,6 +38,12 @@ export function ProgressBar({ value, max, label, caption, color = 'brand' }) {
 }
 
 const createStyles = ({ colors }) => ({
-  track: { flex: 1, borderRadius: RADIUS.full, backgroundColor: colors.divider },
+  row: { columnGap: SPACE.md, rowGap: SPACE.xs },
+  track: {
+    flexGrow: 1,
+    flexBasis: MIN_TRACK_WIDTH,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.divider,
+  },
   fill: { height: 8, borderRadius: RADIUS.full },
 });

@@ -71,7 +71,7 @@ export const commonStrings = {
   formatWaitingCount: (count) => `${count} waiting`,
   formatFailedCount: (count) => `${count} ${count === 1 ? 'item' : 'items'} couldn’t be sent`,
   formatDoneCount: (count) => `Done · ${count} selected`,
-  formatMoreCount: (names, count) => `${names} and ${count} more`,
+  formatMoreCount: (name, count) => `${name} and ${count} more`,
   review: 'Review',
 
   sync: {

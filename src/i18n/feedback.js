@@ -22,6 +22,7 @@ export const feedbackStrings = {
   formRequired: 'Choose a form',
   dueHint: 'They will be asked to answer within 14 days.',
   sendRequest: 'Send request',
+  askSomeoneElse: 'Ask someone else',
 
   requestsTitle: 'Your requests',
   noneWaiting: 'All answered',

@@ -54,7 +54,7 @@ export const importStrings = {
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
   formats: 'CSV, TSV or XLSX. You’ll see a preview first.',
-  fileTooLarge: 'This file is too large. The limit is 5 MiB.',
+  fileTooLarge: 'This file is too large. The limit is 5 MB.',
 
   previewTitle: 'Preview',
   unusableFileTitle: 'This file can’t be imported',

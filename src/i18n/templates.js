@@ -71,6 +71,7 @@ export const templateStrings = {
   questions: 'Questions',
   noQuestionsTitle: 'No questions yet',
   noQuestionsMessage: 'Add the first one below. You can reorder them at any time.',
+  noSelfQuestionsMessage: 'Add your own below, or save the form with the ratings alone.',
   addQuestion: 'Add question',
   untitledQuestion: 'Untitled question',
   questionRemoved: 'Question removed',

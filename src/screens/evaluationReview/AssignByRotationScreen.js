@@ -20,7 +20,11 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { assignmentStrings } from '../../i18n/assignments';
 import { commonStrings } from '../../i18n/common';
-import { reviewStrings, rotationAssignmentStrings as strings } from '../../i18n/evaluations';
+import {
+  evaluationStrings,
+  reviewStrings,
+  rotationAssignmentStrings as strings,
+} from '../../i18n/evaluations';
 import { assignRotationEvaluations, getRotationPairsQuery } from '../../services/evaluationsApi';
 import { buildOptions, toggleValue } from '../../utils/collections';
 import { getDueInstant } from '../../utils/dates';
@@ -123,7 +127,7 @@ export function AssignByRotationScreen({ navigation }) {
         ref={listRef}
         query={query}
         getKey={getPairKey}
-        getSectionTitle={(pair) => strings.formatSubjectSection(pair.subjectName)}
+        getSectionTitle={(pair) => evaluationStrings.formatSubjectHeading(pair.subjectName)}
         hasMinorSections
         renderItem={renderPair}
         empty={{

@@ -5,6 +5,7 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { evaluationStrings, reviewStrings } from '../../i18n/evaluations';
 import { getProgramEvaluationsQuery } from '../../services/evaluationsApi';
+import { formatShortName } from '../../utils/people';
 
 /** The completed evaluations about one member of the program. */
 export function PersonEvaluationsScreen({ route }) {
@@ -18,7 +19,14 @@ export function PersonEvaluationsScreen({ route }) {
       <QueryList
         query={query}
         renderItem={(evaluation) => (
-          <EvaluationRow evaluation={evaluation} leadingPerson="evaluator" />
+          <EvaluationRow
+            evaluation={evaluation}
+            leadingPerson="evaluator"
+            detail={
+              evaluation.isAnonymous &&
+              evaluationStrings.formatAnonymousTo(formatShortName(userName))
+            }
+          />
         )}
         empty={{
           icon: 'document-text-outline',

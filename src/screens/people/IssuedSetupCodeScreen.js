@@ -37,7 +37,11 @@ export function IssuedSetupCodeScreen({ route, navigation }) {
           {setupCode && (
             <Button icon="share-outline" label={setupCodeStrings.share} onPress={shareCode} />
           )}
-          <Button variant="outlined" label={commonStrings.done} onPress={navigation.goBack} />
+          <Button
+            variant={setupCode ? 'outlined' : 'filled'}
+            label={commonStrings.done}
+            onPress={navigation.goBack}
+          />
         </>
       }
     >

@@ -21,7 +21,6 @@ function hasTrainingRecords(member) {
 }
 
 export function PersonScreen({ route, navigation }) {
-  const { user } = useSession();
   const query = useListedRecordQuery(getMemberQuery(route.params.id));
 
   return (
@@ -38,17 +37,27 @@ export function PersonScreen({ route, navigation }) {
       }
     >
       <ScrollBody onRefresh={query.refetch}>
-        <QueryView query={query}>
-          {(member) => (
-            <>
-              <ProfileCard member={member} />
-              {hasTrainingRecords(member) && <TrainingRecordLinks member={member} />}
-              <MemberRecordLinks member={member} />
-              {member.id !== user.id && <AccountActions member={member} />}
-            </>
-          )}
-        </QueryView>
+        <QueryView query={query}>{(member) => <MemberSections member={member} />}</QueryView>
       </ScrollBody>
     </Screen>
+  );
+}
+
+function MemberSections({ member }) {
+  const { user } = useSession();
+  const isOwnAccount = member.id === user.id;
+  const needsSetup = member.isActive && !member.hasPassword;
+
+  return (
+    <>
+      <ProfileCard
+        member={member}
+        canMessage={member.isActive && member.hasPassword && !isOwnAccount}
+      />
+      {needsSetup && <AccountActions member={member} />}
+      {hasTrainingRecords(member) && <TrainingRecordLinks member={member} />}
+      <MemberRecordLinks member={member} />
+      {!needsSetup && !isOwnAccount && <AccountActions member={member} />}
+    </>
   );
 }

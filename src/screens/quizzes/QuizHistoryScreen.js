@@ -9,6 +9,7 @@ import { ROUTE_NAMES } from '../../constants/routeNames';
 import { assignmentStrings } from '../../i18n/assignments';
 import { quizStrings } from '../../i18n/quizzes';
 import { getOwnQuizAttemptsQuery } from '../../services/quizzesApi';
+import { isPast } from '../../utils/dates';
 
 /** The API lists the latest due date first; among quizzes still to take, the earliest is urgent. */
 function sortByUrgency(attempts) {
@@ -34,7 +35,9 @@ export function QuizHistoryScreen() {
             tone="info"
             title={attempt.title}
             subtitle={describeAttempt(attempt)}
-            trailing={<AttemptBadge attempt={attempt} />}
+            trailing={
+              (attempt.submittedAt || isPast(attempt.dueAt)) && <AttemptBadge attempt={attempt} />
+            }
             routeName={ROUTE_NAMES.quiz}
             params={{ id: attempt.id }}
           />

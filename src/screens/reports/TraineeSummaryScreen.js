@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { CommentCard, MilestoneSection, ScoreSections } from './components/EvaluationSections';
@@ -27,25 +27,24 @@ import { formatPeriod } from '../milestones/milestoneFigures';
 
 export function TraineeSummaryScreen({ route }) {
   const [date, setDate] = useState(null);
-  const query = useQuery({
-    ...getTraineeSummaryQuery({ userId: route.params?.userId, date }),
-    // Keeps the period chips on screen while another period loads.
-    placeholderData: keepPreviousData,
-  });
-  const summary = query.isPlaceholderData ? undefined : query.data;
+  const userId = route.params?.userId;
+  const query = useQuery(getTraineeSummaryQuery({ userId, date }));
+  const summary = query.data;
+  // The first response keeps the period chips on screen while another period loads or fails.
+  const defaultSummary = useQuery({ ...getTraineeSummaryQuery({ userId }), enabled: false }).data;
 
   return (
     <Screen
       title={summaryStrings.title}
       toolbar={
-        query.data && (
+        defaultSummary && (
           <ChipGroup
             isFilter
-            options={query.data.periods.map((period) => ({
+            options={defaultSummary.periods.map((period) => ({
               value: period.startDate,
               label: formatPeriod(period.startDate),
             }))}
-            value={date ?? query.data.period.startDate}
+            value={date ?? defaultSummary.period.startDate}
             onChange={setDate}
           />
         )

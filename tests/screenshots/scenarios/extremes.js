@@ -44,6 +44,7 @@ async function openInboxOfOne(page) {
     items: repeatItems(items, 1, { title: LONG_TITLE, subjectName: LONG_NAME }),
   }));
   await openRoute(page, 'DirectorInbox');
+  await page.getByText(LONG_NAME).waitFor();
 }
 
 async function openLongRoster(page) {
@@ -78,13 +79,14 @@ async function openLargeQuizResults(page) {
     ],
   }));
   await openRoute(page, 'QuizResults');
+  await page.getByText(LONG_TITLE).waitFor();
 }
 
 module.exports = [
   { name: '60-questions', username: 'tberg', route: 'Tasks', prepare: submitLongForm },
   { name: '1000-tasks', username: 'ohaddad', route: 'Tasks', prepare: openLongTaskList },
-  { name: 'one-evaluation', username: 'dbrooks', route: 'Admin', prepare: openInboxOfOne },
+  { name: 'one-evaluation', username: 'dbrooks', route: 'Home', prepare: openInboxOfOne },
   { name: '1000-people', username: 'dbrooks', route: 'People', prepare: openLongRoster },
   { name: '61st-question', username: 'dbrooks', route: 'Admin', prepare: openLongTemplate },
-  { name: '1000-learners', username: 'dbrooks', route: 'Admin', prepare: openLargeQuizResults },
+  { name: '1000-learners', username: 'dbrooks', route: 'Home', prepare: openLargeQuizResults },
 ];

@@ -30,7 +30,7 @@ module.exports = [
     route: 'People',
     prepare: (page) => page.getByRole('searchbox').fill('Zimmer'),
   },
-  buildPersonScenario('trainee', 'awhitfield', { height: 960 }),
+  buildPersonScenario('trainee', 'awhitfield', { height: 1300 }),
   buildPersonScenario('invited', 'lmarino'),
   buildPersonScenario('deactivated', 'tnguyen'),
   buildPersonScenario('deactivate', 'ohaddad', {

@@ -29,6 +29,11 @@ async function openSubmittedEvaluation() {
   return id;
 }
 
+async function flagEvaluation() {
+  const { id } = await submitEvaluation(program);
+  return program.admin.api.post(`/admin/evaluations/${id}/flag`, { comment: 'See me' });
+}
+
 test('the PD inbox acknowledges many evaluations at once', async () => {
   await Promise.all([submitEvaluation(program, 1), submitEvaluation(program, 2)]);
   await renderApp(program.admin, { route: ROUTE_NAMES.directorInbox });
@@ -38,6 +43,15 @@ test('the PD inbox acknowledges many evaluations at once', async () => {
   await pressButton('Acknowledge 2');
 
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+test('a flag stays visible while selecting in the PD inbox', async () => {
+  await flagEvaluation();
+  await renderApp(program.admin, { route: ROUTE_NAMES.directorInbox });
+
+  await pressButton('Select');
+
+  expect(screen.getByRole('checkbox', { name: /Flagged/ })).toBeOnTheScreen();
 });
 
 test('Back leaves selection mode and keeps the PD inbox open', async () => {
@@ -88,8 +102,7 @@ test('an outstanding assignment gets a new due date', async () => {
 });
 
 test('Remove flag clears the flag', async () => {
-  const { id } = await submitEvaluation(program);
-  await program.admin.api.post(`/admin/evaluations/${id}/flag`, { comment: 'See me' });
+  const { id } = await flagEvaluation();
   await renderApp(program.admin, { route: ROUTE_NAMES.evaluation, params: { id } });
 
   await pressButton('Remove flag');

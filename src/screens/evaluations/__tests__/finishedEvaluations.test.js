@@ -32,6 +32,16 @@ test.each([
   expect(await screen.findByText('Steady hands')).toBeOnTheScreen();
 });
 
+test('an evaluation submitted early does not present its due date as observed', async () => {
+  const program = await createEvaluationProgram();
+  const { id } = await submitEvaluation(program, 3);
+
+  await renderApp(program.trainee, { route: ROUTE_NAMES.evaluation, params: { id } });
+
+  await screen.findByText('Steady hands');
+  expect(screen.queryByText(/^Observed/)).not.toBeOnTheScreen();
+});
+
 test('a signature carries the subject’s comment', async () => {
   const { id, program } = await typeSignatureComment();
 

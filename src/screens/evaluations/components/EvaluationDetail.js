@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { EvaluationNotices } from './EvaluationNotices';
 import { EvaluationTimeline } from './EvaluationTimeline';
 import {
@@ -10,16 +12,18 @@ import {
 } from './ReviewButtons';
 import { SignatureFooter } from './SignatureFooter';
 import { SubjectCard } from './SubjectCard';
+import { Button } from '../../../components/Button';
 import { EvaluationStatusBadge } from '../../../components/EvaluationRow';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { QueryList } from '../../../components/QueryList';
 import { AnswerCard } from '../../../components/questions/AnswerCard';
 import { Screen } from '../../../components/Screen';
+import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useSession } from '../../../hooks/useSession';
 import { evaluationStrings } from '../../../i18n/evaluations';
+import { feedbackStrings } from '../../../i18n/feedback';
 import { SYNC_STATES } from '../../../sync/queueRules';
-import { formatDate } from '../../../utils/dates';
 import {
   canBeAcknowledged,
   isAwaitingSignature,
@@ -27,10 +31,12 @@ import {
   isUnfinished,
 } from '../../../utils/evaluations';
 import { joinDetails } from '../../../utils/text';
+import { describeObservation, describeSubject } from '../descriptions';
 
 export function EvaluationDetail({ evaluation, query }) {
-  const { user, isAdmin } = useSession();
-  const { id, status, questions, answers, observedOn, isAnonymous, flagComment } = evaluation;
+  const navigation = useNavigation();
+  const { user, isAdmin, isTrainee } = useSession();
+  const { id, status, questions, answers, isAnonymous, flagComment } = evaluation;
 
   const isSynced = evaluation.syncState === SYNC_STATES.synced;
   const isSubject = evaluation.subjectId === user.id;
@@ -45,6 +51,10 @@ export function EvaluationDetail({ evaluation, query }) {
   function renderFooter() {
     if (isSubject && isAwaitingSignature(evaluation))
       return <SignatureFooter evaluation={evaluation} />;
+    if (isSubject && isTrainee && status === 'declined' && evaluation.origin === 'request') {
+      const openRequestForm = () => navigation.replace(ROUTE_NAMES.requestFeedback);
+      return <Button label={feedbackStrings.askSomeoneElse} onPress={openRequestForm} />;
+    }
     if (!canReview) return null;
     if (isUnfinished(evaluation)) return <DueDateButton evaluation={evaluation} />;
     if (isAwaitingSignature(evaluation)) return <ReturnButton fill evaluationId={id} />;
@@ -61,7 +71,7 @@ export function EvaluationDetail({ evaluation, query }) {
   return (
     <Screen
       title={evaluation.title}
-      eyebrow={!isSubject && evaluation.subjectName}
+      eyebrow={describeSubject(evaluation, user.id)}
       headerRight={
         canReview && isCompleted(evaluation) && !flagComment && <FlagButton evaluationId={id} />
       }
@@ -79,7 +89,7 @@ export function EvaluationDetail({ evaluation, query }) {
             <SubjectCard
               evaluation={evaluation}
               subtitle={joinDetails(
-                evaluationStrings.formatObservedOn(formatDate(observedOn)),
+                describeObservation(evaluation),
                 isAnonymous && evaluationStrings.anonymous,
               )}
               badge={isSynced && <EvaluationStatusBadge evaluation={evaluation} />}

@@ -16,25 +16,17 @@ import { SyncFailureNotice } from '../../../components/SyncFailureNotice';
 import { MIN_TARGET_SIZE, SPACE } from '../../../constants/designTokens';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { evaluationStrings } from '../../../i18n/evaluations';
-import { formatShortName } from '../../../utils/people';
+import { describeSubject, describeVisibility } from '../descriptions';
 import { useEvaluationDraft } from '../hooks/useEvaluationDraft';
-
-function describeVisibility({ subjectId, subjectName, evaluatorId, isAnonymous }) {
-  if (subjectId === evaluatorId) return evaluationStrings.administratorsSeeAnswers;
-  if (!subjectId) return evaluationStrings.administratorsSeeName;
-
-  const name = formatShortName(subjectName);
-  return isAnonymous
-    ? evaluationStrings.formatAnonymousVisibility(name)
-    : evaluationStrings.formatNamedVisibility(name);
-}
 
 export function EvaluationForm({ evaluation }) {
   const { id, title, kind, origin, status, questions, reviewComment, syncFailure } = evaluation;
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const isCompact = useIsCompact();
   const { showSuccess, showError } = useFeedback();
   const { answers, setAnswer, saveAnswers, declineEvaluation, deleteDraft, resetDraft } =
     useEvaluationDraft(evaluation);
@@ -59,10 +51,15 @@ export function EvaluationForm({ evaluation }) {
   return (
     <Screen
       title={title}
-      eyebrow={evaluation.subjectId !== evaluation.evaluatorId && evaluation.subjectName}
+      eyebrow={describeSubject(evaluation, evaluation.evaluatorId)}
       headerRight={
         status === 'draft' &&
-        !syncFailure && <Badge icon="checkmark" label={evaluationStrings.draftSaved} />
+        !syncFailure && (
+          <Badge
+            icon="checkmark"
+            label={isCompact ? evaluationStrings.draftSavedShort : evaluationStrings.draftSaved}
+          />
+        )
       }
       footer={
         <Row gap="md" wrap>

@@ -53,16 +53,28 @@ test('declining needs a reason', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Give a reason');
 });
 
-test('the trainee reads why a request was declined', async () => {
-  const program = await createFeedbackProgram();
-  await openDeclineSheet(program);
-  await enterText('Reason', 'I was not there');
-  await pressButton('Decline evaluation');
-  await waitFor(async () => expect((await program.faculty.api.get('/tasks')).items).toEqual([]));
-  screen.unmount();
+describe('after a request is declined, the trainee', () => {
+  beforeEach(async () => {
+    const program = await createFeedbackProgram();
+    await openDeclineSheet(program);
+    await enterText('Reason', 'I was not there');
+    await pressButton('Decline evaluation');
+    await waitFor(async () => expect((await program.faculty.api.get('/tasks')).items).toEqual([]));
+    screen.unmount();
 
-  await renderApp(program.trainee);
-  await pressButton(/Your requests/);
+    await renderApp(program.trainee);
+    await pressButton(/Your requests/);
+  });
 
-  expect(await screen.findByText('“I was not there”')).toBeOnTheScreen();
+  test('reads the reason', async () => {
+    expect(await screen.findByText('“I was not there”')).toBeOnTheScreen();
+  });
+
+  test('can ask someone else', async () => {
+    await pressButton(/Declined/);
+
+    await pressButton('Ask someone else');
+
+    expect(await screen.findByRole('button', { name: 'Send request' })).toBeOnTheScreen();
+  });
 });

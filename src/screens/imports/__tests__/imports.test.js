@@ -104,7 +104,7 @@ test('refuses an oversized file before uploading it', async () => {
 
   await pressButton('Choose file');
 
-  expect(await screen.findByText(/The limit is 5 MiB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The limit is 5 MB/)).toBeOnTheScreen();
 });
 
 test('imports ambiguous dates in the order that the user chooses', async () => {

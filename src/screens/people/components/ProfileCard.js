@@ -8,14 +8,12 @@ import { Button } from '../../../components/Button';
 import { Card, Inset } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
-import { useSession } from '../../../hooks/useSession';
 import { adminStrings } from '../../../i18n/admin';
 import { peopleStrings } from '../../../i18n/people';
 import { formatRoles } from '../../../utils/people';
 
-export function ProfileCard({ member }) {
+export function ProfileCard({ member, canMessage }) {
   const navigation = useNavigation();
-  const { user } = useSession();
 
   return (
     <Card>
@@ -31,7 +29,7 @@ export function ProfileCard({ member }) {
         <LabeledValue label={peopleStrings.username} value={member.username} />
         <LabeledValue label={peopleStrings.email} value={member.email ?? peopleStrings.noEmail} />
       </Inset>
-      {member.isActive && member.id !== user.id && (
+      {canMessage && (
         <Button
           isSmall
           variant="tonal"

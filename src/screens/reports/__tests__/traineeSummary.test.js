@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   assignEvaluation,
@@ -37,6 +37,19 @@ test('choosing an earlier period shows its evaluations', async () => {
   await pressControl('radio', `${month < '07' ? 'Jan–Jun' : 'Jul–Dec'} ${year}`);
 
   expect(await screen.findByText('Steady hands')).toBeOnTheScreen();
+});
+
+test('the periods can still be chosen after one fails to load', async () => {
+  const program = await createEvaluationProgram();
+  await submitEvaluation(program, -400);
+  const { device } = await renderSummary(program);
+  const [otherPeriod] = await screen.findAllByRole('radio', { checked: false });
+  device.networkMonitor.setConnected(false);
+
+  fireEvent.press(otherPeriod);
+
+  await screen.findByText('You’re offline');
+  expect(screen.getByRole('radio', { checked: true })).toBeOnTheScreen();
 });
 
 test('the PDF keeps markup in a comment as text', async () => {

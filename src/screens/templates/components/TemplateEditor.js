@@ -128,7 +128,11 @@ export function TemplateEditor({ templateId, defaultValues }) {
           <EmptyState
             {...TEMPLATE_KINDS[kind]}
             title={templateStrings.noQuestionsTitle}
-            message={templateStrings.noQuestionsMessage}
+            message={
+              kind === 'self'
+                ? templateStrings.noSelfQuestionsMessage
+                : templateStrings.noQuestionsMessage
+            }
           />
         }
         renderItem={(question, index) => (
