@@ -10,6 +10,7 @@ mod cme_evaluations;
 mod handlers;
 mod models;
 mod queries;
+mod rate_handlers;
 mod rates;
 mod requests;
 mod rules;
@@ -20,7 +21,7 @@ pub use rates::{AttendanceRate, load_attendance_rates};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(check_in::check_in_to_conference).service(rates::list_attendance_rates);
+    config.service(check_in::check_in_to_conference).service(rate_handlers::list_attendance_rates);
     handlers::configure_routes(config);
     admin_handlers::configure_routes(config);
     attendance_handlers::configure_routes(config);

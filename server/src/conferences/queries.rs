@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::check_in_window::{CHECK_IN_DURATION_AFTER_START, CheckInWindow};
 use super::models::{Conference, ManagedConference};
+use super::rates::{self, RatedConference};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::error::{ApiError, ApiResult};
 use crate::evaluations::EvaluationStatus;
@@ -126,19 +127,11 @@ pub async fn find_managed_conferences(
     conference_ids: &[Uuid],
 ) -> sqlx::Result<Vec<ManagedConference>> {
     let rows = sqlx::query!(
-        r#"SELECT id, code, qr_token,
-                  (SELECT count(*)
-                   FROM attendance
-                   WHERE conference_id = conferences.id AND user_id <> $3
-                  ) AS "attendee_count!",
-                  trainees.attended_count AS "attended_trainee_count!",
-                  trainees.expected_count AS "expected_trainee_count!"
-           FROM conferences,
-           LATERAL (
-               SELECT count(*) FILTER (WHERE is_attended) AS attended_count, count(*) AS expected_count
-               FROM expected_attendance
-               WHERE conference_id = conferences.id AND is_trainee AND user_id <> $3
-           ) AS trainees
+        r#"SELECT id, code, qr_token, created_at,
+                  ARRAY(
+                      SELECT user_id FROM attendance WHERE conference_id = conferences.id AND user_id <> $3
+                  ) AS "attendee_ids!"
+           FROM conferences
            WHERE id = ANY($1) AND program_id = $2"#,
         conference_ids,
         admin.program_id,
@@ -148,15 +141,27 @@ pub async fn find_managed_conferences(
     .await?;
     let mut rows_by_id: HashMap<_, _> = rows.into_iter().map(|row| (row.id, row)).collect();
 
-    let conferences = find_conferences(connection, admin, conference_ids).await?;
+    let conferences = find_conferences(&mut *connection, admin, conference_ids).await?;
+    let trainees = rates::list_other_trainees(connection, admin).await?;
+
     let managed_conferences = conferences.into_iter().filter_map(|conference| {
-        rows_by_id.remove(&conference.id).map(|row| ManagedConference {
+        let row = rows_by_id.remove(&conference.id)?;
+        let rated_conference = RatedConference {
+            id: conference.id,
+            start_at: conference.start,
+            end_at: conference.end,
+            created_at: row.created_at,
+            is_cancelled: conference.is_cancelled,
+        };
+        let counts =
+            rates::count_conference_attendance(&rated_conference, &trainees, &row.attendee_ids);
+        Some(ManagedConference {
             conference,
             code: row.code,
             qr_token: row.qr_token,
-            attendee_count: row.attendee_count,
-            attended_trainee_count: row.attended_trainee_count,
-            expected_trainee_count: row.expected_trainee_count,
+            attendee_count: row.attendee_ids.len() as i64,
+            attended_trainee_count: counts.attended_count,
+            expected_trainee_count: counts.expected_count,
         })
     });
     Ok(managed_conferences.collect())

@@ -1,101 +1,161 @@
-use actix_web::get;
-use actix_web::web::{Data, Json, Query};
-use chrono::Utc;
-use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
-use utoipa::{IntoParams, ToSchema};
+//! Attendance rates, which compare a program's members with its conferences.
+
+use std::collections::HashSet;
+
+use chrono::{DateTime, Utc};
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::check_in_window::CHECK_IN_DURATION_AFTER_START;
 use crate::auth::AdminUser;
-use crate::database::Database;
-use crate::date_ranges::{DateRangeQuery, TimeBounds};
-use crate::error::{ApiError, ApiResult};
-use crate::pagination::{Page, PageQuery};
+use crate::date_ranges::TimeBounds;
 use crate::users::Role;
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct AttendanceRateFilter {
-    role: Option<Role>,
-}
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct AttendanceRate {
-    user_id: Uuid,
-    display_name: String,
+    pub user_id: Uuid,
+    pub display_name: String,
     roles: Vec<Role>,
     pgy_level: Option<i32>,
-    pub attended_count: i64,
+    attended_count: i64,
     /// The conferences that the person attended, or missed and whose check-in has closed.
+    expected_count: i64,
+}
+
+pub struct RatedMember {
+    id: Uuid,
+    is_active: bool,
+    created_at: DateTime<Utc>,
+}
+
+pub struct RatedConference {
+    pub id: Uuid,
+    pub start_at: DateTime<Utc>,
+    pub end_at: DateTime<Utc>,
+    pub created_at: DateTime<Utc>,
+    pub is_cancelled: bool,
+}
+
+#[derive(Default)]
+pub struct AttendanceCounts {
+    pub attended_count: i64,
     pub expected_count: i64,
 }
 
-/// Lists how many of the program's conferences each member other than the caller attended.
-#[utoipa::path(
-    tag = "conferences",
-    params(DateRangeQuery, AttendanceRateFilter, PageQuery),
-    responses((status = OK, body = Page<AttendanceRate>), ApiError)
-)]
-#[get("/admin/attendance-rates")]
-pub async fn list_attendance_rates(
-    admin: AdminUser,
-    database: Data<Database>,
-    dates: Query<DateRangeQuery>,
-    filter: Query<AttendanceRateFilter>,
-    page: Query<PageQuery>,
-) -> ApiResult<Json<Page<AttendanceRate>>> {
-    let bounds = dates.parse(admin.time_zone)?;
-    let page = page.parse::<(String, Uuid)>()?;
+impl AttendanceCounts {
+    /// An absence counts only for an active member who had an account when the conference was held
+    /// or entered.
+    fn add_pair(&mut self, member: &RatedMember, conference: &RatedConference, is_attended: bool) {
+        if conference.is_cancelled {
+            return;
+        }
 
-    let (after_name, after_id) = page.cursor.clone().unwrap_or_default();
-    let member_ids = sqlx::query_scalar!(
-        "SELECT id
-         FROM users
-         WHERE program_id = $1 AND id <> $2 AND is_active
-           AND ($3::user_role IS NULL OR $3 = ANY(roles))
-           AND (display_name, id) > ($4, $5)
-         ORDER BY display_name, id
-         LIMIT $6",
-        admin.program_id,
-        admin.id,
-        filter.role as Option<Role>,
-        after_name,
-        after_id,
-        page.row_limit
-    )
-    .fetch_all(&database.pool)
-    .await?;
-
-    let rates = load_attendance_rates(&database.pool, &member_ids, bounds).await?;
-    Ok(Json(page.build_page(rates, |rate| (rate.display_name.clone(), rate.user_id))))
+        let had_account = member.created_at <= conference.end_at.max(conference.created_at);
+        self.attended_count += i64::from(is_attended);
+        self.expected_count += i64::from(is_attended || (member.is_active && had_account));
+    }
 }
 
-/// Counts the conferences of each user's own program that start within `bounds`.
+pub fn count_conference_attendance(
+    conference: &RatedConference,
+    members: &[RatedMember],
+    attendee_ids: &[Uuid],
+) -> AttendanceCounts {
+    let attendee_ids: HashSet<_> = attendee_ids.iter().collect();
+
+    let mut counts = AttendanceCounts::default();
+    for member in members {
+        counts.add_pair(member, conference, attendee_ids.contains(&member.id));
+    }
+    counts
+}
+
+fn count_member_attendance(
+    member: &RatedMember,
+    conferences: &[RatedConference],
+    attended_ids: &[Uuid],
+) -> AttendanceCounts {
+    let attended_ids: HashSet<_> = attended_ids.iter().collect();
+    let min_open_start = Utc::now() - CHECK_IN_DURATION_AFTER_START;
+
+    let mut counts = AttendanceCounts::default();
+    for conference in conferences {
+        let is_attended = attended_ids.contains(&conference.id);
+        if is_attended || conference.start_at < min_open_start {
+            counts.add_pair(member, conference, is_attended);
+        }
+    }
+    counts
+}
+
+/// Rates `member_ids`, by name, on the conferences of `program_id` that start within `bounds`.
 pub async fn load_attendance_rates(
-    executor: impl PgExecutor<'_>,
-    user_ids: &[Uuid],
+    connection: &mut PgConnection,
+    program_id: Uuid,
+    member_ids: &[Uuid],
     bounds: TimeBounds,
 ) -> sqlx::Result<Vec<AttendanceRate>> {
-    sqlx::query_as!(
-        AttendanceRate,
-        r#"SELECT id AS user_id, display_name, roles AS "roles: Vec<Role>", pgy_level,
-                  attended_count AS "attended_count!", expected_count AS "expected_count!"
-           FROM users,
-           LATERAL (
-               SELECT count(*) FILTER (WHERE is_attended) AS attended_count, count(*) AS expected_count
-               FROM expected_attendance
-               WHERE user_id = users.id AND (is_attended OR start_at < $2)
-                 AND coalesce(start_at >= $3, true) AND coalesce(start_at < $4, true)
-           ) AS counts
+    let conferences = list_rated_conferences(connection, program_id, bounds).await?;
+
+    sqlx::query!(
+        r#"SELECT id, display_name, roles AS "roles: Vec<Role>", pgy_level, is_active, created_at,
+                  ARRAY(SELECT conference_id FROM attendance WHERE user_id = users.id)
+                      AS "attended_ids!"
+           FROM users
            WHERE id = ANY($1)
            ORDER BY display_name, id"#,
-        user_ids,
-        Utc::now() - CHECK_IN_DURATION_AFTER_START,
+        member_ids
+    )
+    .map(|row| {
+        let member =
+            RatedMember { id: row.id, is_active: row.is_active, created_at: row.created_at };
+        let counts = count_member_attendance(&member, &conferences, &row.attended_ids);
+        AttendanceRate {
+            user_id: row.id,
+            display_name: row.display_name,
+            roles: row.roles,
+            pgy_level: row.pgy_level,
+            attended_count: counts.attended_count,
+            expected_count: counts.expected_count,
+        }
+    })
+    .fetch_all(connection)
+    .await
+}
+
+async fn list_rated_conferences(
+    connection: &mut PgConnection,
+    program_id: Uuid,
+    bounds: TimeBounds,
+) -> sqlx::Result<Vec<RatedConference>> {
+    sqlx::query_as!(
+        RatedConference,
+        "SELECT id, start_at, end_at, created_at, is_cancelled
+         FROM conferences
+         WHERE program_id = $1 AND tstzrange($2, $3) @> start_at",
+        program_id,
         bounds.start,
         bounds.end
     )
-    .fetch_all(executor)
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn list_other_trainees(
+    connection: &mut PgConnection,
+    admin: &AdminUser,
+) -> sqlx::Result<Vec<RatedMember>> {
+    sqlx::query_as!(
+        RatedMember,
+        "SELECT id, is_active, created_at
+         FROM users
+         WHERE program_id = $1 AND id <> $2 AND 'trainee' = ANY(roles)",
+        admin.program_id,
+        admin.id
+    )
+    .fetch_all(connection)
     .await
 }

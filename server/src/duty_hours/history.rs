@@ -1,10 +1,11 @@
 //! Loads the input of the rules.
 
 use std::cmp::Reverse;
+use std::collections::HashMap;
 use std::ops::RangeInclusive;
 
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
-use itertools::Itertools;
+use itertools::{Itertools, izip};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -62,8 +63,8 @@ pub async fn load_histories(
             Some(get_recent_cutoff(rules.get_window_length(), leave_periods, Utc::now()))
         }
     });
-    let shifts = list_shifts(connection, user_ids, &cutoffs.collect_vec()).await?;
-    let mut shifts_by_user = shifts.into_iter().into_group_map();
+    let mut shifts_by_user =
+        load_shifts_by_user(connection, user_ids, &cutoffs.collect_vec()).await?;
 
     let histories = user_ids.iter().map(|user_id| DutyHistory {
         shifts: shifts_by_user.remove(user_id).unwrap_or_default(),
@@ -101,31 +102,36 @@ fn get_recent_cutoff(
     cutoff
 }
 
-/// Leaves out the shifts of `user_ids[index]` that start before `cutoffs[index]`.
-async fn list_shifts(
+/// Leaves out the shifts of `user_ids[index]` that start before `cutoffs[index]`. A user's shifts
+/// are one row of arrays, because sending a row for each costs more than reading them.
+async fn load_shifts_by_user(
     connection: &mut PgConnection,
     user_ids: &[Uuid],
     cutoffs: &[Option<DateTime<Utc>>],
-) -> sqlx::Result<Vec<(Uuid, Shift)>> {
-    sqlx::query!(
-        r#"SELECT user_id, start_at, end_at, shift_type AS "shift_type: ShiftType", pgy_level
+) -> sqlx::Result<HashMap<Uuid, Vec<Shift>>> {
+    let entries = sqlx::query!(
+        r#"SELECT owner.id AS "user_id!", starts AS "starts!", ends AS "ends!",
+                  shift_types AS "shift_types!: Vec<ShiftType>",
+                  pgy_levels AS "pgy_levels!: Vec<Option<i32>>"
            FROM unnest($1::uuid[], $2::timestamptz[]) AS owner (id, cutoff)
-           JOIN duty_entries ON user_id = owner.id AND start_at >= coalesce(cutoff, '-infinity')
-           WHERE status <> 'rejected'"#,
+           JOIN LATERAL (
+               SELECT array_agg(start_at) AS starts, array_agg(end_at) AS ends,
+                      array_agg(shift_type) AS shift_types, array_agg(pgy_level) AS pgy_levels
+               FROM duty_entries
+               WHERE user_id = owner.id AND start_at >= coalesce(cutoff, '-infinity')
+                 AND status <> 'rejected'
+           ) AS shifts ON starts IS NOT NULL"#,
         user_ids,
         cutoffs as _
     )
     .map(|row| {
-        let shift = Shift {
-            start: row.start_at,
-            end: row.end_at,
-            shift_type: row.shift_type,
-            pgy_level: row.pgy_level,
-        };
-        (row.user_id, shift)
+        let shifts = izip!(row.starts, row.ends, row.shift_types, row.pgy_levels)
+            .map(|(start, end, shift_type, pgy_level)| Shift { start, end, shift_type, pgy_level });
+        (row.user_id, shifts.collect())
     })
     .fetch_all(connection)
-    .await
+    .await?;
+    Ok(HashMap::from_iter(entries))
 }
 
 #[cfg(test)]

@@ -104,6 +104,7 @@ async fn list_keys_by_due_date(
     .await
 }
 
+/// Merges a page of each status, because the index is in this order only within one status.
 async fn list_keys_newest_first(
     pool: &Pool,
     admin: &CurrentUser,
@@ -112,14 +113,22 @@ async fn list_keys_newest_first(
 ) -> sqlx::Result<Vec<InstantKey>> {
     let (cursor_at, cursor_id) = page.cursor.unzip();
     sqlx::query!(
-        r#"SELECT coalesce(submitted_at, created_at) AS "sorted_at!", id
-           FROM evaluations
-           WHERE program_id = $1 AND subject_id IS DISTINCT FROM $2 AND status = ANY($3)
-             AND ($4::uuid IS NULL OR subject_id = $4)
-             AND ($5::boolean IS NULL OR (status = 'submitted' AND requires_subject_signature) = $5)
-             AND (NOT $6 OR flag_comment IS NOT NULL)
-             AND ($7::timestamptz IS NULL OR (coalesce(submitted_at, created_at), id) < ($7, $8))
-           ORDER BY coalesce(submitted_at, created_at) DESC, id DESC
+        r#"SELECT sorted_at AS "sorted_at!", id
+           FROM unnest($3::evaluation_status[]) AS listed_status
+           CROSS JOIN LATERAL (
+               SELECT coalesce(submitted_at, created_at) AS sorted_at, id
+               FROM evaluations
+               WHERE program_id = $1 AND subject_id IS DISTINCT FROM $2 AND status = listed_status
+                 AND ($4::uuid IS NULL OR subject_id = $4)
+                 AND coalesce((status = 'submitted' AND requires_subject_signature) = $5, true)
+                 AND (NOT $6 OR id IN (
+                     SELECT id FROM evaluations WHERE program_id = $1 AND flag_comment IS NOT NULL
+                 ))
+                 AND (coalesce(submitted_at, created_at), id) < (coalesce($7::timestamptz, 'infinity'), $8)
+               ORDER BY sorted_at DESC, id DESC
+               LIMIT $9
+           ) AS newest
+           ORDER BY sorted_at DESC, id DESC
            LIMIT $9"#,
         admin.program_id,
         admin.id,

@@ -45,10 +45,10 @@ pub async fn list_rotation_blocks(
     let blocks = sqlx::query_as!(
         RotationBlock,
         r#"SELECT start_date AS "start_date!", end_date AS "end_date!"
-           FROM schedule_entries AS entry
-           JOIN users ON users.id = entry.user_id AND 'trainee' = ANY(users.roles)
-           WHERE entry.program_id = $1 AND rotation_id = $2 AND start_date <= $3
-           GROUP BY start_date, end_date
+           FROM schedule_entries
+           WHERE rotation_id = (SELECT id FROM rotations WHERE program_id = $1 AND id = $2)
+             AND start_date <= $3 AND (SELECT 'trainee' = ANY(roles) FROM users WHERE id = user_id)
+           GROUP BY end_date, start_date
            ORDER BY end_date DESC, start_date
            LIMIT $4"#,
         admin.program_id,

@@ -18,10 +18,9 @@ async fn fetch_attendance(
     let (after_start, after_id) = after_key.unwrap_or_default();
     sqlx::query!(
         r#"SELECT attendance.id, title, topic, start_at, location, method::text AS "method!",
-                  recorder.display_name AS recorder_name, recorded_at
+                  recorded_by, recorded_at
            FROM attendance
            JOIN conferences ON conferences.id = conference_id AND NOT is_cancelled
-           JOIN users AS recorder ON recorder.id = recorded_by
            WHERE user_id = $1 AND tstzrange($2, $3) @> start_at AND (start_at, attendance.id) > ($4, $5)
            ORDER BY start_at, attendance.id
            LIMIT $6"#,
@@ -40,7 +39,7 @@ async fn fetch_attendance(
                 format_local_time(record.start_at, scope.time_zone),
                 record.location,
                 format_label(&record.method),
-                record.recorder_name,
+                scope.get_name(record.recorded_by),
                 format_local_time(record.recorded_at, scope.time_zone),
             ];
  ((record.start_at, record.id), cells)

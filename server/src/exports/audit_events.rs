@@ -23,9 +23,7 @@ async fn fetch_audit_events(
 ) -> sqlx::Result<Batch<SortKey>> {
     let (after_time, after_id) = after_key.unwrap_or((scope.bounds.start.unwrap_or_default(), 0));
     let events = sqlx::query!(
-        r#"SELECT event.id, event.created_at, action, record_id, actor_id, owner.id AS "owner_id?",
-                  (SELECT display_name FROM users WHERE id = actor_id) AS actor_name,
-                  (SELECT display_name FROM users WHERE id = owner.id) AS owner_name
+        r#"SELECT event.id, event.created_at, action, record_id, actor_id, owner.id AS "owner_id?"
            FROM audit_events AS event
            LEFT JOIN LATERAL (
                SELECT subject_id AS id FROM evaluations WHERE id = record_id
@@ -69,9 +67,9 @@ async fn fetch_audit_events(
             vec![
                 format_local_time(event.created_at, scope.time_zone),
                 scope.time_zone.name().to_owned(),
-                event.actor_name.unwrap_or_else(|| COMMAND_LINE_ACTOR.to_owned()),
+                event.actor_id.map_or(COMMAND_LINE_ACTOR.to_owned(), |id| scope.get_name(id)),
                 format_label(&event.action),
-                event.owner_name.unwrap_or_default(),
+                scope.get_name(event.owner_id),
                 event.record_id.to_string(),
             ]
         });

@@ -2,7 +2,7 @@
 
 use std::borrow::Cow;
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, Timelike, Utc};
 use chrono_tz::Tz;
 use csv::{Terminator, WriterBuilder};
 
@@ -24,22 +24,26 @@ pub fn encode_file(rows: &[Cells]) -> ApiResult<Vec<u8>> {
 pub fn encode_rows(rows: &[Cells]) -> ApiResult<Vec<u8>> {
     let mut writer = WriterBuilder::new().terminator(Terminator::CRLF).from_writer(Vec::new());
     for cells in rows {
-        let escaped_cells: Vec<_> = cells.iter().map(|cell| escape_formula(cell)).collect();
         writer
-            .write_record(escaped_cells.iter().map(|cell| cell.as_bytes()))
+            .write_record(cells.iter().map(|cell| escape_formula(cell)))
             .map_err(ApiError::internal)?;
     }
     writer.into_inner().map_err(ApiError::internal)
 }
 
-fn escape_formula(cell: &str) -> Cow<'_, str> {
-    if cell.starts_with(FORMULA_PREFIXES) { format!("'{cell}").into() } else { cell.into() }
+fn escape_formula(cell: &str) -> Cow<'_, [u8]> {
+    if cell.starts_with(FORMULA_PREFIXES) {
+        return format!("'{cell}").into_bytes().into();
+    }
+    cell.as_bytes().into()
 }
 
 /// Excel parses this form as a date and time in every locale. `None` gives an empty cell.
 pub fn format_local_time(instant: impl Into<Option<DateTime<Utc>>>, time_zone: Tz) -> String {
-    let local_time = instant.into().map(|instant| instant.with_timezone(&time_zone));
-    local_time.map(|time| time.format("%Y-%m-%d %H:%M").to_string()).unwrap_or_default()
+    let local_time = instant.into().map(|instant| instant.with_timezone(&time_zone).naive_local());
+    local_time
+        .map(|time| format!("{} {:02}:{:02}", time.date(), time.hour(), time.minute()))
+        .unwrap_or_default()
 }
 
 pub fn format_yes_no(value: bool) -> String {

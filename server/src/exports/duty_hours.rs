@@ -51,8 +51,7 @@ async fn fetch_duty_entries(
     let (after_start, after_id) = after_key.unwrap_or_default();
     sqlx::query!(
         r#"SELECT id, start_at, end_at, shift_type::text AS "shift_type!", status::text AS "status!",
-                  reviewed_at, rejection_reason,
-                  (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
+                  reviewed_at, rejection_reason, reviewed_by
            FROM duty_entries
            WHERE user_id = $1 AND tstzrange($2, $3) @> start_at AND (start_at, id) > ($4, $5)
            ORDER BY start_at, id
@@ -73,7 +72,7 @@ async fn fetch_duty_entries(
                 format_number(convert_to_hours(entry.end_at - entry.start_at)),
                 format_label(&entry.shift_type),
                 format_label(&entry.status),
-                entry.reviewer_name.unwrap_or_default(),
+                scope.get_name(entry.reviewed_by),
                 format_local_time(entry.reviewed_at, scope.time_zone),
                 entry.rejection_reason.unwrap_or_default(),
             ];
@@ -92,8 +91,7 @@ async fn fetch_violations(
     let (after_date, after_id) = after_key.unwrap_or_default();
     sqlx::query!(
         r#"SELECT id, rule AS "rule: DutyRule", period_start, period_end, measured_value, limit_value,
-                  explanation, reviewed_at, is_resolved,
-                  (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
+                  explanation, reviewed_at, is_resolved, reviewed_by
            FROM violations
            WHERE user_id = $1 AND daterange($2, $3, '[]') && daterange(period_start, period_end, '[]')
              AND (period_start, id) > ($4, $5)
@@ -116,7 +114,7 @@ async fn fetch_violations(
                 format_number(violation.limit_value),
                 violation.rule.format_detail(violation.measured_value, violation.limit_value),
                 violation.explanation.unwrap_or_default(),
-                violation.reviewer_name.unwrap_or_default(),
+                scope.get_name(violation.reviewed_by),
                 format_local_time(violation.reviewed_at, scope.time_zone),
                 format_yes_no(violation.is_resolved),
             ];

@@ -1,7 +1,6 @@
 //! One row per question of a completed evaluation, and one row for any other evaluation.
 
 use chrono::{DateTime, NaiveDate, Utc};
-use chrono_tz::Tz;
 use sqlx::types::Json;
 use uuid::Uuid;
 
@@ -39,8 +38,8 @@ const HEADER: &[&str] = &[
 struct ExportedEvaluation {
     id: Uuid,
     title: String,
-    subject_name: Option<String>,
-    evaluator_name: String,
+    subject_id: Option<Uuid>,
+    evaluator_id: Uuid,
     is_anonymous: bool,
     observed_on: NaiveDate,
     due_at: DateTime<Utc>,
@@ -68,9 +67,7 @@ async fn fetch_evaluations(
         r#"SELECT id, title, is_anonymous, observed_on, due_at, status AS "status: _",
                   submitted_at, signed_at, acknowledged_at, signature_comment,
                   coalesce(void_reason, decline_reason) AS withdrawal_reason,
-                  question_set_id, answers AS "answers: _",
-                  (SELECT display_name FROM users WHERE id = subject_id) AS subject_name,
-                  (SELECT display_name FROM users WHERE id = evaluator_id) AS "evaluator_name!"
+                  question_set_id, answers AS "answers: _", subject_id, evaluator_id
            FROM evaluations
            WHERE program_id = $1 AND subject_id IS DISTINCT FROM $2
              AND ($3::uuid IS NULL OR subject_id = $3) AND daterange($4, $5, '[]') @> observed_on
@@ -96,7 +93,7 @@ async fn fetch_evaluations(
         next_key: last_of_full_batch.map(|evaluation| (evaluation.observed_on, evaluation.id)),
         rows: evaluations
             .into_iter()
-            .flat_map(|evaluation| format_rows(evaluation, &question_sets, scope.time_zone))
+            .flat_map(|evaluation| format_rows(evaluation, &question_sets, scope))
             .collect(),
     })
 }
@@ -104,20 +101,20 @@ async fn fetch_evaluations(
 fn format_rows(
     evaluation: ExportedEvaluation,
     question_sets: &QuestionSets,
-    time_zone: Tz,
+    scope: &ExportScope,
 ) -> Vec<Cells> {
     let mut shared_cells = vec![
         evaluation.id.to_string(),
         evaluation.title,
-        evaluation.subject_name.unwrap_or_default(),
-        evaluation.evaluator_name,
+        scope.get_name(evaluation.subject_id),
+        scope.get_name(evaluation.evaluator_id),
         format_yes_no(evaluation.is_anonymous),
         evaluation.observed_on.to_string(),
-        format_local_time(evaluation.due_at, time_zone),
+        format_local_time(evaluation.due_at, scope.time_zone),
         format!("{:?}", evaluation.status),
-        format_local_time(evaluation.submitted_at, time_zone),
-        format_local_time(evaluation.signed_at, time_zone),
-        format_local_time(evaluation.acknowledged_at, time_zone),
+        format_local_time(evaluation.submitted_at, scope.time_zone),
+        format_local_time(evaluation.signed_at, scope.time_zone),
+        format_local_time(evaluation.acknowledged_at, scope.time_zone),
         evaluation.signature_comment.unwrap_or_default(),
         evaluation.withdrawal_reason.unwrap_or_default(),
     ];

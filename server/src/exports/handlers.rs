@@ -74,7 +74,8 @@ async fn export_own_procedure_logs(
     database: Data<Database>,
     range: Query<DateRangeQuery>,
 ) -> ApiResult<HttpResponse> {
-    ExportType::ProcedureLogs.build_response(ExportScope::new(&database.pool, &user, &range)?)
+    let scope = ExportScope::for_own_records(&database.pool, &user, &range).await?;
+    ExportType::ProcedureLogs.build_response(scope)
 }
 
 /// Returns the caller's patient logs as CSV.
@@ -89,7 +90,8 @@ async fn export_own_patient_logs(
     database: Data<Database>,
     range: Query<DateRangeQuery>,
 ) -> ApiResult<HttpResponse> {
-    ExportType::PatientLogs.build_response(ExportScope::new(&database.pool, &user, &range)?)
+    let scope = ExportScope::for_own_records(&database.pool, &user, &range).await?;
+    ExportType::PatientLogs.build_response(scope)
 }
 
 /// Returns the caller's duty entries as CSV.
@@ -104,7 +106,8 @@ async fn export_own_duty_entries(
     database: Data<Database>,
     range: Query<DateRangeQuery>,
 ) -> ApiResult<HttpResponse> {
-    ExportType::DutyEntries.build_response(ExportScope::new(&database.pool, &user, &range)?)
+    let scope = ExportScope::for_own_records(&database.pool, &user, &range).await?;
+    ExportType::DutyEntries.build_response(scope)
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -140,11 +143,8 @@ async fn export_program_records(
     if let Some(user_id) = filter.user_id {
         authorize_record_owner(&database.pool, &admin, user_id).await?;
     }
-    let scope = ExportScope {
-        user_id: filter.user_id,
-        excluded_user_id: Some(admin.id),
-        ..ExportScope::new(&database.pool, &admin, &range)?
-    };
+    let scope =
+        ExportScope::for_program_records(&database.pool, &admin, filter.user_id, &range).await?;
 
     let action = path.records.get_audit_action();
     let mut connection = database.pool.acquire().await?;

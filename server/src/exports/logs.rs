@@ -54,8 +54,7 @@ async fn fetch_procedure_logs(
         r#"SELECT log.id, date, log.created_at, procedure_types.name, role::text AS "role!",
                   verified_role::text, age_band::text, notes, status::text AS "status!",
                   reviewed_at, rejection_reason,
-                  (SELECT display_name FROM users WHERE id = supervisor_id) AS supervisor_name,
-                  (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
+                  supervisor_id, reviewed_by
            FROM procedure_logs AS log
            JOIN procedure_types ON procedure_types.id = procedure_type_id
            WHERE user_id = $1 AND daterange($2, $3, '[]') @> date
@@ -77,11 +76,11 @@ async fn fetch_procedure_logs(
             log.name,
             format_label(&log.role),
             format_label(&log.verified_role.unwrap_or_default()),
-            log.supervisor_name.unwrap_or_default(),
+            scope.get_name(log.supervisor_id),
             format_label(&log.age_band.unwrap_or_default()),
             log.notes,
             format_label(&log.status),
-            log.reviewer_name.unwrap_or_default(),
+            scope.get_name(log.reviewed_by),
             format_local_time(log.reviewed_at, scope.time_zone),
             log.rejection_reason.unwrap_or_default(),
         ];
@@ -101,8 +100,7 @@ async fn fetch_patient_logs(
     sqlx::query!(
         r#"SELECT id, date, created_at, setting::text AS "setting!", diagnosis,
                   age_band::text AS "age_band!", status::text AS "status!", reviewed_at, rejection_reason,
-                  (SELECT display_name FROM users WHERE id = supervisor_id) AS supervisor_name,
-                  (SELECT display_name FROM users WHERE id = reviewed_by) AS reviewer_name
+                  supervisor_id, reviewed_by
            FROM patient_logs
            WHERE user_id = $1 AND daterange($2, $3, '[]') @> date
              AND (date, created_at, id) > ($4, $5, $6)
@@ -123,9 +121,9 @@ async fn fetch_patient_logs(
                 format_label(&log.setting),
                 log.diagnosis,
                 format_label(&log.age_band),
-                log.supervisor_name.unwrap_or_default(),
+                scope.get_name(log.supervisor_id),
                 format_label(&log.status),
-                log.reviewer_name.unwrap_or_default(),
+                scope.get_name(log.reviewed_by),
                 format_local_time(log.reviewed_at, scope.time_zone),
                 log.rejection_reason.unwrap_or_default(),
             ];

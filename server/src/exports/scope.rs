@@ -1,10 +1,12 @@
 //! Whose records an export holds, and from which dates.
 
+use std::collections::HashMap;
+
 use chrono::NaiveDate;
 use chrono_tz::Tz;
 use uuid::Uuid;
 
-use crate::auth::CurrentUser;
+use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Pool;
 use crate::date_ranges::{DateRangeQuery, TimeBounds};
 use crate::error::ApiResult;
@@ -22,6 +24,8 @@ pub struct ExportScope {
     pub end_date: Option<NaiveDate>,
     /// The same dates as instants.
     pub bounds: TimeBounds,
+    /// Of everyone in the institution. A lookup in SQL for each row would double an export's time.
+    display_names: HashMap<Uuid, String>,
 }
 
 pub struct Member {
@@ -30,8 +34,11 @@ pub struct Member {
 }
 
 impl ExportScope {
-    /// The scope of the caller's own records.
-    pub fn new(pool: &Pool, caller: &CurrentUser, range: &DateRangeQuery) -> ApiResult<Self> {
+    pub async fn for_own_records(
+        pool: &Pool,
+        caller: &CurrentUser,
+        range: &DateRangeQuery,
+    ) -> ApiResult<Self> {
         Ok(Self {
             pool: pool.clone(),
             program_id: caller.program_id,
@@ -41,7 +48,24 @@ impl ExportScope {
             start_date: range.from,
             end_date: range.to,
             bounds: range.parse(caller.time_zone)?,
+            display_names: load_display_names(pool, caller.institution_id).await?,
         })
+    }
+
+    /// The scope of the records about `user_id`, or about anyone, but never about `admin`.
+    pub async fn for_program_records(
+        pool: &Pool,
+        admin: &AdminUser,
+        user_id: Option<Uuid>,
+        range: &DateRangeQuery,
+    ) -> ApiResult<Self> {
+        let own_scope = Self::for_own_records(pool, admin, range).await?;
+        Ok(Self { user_id, excluded_user_id: Some(admin.id), ..own_scope })
+    }
+
+    /// `None` gives an empty cell.
+    pub fn get_name(&self, user_id: impl Into<Option<Uuid>>) -> String {
+        user_id.into().and_then(|id| self.display_names.get(&id)).cloned().unwrap_or_default()
     }
 
     /// By name, deactivated people included.
@@ -59,4 +83,20 @@ impl ExportScope {
         .fetch_all(&self.pool)
         .await
     }
+}
+
+async fn load_display_names(
+    pool: &Pool,
+    institution_id: Uuid,
+) -> sqlx::Result<HashMap<Uuid, String>> {
+    let entries = sqlx::query!(
+        "SELECT id, display_name
+         FROM users
+         WHERE institution_id = $1",
+        institution_id
+    )
+    .map(|row| (row.id, row.display_name))
+    .fetch_all(pool)
+    .await?;
+    Ok(HashMap::from_iter(entries))
 }

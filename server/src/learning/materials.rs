@@ -29,9 +29,8 @@ pub async fn list_materials(
            CROSS JOIN LATERAL (
                SELECT count(*) AS assigned_count, count(completed_at) AS completed_count
                FROM learning_assignments
-               JOIN users ON users.id = user_id
                WHERE material_id = material.id AND user_id <> $5
-                 AND (users.is_active OR completed_at IS NOT NULL)
+                 AND (completed_at IS NOT NULL OR (SELECT is_active FROM users WHERE id = user_id))
            ) AS progress
            WHERE material.program_id = $1
              AND ($2::timestamptz IS NULL OR (due_at, material.id) < ($2, $3))

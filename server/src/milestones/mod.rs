@@ -11,7 +11,7 @@ mod subcompetency_handlers;
 
 pub use models::MilestonePeriod;
 pub use periods::ReviewPeriod;
-pub use report::load_milestone_report;
+pub use report::load_period_milestones;
 pub use self_assessments::resolve_question_set_id;
 use utoipa_actix_web::service_config::ServiceConfig;
 

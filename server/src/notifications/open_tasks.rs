@@ -42,9 +42,7 @@ pub async fn list_open_tasks(
 ) -> sqlx::Result<Vec<OpenTask>> {
     let rows = sqlx::query!(
         r#"SELECT id AS "id!", user_id AS "user_id!", type AS "task_type!: TaskType",
-                  due_at AS "due_at!",
-                  concat_ws(' · ', title, (SELECT display_name FROM users WHERE id = person_id))
-                      AS "description!",
+                  due_at AS "due_at!", concat_ws(' · ', title, person_name) AS "description!",
                   (SELECT kind = 'cme' FROM evaluations WHERE id = tasks.id) IS TRUE AS "is_cme!",
                   ARRAY(SELECT category FROM muted_notification_categories
                         WHERE user_id = tasks.user_id)

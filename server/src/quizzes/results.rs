@@ -1,13 +1,18 @@
 //! What administrators read about their program's quizzes. Their own attempts are left out.
 
+use itertools::Itertools;
 use sqlx::PgExecutor;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{QuizAttemptFilter, QuizQuestionResult, QuizTotals};
+use super::rules::is_correct;
 use crate::auth::CurrentUser;
 use crate::database::Pool;
 use crate::pagination::PageRequest;
 use crate::templates::FormTemplate;
+use crate::templates::question_sets::load_question_sets;
+use crate::templates::questions::Answers;
 
 /// Ordered by the learner's name.
 pub async fn list_program_attempt_ids(
@@ -96,41 +101,39 @@ pub async fn list_question_results(
     admin: &CurrentUser,
     template: &FormTemplate,
 ) -> sqlx::Result<Vec<QuizQuestionResult>> {
-    let counts = sqlx::query!(
-        r#"WITH attempt AS (
-               SELECT question_set_id, answers
-               FROM quiz_attempts
-               WHERE program_id = $1 AND template_id = $2 AND user_id <> $3
-                 AND submitted_at IS NOT NULL
-           ), question AS MATERIALIZED (
-               SELECT question_sets.id AS question_set_id, item.id, item."correctOption"
-               FROM question_sets
-               CROSS JOIN jsonb_to_recordset(questions) AS item (id text, "correctOption" jsonb)
-               WHERE question_sets.id IN (SELECT question_set_id FROM attempt)
-           )
-           SELECT question.id::uuid AS "question_id!", count(*) AS "attempt_count!",
-                  count(*) FILTER (WHERE answers -> question.id = "correctOption") AS "correct_count!"
-           FROM question
-           JOIN attempt USING (question_set_id)
-           GROUP BY question.id"#,
+    let attempts = sqlx::query!(
+        r#"SELECT question_set_id, answers AS "answers: Json<Answers>"
+           FROM quiz_attempts
+           WHERE program_id = $1 AND template_id = $2 AND user_id <> $3 AND submitted_at IS NOT NULL"#,
         admin.program_id,
         template.id,
         admin.id
     )
     .fetch_all(pool)
     .await?;
+    let question_sets =
+        load_question_sets(pool, attempts.iter().map(|attempt| attempt.question_set_id)).await?;
+
+    let outcomes_by_question_id = attempts
+        .iter()
+        .flat_map(|attempt| {
+            let questions = question_sets[&attempt.question_set_id].iter();
+            questions.map(|question| (question.id, is_correct(question, &attempt.answers)))
+        })
+        .into_group_map();
 
     Ok(template
         .questions
         .iter()
         .filter(|question| question.correct_option.is_some())
         .map(|question| {
-            let row = counts.iter().find(|row| row.question_id == question.id);
+            let outcomes =
+                outcomes_by_question_id.get(&question.id).map(Vec::as_slice).unwrap_or_default();
             QuizQuestionResult {
                 id: question.id,
                 text: question.text.clone(),
-                attempt_count: row.map_or(0, |row| row.attempt_count),
-                correct_count: row.map_or(0, |row| row.correct_count),
+                attempt_count: outcomes.len() as i64,
+                correct_count: outcomes.iter().filter(|is_correct| **is_correct).count() as i64,
             }
         })
         .collect())

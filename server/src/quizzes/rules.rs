@@ -29,7 +29,7 @@ pub fn compute_score(questions: &[Question], answers: &Answers) -> f64 {
     MAX_SCORE * correct_count as f64 / scored_count as f64
 }
 
-fn is_correct(question: &Question, answers: &Answers) -> bool {
+pub fn is_correct(question: &Question, answers: &Answers) -> bool {
     let chosen_index = answers.get(&question.id).and_then(Answer::as_number);
     question.correct_option.is_some_and(|correct_index| chosen_index == Some(correct_index as f64))
 }

@@ -55,10 +55,9 @@ pub async fn list_sort_keys(
          WHERE program_id = $1
            AND end_at > coalesce($2::timestamptz, '-infinity')
            AND start_at < coalesce($3::timestamptz, 'infinity')
-           AND ($4::uuid IS NULL OR user_id = $4)
-           AND ($5::schedule_kind IS NULL OR kind = $5)
+           AND coalesce(user_id = $4, true) AND coalesce(kind = $5, true)
            AND ($6::uuid IS NULL OR rotation_id = $6)
-           AND ($7::timestamptz IS NULL OR (start_at, id) > ($7, $8))
+           AND (start_at, id) > (coalesce($7::timestamptz, '-infinity'), $8)
          ORDER BY start_at, id
          LIMIT $9",
         program_id,

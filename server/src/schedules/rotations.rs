@@ -8,6 +8,7 @@ use crate::database::is_constraint_violation;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::pagination::PageRequest;
 
+/// The condition on `end_date` only bounds the index scan, with a margin for any time zone.
 pub async fn list_rotations(
     executor: impl PgExecutor<'_>,
     program_id: Uuid,
@@ -19,7 +20,8 @@ pub async fn list_rotations(
         r#"SELECT id, name,
                   (SELECT count(DISTINCT user_id)
                    FROM schedule_entries
-                   WHERE rotation_id = rotations.id AND start_at <= now() AND end_at > now()
+                   WHERE rotation_id = rotations.id AND end_date >= current_date - 2
+                     AND start_at <= now() AND end_at > now()
                   ) AS "current_person_count!"
            FROM rotations
            WHERE program_id = $1 AND (name, id) > ($2, $3)

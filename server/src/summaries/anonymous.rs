@@ -75,7 +75,7 @@ pub async fn load_anonymous_summaries(
            FROM evaluations
            JOIN pooled_answers AS pooled ON pooled.evaluation_id = evaluations.id
            JOIN templates ON templates.id = evaluations.template_id
-           WHERE evaluations.subject_id = $1 AND NOT EXISTS (
+           WHERE evaluations.subject_id = $1 AND evaluations.is_anonymous AND NOT EXISTS (
                SELECT FROM pooled_answers AS sibling
                JOIN evaluations AS withdrawn ON withdrawn.id = sibling.evaluation_id
                WHERE sibling.batch_id = pooled.batch_id AND withdrawn.subject_id = $1

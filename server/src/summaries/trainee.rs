@@ -23,7 +23,7 @@ use crate::duty_hours::{Violation, list_user_violations};
 use crate::error::{ApiError, ApiResult};
 use crate::logs::competency::{CompetencyReport, list_competency_reports};
 use crate::milestones::subcompetencies::Subcompetency;
-use crate::milestones::{MilestonePeriod, ReviewPeriod, load_milestone_report};
+use crate::milestones::{MilestonePeriod, ReviewPeriod, load_period_milestones};
 use crate::templates::question_sets::load_question_sets;
 use crate::time_zones::{get_end_of_day, get_local_date, get_start_of_day};
 use crate::users::directory::{Person, authorize_record_owner};
@@ -113,9 +113,16 @@ async fn load_summary(
         end: Some(get_end_of_day(period.end_date, user.time_zone)),
     };
 
-    // With the trainee as its viewer, the report leaves out anonymous evaluations.
-    let trainee_viewer = CurrentUser { id: trainee.id, ..user.clone() };
-    let milestones = load_milestone_report(pool, &trainee_viewer, &trainee).await?;
+    let (subcompetencies, milestones) =
+        load_period_milestones(pool, &trainee, period, ReviewPeriod::from_date(today)).await?;
+    let attendance = load_attendance_rates(
+        &mut *pool.acquire().await?,
+        trainee.program_id,
+        &[trainee.id],
+        bounds,
+    )
+    .await?
+    .remove(0);
     let evaluations = list_named_evaluations(pool, trainee.id, period).await?;
     let question_set_ids = evaluations.iter().map(|evaluation| evaluation.question_set_id);
     let question_sets = load_question_sets(pool, question_set_ids).await?;
@@ -123,11 +130,8 @@ async fn load_summary(
     Ok(TraineeSummary {
         period: period.into(),
         periods: list_periods(first_date, today),
-        subcompetencies: milestones.subcompetencies,
-        milestones: milestones
-            .periods
-            .into_iter()
-            .find(|rated| rated.start_date == period.start_date),
+        subcompetencies,
+        milestones,
         evaluation_count: evaluations.len(),
         scores: aggregate_scores(&evaluations, &question_sets),
         comments: evaluations
@@ -138,7 +142,7 @@ async fn load_summary(
         procedures: list_competency_reports(pool, trainee.id).await?,
         duty_totals: queries::load_duty_totals(pool, trainee.id, bounds).await?,
         violations: list_period_violations(pool, user, trainee.id, period).await?,
-        attendance: load_attendance_rates(pool, &[trainee.id], bounds).await?.remove(0),
+        attendance,
         quizzes: queries::list_quiz_scores(pool, trainee.id, bounds).await?,
         trainee,
     })

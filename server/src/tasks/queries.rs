@@ -16,9 +16,7 @@ pub async fn list_open_tasks(
         Task,
         r#"SELECT id AS "id!", type AS "task_type!: _", title AS "title!", due_at AS "due_at!",
                   completed_at, is_waiting AS "is_waiting!", revision,
-                  evaluation_status AS "evaluation_status: _",
-                  (SELECT display_name FROM users WHERE id = person_id) AS person_name,
-                  (SELECT question_count FROM question_sets WHERE id = question_set_id)
+                  evaluation_status AS "evaluation_status: _", person_name, question_count
            FROM tasks
            WHERE user_id = $1 AND is_open
              AND (type = $2 OR ($2 IS NULL AND NOT is_waiting))
@@ -47,13 +45,10 @@ pub async fn list_completed_tasks(
         Task,
         r#"SELECT id AS "id!", type AS "task_type!: _", title AS "title!", due_at AS "due_at!",
                   completed_at, is_waiting AS "is_waiting!", revision,
-                  evaluation_status AS "evaluation_status: _",
-                  (SELECT display_name FROM users WHERE id = person_id) AS person_name,
-                  (SELECT question_count FROM question_sets WHERE id = question_set_id)
+                  evaluation_status AS "evaluation_status: _", person_name, question_count
            FROM tasks
-           WHERE user_id = $1 AND NOT is_open
-             AND (type = $2 OR $2 IS NULL)
-             AND ($3::timestamptz IS NULL OR (completed_at, id) < ($3, $4))
+           WHERE user_id = $1 AND is_completed AND coalesce(type = $2, true)
+             AND (completed_at, id) < (coalesce($3::timestamptz, 'infinity'), $4)
            ORDER BY completed_at DESC, id DESC
            LIMIT $5"#,
         user_id,

@@ -107,7 +107,8 @@ fn build_week(row: WeekRow, entries_by_id: &mut HashMap<Uuid, DutyEntry>) -> Dut
     }
 }
 
-/// Sorts the users first, so that only the histories that fill the page are read.
+/// Sorts the users first, so that only the histories that fill the page are read. Pending entries
+/// have their own branch, so that the filter `pending` reads only their index.
 async fn list_week_rows(
     pool: &Pool,
     admin: &AdminUser,
@@ -130,8 +131,13 @@ async fn list_week_rows(
                ) AS users
                CROSS JOIN LATERAL (
                    SELECT DISTINCT date_trunc('week', start_at AT TIME ZONE $3) AS local_start
-                   FROM duty_entries
-                   WHERE user_id = users.id AND ($4::verification_status IS NULL OR status = $4)
+                   FROM (
+                       SELECT * FROM duty_entries WHERE status = 'pending'
+                       UNION ALL
+                       SELECT * FROM duty_entries
+                       WHERE status <> 'pending' AND $4::verification_status IS DISTINCT FROM 'pending'
+                   ) AS entry
+                   WHERE user_id = users.id AND coalesce(status = $4, true)
                ) AS week
                WHERE coalesce(week.local_start <= $6::date, true)
                  AND (users.id <> $8 OR week.local_start < $9::date)

@@ -4,7 +4,8 @@ use itertools::Itertools;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::models::{ForecastPreviewRequest, ForecastWarning, ScheduledShift};
-use super::{forecast_proposed_shifts, forecast_schedule, queries};
+use super::queries;
+use super::warnings::{forecast_proposed_shifts, forecast_schedule};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};

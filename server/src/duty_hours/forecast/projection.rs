@@ -15,11 +15,25 @@ use crate::duty_hours::rules::{
 /// The starts of disjoint intervals, keyed by their ends.
 type IntervalSet = BTreeMap<DateTime<Utc>, DateTime<Utc>>;
 
-/// Returns the findings that `shifts` would add or make worse, each with the shift that causes it.
+/// Tells whether `history` would break any rule once `baseline_shifts` and `shifts` are worked.
+pub fn has_violation(
+    mut history: DutyHistory,
+    baseline_shifts: &[ScheduledShift],
+    shifts: &[ScheduledShift],
+) -> bool {
+    add_shifts(&mut history, baseline_shifts);
+    add_shifts(&mut history, shifts);
+    !find_violations(&history).is_empty()
+}
+
+/// Returns the findings that `shifts` would add or make worse, compared with `history` and
+/// `baseline_shifts` alone. Each comes with the shift that causes it.
 pub fn project_findings(
     mut history: DutyHistory,
+    baseline_shifts: &[ScheduledShift],
     shifts: &[ScheduledShift],
 ) -> Vec<(Finding, ScheduledShift)> {
+    add_shifts(&mut history, baseline_shifts);
     let baseline = find_violations(&history);
     let added_shifts = add_shifts(&mut history, shifts);
     let projected = find_violations(&history);
@@ -38,9 +52,16 @@ pub fn project_findings(
 
 /// Adds the time of `shifts` that `history` does not cover yet, so that no hour counts twice.
 /// Returns the shifts that added time, ordered by start.
-pub fn add_shifts(history: &mut DutyHistory, shifts: &[ScheduledShift]) -> Vec<ScheduledShift> {
-    let mut covered: IntervalSet =
-        history.shifts.iter().map(|shift| (shift.end, shift.start)).collect();
+fn add_shifts(history: &mut DutyHistory, shifts: &[ScheduledShift]) -> Vec<ScheduledShift> {
+    let Some(first_start) = shifts.iter().map(|shift| shift.start).min() else {
+        return Vec::new();
+    };
+    let mut covered: IntervalSet = history
+        .shifts
+        .iter()
+        .filter(|shift| shift.end >= first_start)
+        .map(|shift| (shift.end, shift.start))
+        .collect();
 
     let mut added_shifts = Vec::new();
     for shift in shifts.iter().sorted_by_key(|shift| (shift.start, Reverse(shift.end))) {

@@ -57,3 +57,14 @@ async fn does_not_expect_a_new_trainee_at_earlier_conferences() {
 
     assert_eq!(app.admin.list_values(TRAINEE_RATES_PATH, "expectedCount").await, [1, 1, 0]);
 }
+
+#[actix_web::test]
+async fn expects_a_deactivated_trainee_only_where_they_attended() {
+    let app = TestApp::start().await;
+    let conference = create_conference(&app, json!({})).await;
+    conference.record_attendance(&app, &[&app.trainee]).await.expect_success();
+
+    app.execute_sql("UPDATE users SET is_active = false WHERE roles = '{trainee}'").await;
+
+    assert_eq!(app.admin.list_values(CONFERENCES_PATH, "expectedTraineeCount").await, [1]);
+}

@@ -66,9 +66,12 @@ async fn sends_the_requested_range() {
 
 #[actix_web::test]
 async fn answers_a_refused_range_or_precondition_with_the_error_body() {
-    for (name, value, expected_status) in
-        [(RANGE, "bytes=5000-", 416), (RANGE, "bytes=first", 416), (IF_MATCH, "\"other\"", 412)]
-    {
+    for (name, value, expected_status) in [
+        (RANGE, "bytes=5000-", 416),
+        (RANGE, "bytes=first", 416),
+        (RANGE, "bytes=é", 400),
+        (IF_MATCH, "\"other\"", 412),
+    ] {
         download_with_header(name, value).await.assert_error(expected_status, "malformed_request");
     }
 }

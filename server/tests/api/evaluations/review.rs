@@ -103,3 +103,15 @@ async fn a_voided_evaluation_leaves_the_task_list() {
 
     assert!(app.faculty.get("/tasks").await.expect_items().is_empty());
 }
+
+#[actix_web::test]
+async fn pages_evaluations_of_different_statuses_newest_first() {
+    let app = TestApp::start().await;
+    let oldest = submit_evaluation(&app).await;
+    let unfinished = assign_evaluation(&app).await;
+    let newest = submit_evaluation(&app).await;
+
+    let ids = app.admin.list_ids_by_cursor("/admin/evaluations").await;
+
+    assert_eq!(ids, [newest.id, unfinished.id, oldest.id]);
+}

@@ -179,3 +179,25 @@ async fn lists_an_archived_subcompetency_only_if_it_has_a_rating() {
     let expected = merge_json(history, json!({ "isArchived": true }));
     assert_eq!(get_report(&app, &app.trainee).await["subcompetencies"], json!([expected]));
 }
+
+#[actix_web::test]
+async fn the_trainee_summary_has_the_reports_figures_for_its_period() {
+    let (app, history) = start_with_subcompetency().await;
+    TestRating::new(&app, &history).save(&app, 2).await;
+    TestRating { observed_on: "2025-07-01", ..TestRating::new(&app, &history) }.save(&app, 4).await;
+
+    let response = app.trainee.get(&format!("/trainee-summary?date={PERIOD_START_DATE}")).await;
+
+    assert_eq!(response.expect_success()["milestones"], get_period(&app, &app.trainee).await);
+}
+
+#[actix_web::test]
+async fn the_trainee_summary_lists_an_archived_subcompetency_rated_in_another_period() {
+    let (app, history) = start_with_subcompetency().await;
+    TestRating::new(&app, &history).save(&app, 3).await;
+
+    edit_subcompetency(&app, &history, json!({ "isArchived": true })).await;
+
+    let summary = app.trainee.get("/trainee-summary?date=2025-07-01").await.expect_success();
+    assert_eq!(summary["subcompetencies"][0]["id"], history["id"]);
+}
