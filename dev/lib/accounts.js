@@ -46,12 +46,9 @@ async function createInstitution(server, { code, name }) {
   await runServerCommand(server, ['create-institution', `--code=${code}`, `--name=${name}`]);
 }
 
-/** Returns the account of the new program's first administrator. */
-async function createProgram(
-  server,
-  { institutionCode, name, timeZone, adminUsername, adminName },
-) {
-  const setupCode = await runServerCommand(server, [
+/** Returns the setup code of the new program's first administrator. */
+function runCreateProgram(server, { institutionCode, name, timeZone, adminUsername, adminName }) {
+  return runServerCommand(server, [
     'create-program',
     `--institution-code=${institutionCode}`,
     `--name=${name}`,
@@ -59,10 +56,14 @@ async function createProgram(
     `--admin-username=${adminUsername}`,
     `--admin-name=${adminName}`,
   ]);
+}
+
+/** Returns the account of the new program's first administrator. */
+async function createProgram(server, program) {
   return startSession(server, '/auth/set-password', {
-    institutionCode,
-    username: adminUsername,
-    setupCode,
+    institutionCode: program.institutionCode,
+    username: program.adminUsername,
+    setupCode: await runCreateProgram(server, program),
   });
 }
 
@@ -87,5 +88,6 @@ module.exports = {
   createApi,
   createInstitution,
   createProgram,
+  runCreateProgram,
   signInAccount,
 };

@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
 
-const { signInOnNewDevice } = require('./journeySteps');
+const { signInOnNewDevice, submitAssignmentForm } = require('./journeySteps');
 const { tapButton, tapControl } = require('../browser/appPage');
 const { createEvaluationProgram } = require('../support/evaluationFixtures');
 
@@ -17,12 +17,7 @@ test('an evaluation is assigned, completed offline, signed and acknowledged', as
     await tapButton(adminPage, /^Assign evaluations/);
     await tapButton(adminPage, /^Form:/);
     await tapControl(adminPage, 'radio', /Central line/);
-    await tapButton(adminPage, /^About:/);
-    await tapControl(adminPage, 'radio', /Ana Rivera/);
-    await tapButton(adminPage, /^Evaluators:/);
-    await tapControl(adminPage, 'checkbox', /Omar Haddad/);
-    await tapButton(adminPage, /^Done/);
-    await tapButton(adminPage, 'Assign');
+    await submitAssignmentForm(adminPage, { subject: /Ana Rivera/, evaluator: /Omar Haddad/ });
     await expect(adminPage.getByText('1 evaluation assigned')).toBeVisible();
   });
 

@@ -3,9 +3,8 @@ const { text: readText } = require('node:stream/consumers');
 
 const { expect, test } = require('@playwright/test');
 
-const { openNewDevice } = require('./journeySteps');
-const { createInstitution } = require('../../dev/lib/accounts');
-const { runServerCommand } = require('../../dev/lib/server');
+const { openNewDevice, submitAssignmentForm } = require('./journeySteps');
+const { createInstitution, runCreateProgram } = require('../../dev/lib/accounts');
 const { tapButton, tapControl } = require('../browser/appPage');
 const { chooseCsvFile } = require('../browser/chooseCsvFile');
 const { getTestServer } = require('../support/testProgram');
@@ -19,14 +18,13 @@ const ROSTER = [
 /** Runs the operator's two commands, and returns the first administrator's setup code. */
 async function runOperatorCommands(institutionCode) {
   await createInstitution(getTestServer(), { code: institutionCode, name: 'Hillcrest Hospital' });
-  return runServerCommand(getTestServer(), [
-    'create-program',
-    `--institution-code=${institutionCode}`,
-    '--name=Pediatrics',
-    '--time-zone=America/Chicago',
-    '--admin-username=elind',
-    '--admin-name=Eva Lind',
-  ]);
+  return runCreateProgram(getTestServer(), {
+    institutionCode,
+    name: 'Pediatrics',
+    timeZone: 'America/Chicago',
+    adminUsername: 'elind',
+    adminName: 'Eva Lind',
+  });
 }
 
 async function activateOnNewDevice(browser, institutionCode, username, setupCode) {
@@ -101,12 +99,7 @@ test('a new program goes from the operator’s commands to a signed evaluation',
 
   await test.step('the coordinator assigns it', async () => {
     await tapButton(adminPage, 'Assign');
-    await tapButton(adminPage, /^About:/);
-    await tapControl(adminPage, 'radio', /José Muñoz/);
-    await tapButton(adminPage, /^Evaluators:/);
-    await tapControl(adminPage, 'checkbox', /Maya Chen/);
-    await tapButton(adminPage, /^Done/);
-    await tapButton(adminPage, 'Assign');
+    await submitAssignmentForm(adminPage, { subject: /José Muñoz/, evaluator: /Maya Chen/ });
     await expect(adminPage.getByText('1 evaluation assigned')).toBeVisible();
   });
 

@@ -1,4 +1,4 @@
-const { openApp, tapButton } = require('../browser/appPage');
+const { openApp, tapButton, tapControl } = require('../browser/appPage');
 const { getTestServer } = require('../support/testProgram');
 
 /** Opens the app in a browser context of its own: signed in as `account`, or on Sign-in. */
@@ -18,4 +18,14 @@ async function signInOnNewDevice(browser, { institutionCode, username, password 
   return page;
 }
 
-module.exports = { openNewDevice, signInOnNewDevice };
+/** Completes the open Assign evaluations form. `subject` and `evaluator` match people's names. */
+async function submitAssignmentForm(page, { subject, evaluator }) {
+  await tapButton(page, /^About:/);
+  await tapControl(page, 'radio', subject);
+  await tapButton(page, /^Evaluators:/);
+  await tapControl(page, 'checkbox', evaluator);
+  await tapButton(page, /^Done/);
+  await tapButton(page, 'Assign');
+}
+
+module.exports = { openNewDevice, signInOnNewDevice, submitAssignmentForm };

@@ -1,7 +1,6 @@
 const { signInAccount } = require('../../../dev/lib/accounts');
 const { tapButton, tapControl } = require('../../browser/appPage');
 
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 const getAccountParams = async () => ({ institutionCode: 'LAKESIDE', username: 'arivera' });
 
 async function getRetreatParams(account) {
@@ -19,9 +18,7 @@ async function openThreadOfInactiveAuthor(page, { server, accounts }) {
   const { id } = await getRetreatParams(trainee);
   const thread = await trainee.api.get(`/threads/${id}`);
   thread.correspondents[0].isActive = false;
-  await page.route(`**/threads/${id}`, (route) =>
-    route.fulfill({ headers: CORS_HEADERS, json: thread }),
-  );
+  await page.route(`**/threads/${id}`, (route) => route.fulfill({ json: thread }));
 
   await page.reload();
   await tapButton(page, 'Messages');
@@ -35,7 +32,7 @@ async function chooseGroup(page) {
 
 async function requestCodeWithMail(page) {
   await page.route('**/auth/forgot-password', (route) =>
-    route.fulfill({ headers: CORS_HEADERS, json: { isMailEnabled: true } }),
+    route.fulfill({ json: { isMailEnabled: true } }),
   );
   await tapButton(page, 'Email me a code');
 }
