@@ -32,7 +32,7 @@ function measureTextNodes() {
 
   function listBrokenWords(textNode) {
     const range = document.createRange();
-    return [...textNode.data.matchAll(/[^\s–-]+/g)]
+    return [...textNode.data.matchAll(/https?:\S+|[^\s–-]+/g)]
       .filter(({ 0: word, index }) => {
         range.setStart(textNode, index);
         range.setEnd(textNode, index + word.length);

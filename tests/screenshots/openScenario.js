@@ -9,11 +9,10 @@
  *   Brings the open screen into the state to capture.
  * @property {boolean} [hasLongNames] Lengthens the names of some people, places and procedures.
  * @property {number} [height] A taller viewport, to show a long screen whole.
- * @property {('loading' | 'error' | 'offline' | 'empty')[]} [omittedStates] States that are not
- *   derived from this scenario, as for a form whose only requests fill its pickers.
  */
 const { lengthenNames } = require('./longNames');
-const { failDataRequests, holdDataRequests, isDataUrl } = require('./networkStates');
+const { failDataRequests, holdDataRequests } = require('./networkStates');
+const { getSentRequestCount } = require('./workerPage');
 const { signInAccount } = require('../../dev/lib/accounts');
 const { openApp, openRoute } = require('../browser/appPage');
 const { trackRequests, waitUntilSettled } = require('../browser/pageActivity');
@@ -41,12 +40,10 @@ async function openScenario(page, { webApp, seed }, scenario) {
   await waitUntilIdle();
   if (network === 'offline') await page.context().setOffline(true);
 
-  let hasRequestedData = false;
-  page.on('request', (request) => {
-    hasRequestedData ||= isDataUrl(server, new URL(request.url()));
-  });
+  const initialRequestCount = await getSentRequestCount(page);
   await openRoute(page, route, params);
   await waitUntilIdle();
+  const hasRequestedData = (await getSentRequestCount(page)) > initialRequestCount;
 
   if (prepare) {
     await prepare(page, seed);

@@ -2,13 +2,28 @@
 const ACTION_TIMEOUT_MS = 90_000;
 const SCENARIO_EVENT_NAMES = ['pageerror', 'request', 'requestfailed', 'requestfinished'];
 
+/** Runs in the page. */
+function instrumentRequests() {
+  globalThis.sentRequestCount = 0;
+  globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+    send(body) {
+      globalThis.sentRequestCount += 1;
+      // On a busy machine, the app's timeout would end a loading state before its last capture.
+      this.timeout = 0;
+      super.send(body);
+    }
+  };
+}
+
+/** Counted in the page, because Playwright's request events can arrive after the next step. */
+function getSentRequestCount(page) {
+  return page.evaluate(() => globalThis.sentRequestCount);
+}
+
 async function createWorkerPage({ browser, deviceScaleFactor }) {
   const page = await browser.newPage({ deviceScaleFactor });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  // On a busy machine, the app's request timeout would end a loading state before its last capture.
-  await page.addInitScript(() =>
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
-  );
+  await page.addInitScript(instrumentRequests);
   return page;
 }
 
@@ -28,4 +43,4 @@ async function resetWorkerPage(page, { appUrl }) {
   await devToolsSession.detach();
 }
 
-module.exports = { createWorkerPage, resetWorkerPage };
+module.exports = { createWorkerPage, getSentRequestCount, resetWorkerPage };
