@@ -30,7 +30,7 @@ export const AppText = memo(function AppText({
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });
 

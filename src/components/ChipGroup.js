@@ -128,7 +128,7 @@ const createStyles = ({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    maxWidth: 256,
+    maxWidth: 288,
     paddingHorizontal: 14,
     paddingVertical: SPACE.xs,
     // Not RADIUS.full, whose curve would cut into a label of two lines.

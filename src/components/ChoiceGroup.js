@@ -7,8 +7,9 @@ import { useIsCompact } from '../hooks/useIsCompact';
 import { useStyles } from '../hooks/useStyles';
 
 /**
- * Boxes that choose one of `options`, each `{ value, label, spokenLabel? }`. They share a row, or
- * with `isStacked` a column. The selected box is tinted, or with `isFilled` filled.
+ * Boxes that choose one of `options`, each `{ value, label, spokenLabel?, spokenHint? }`. They
+ * share a row, or with `isStacked` a column. The selected box is tinted, or with `isFilled`
+ * filled.
  */
 export function ChoiceGroup({
   label,
@@ -43,6 +44,7 @@ export function ChoiceGroup({
               key={option.value}
               role="radio"
               aria-label={option.spokenLabel ?? option.label}
+              accessibilityHint={option.spokenHint}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={[

@@ -9,6 +9,7 @@ import { ConfirmationModal } from '../ConfirmationModal';
 import { FieldButton } from '../FieldButton';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
+import { MilestoneInput } from '../questions/MilestoneInput';
 import { SwitchRow } from '../SwitchRow';
 import { TextField } from '../TextField';
 
@@ -82,4 +83,11 @@ test('a row’s title and subtitle are read as one, apart from its button', () =
 
   expect(spokenView).toContainElement(screen.getByText('PGY-2'));
   expect(spokenView).not.toContainElement(screen.getByRole('button'));
+});
+
+test('a milestone level is read with its description', () => {
+  const subcompetency = { levelDescriptions: ['Takes a history', 'Focuses the history'] };
+  renderComponent(<MilestoneInput question={{ subcompetency }} />);
+
+  expect(screen.getByHintText('Focuses the history')).toHaveAccessibleName('Level 2');
 });

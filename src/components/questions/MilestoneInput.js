@@ -27,10 +27,14 @@ export function describeLevel(question, level) {
 export function MilestoneInput({ question, value, onChange }) {
   const levelDescriptions = question.subcompetency?.levelDescriptions ?? [];
   const selectedDescription = describeLevel(question, value);
+  const wholeLevelOptions = WHOLE_LEVEL_OPTIONS.map((option) => ({
+    ...option,
+    spokenHint: describeLevel(question, option.value),
+  }));
 
   return (
     <Column gap="sm">
-      <ChoiceGroup isFilled options={WHOLE_LEVEL_OPTIONS} value={value} onChange={onChange} />
+      <ChoiceGroup isFilled options={wholeLevelOptions} value={value} onChange={onChange} />
       <View style={styles.halfLevels}>
         <ChoiceGroup isFilled options={HALF_LEVEL_OPTIONS} value={value} onChange={onChange} />
       </View>
