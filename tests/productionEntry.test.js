@@ -9,8 +9,8 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { startThread } from './support/messageFixtures';
 import { keychain } from './support/mockSecureStore';
-import { signOutFromHome, submitSignInForm } from './support/renderApp';
 import { createTraineeProgram, getTestServer } from './support/testProgram';
+import { signOutFromHome, submitSignInForm } from './support/userSteps';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-notifications', () => jest.requireActual('./support/mockNotifications'));

@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState';
 import { ItemList } from './ItemList';
 import { ListRow } from './ListRow';
 import { NoMatchesState } from './NoMatchesState';
-import { QueryPlaceholder } from './QueryView';
+import { QueryFallback } from './QueryView';
 import { SearchField } from './TextField';
 import { commonStrings } from '../i18n/common';
 import { toggleValue } from '../utils/collections';
@@ -64,7 +64,7 @@ export function PickerSheet({
   }
 
   function renderEmptyState() {
-    if (query && !query.data) return <QueryPlaceholder query={query} />;
+    if (query && !query.data) return <QueryFallback query={query} />;
     if (searchText) return <NoMatchesState onClear={() => setSearchText('')} />;
     return (
       <EmptyState

@@ -1,7 +1,7 @@
 import { EmptyState } from './EmptyState';
 import { ItemList } from './ItemList';
 import { NoMatchesState } from './NoMatchesState';
-import { QueryPlaceholder, RefetchErrorBanner, hasRefetchError } from './QueryView';
+import { QueryFallback, RefetchErrorBanner, hasRefetchError } from './QueryView';
 import { Skeleton } from './Skeleton';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 
@@ -23,7 +23,7 @@ export function QueryList({
 
   function renderEmptyState() {
     if (!items)
-      return <QueryPlaceholder query={query} skeleton={<Skeleton shape={skeletonShape} />} />;
+      return <QueryFallback query={query} skeleton={<Skeleton shape={skeletonShape} />} />;
     return onClearFilter ? <NoMatchesState onClear={onClearFilter} /> : <EmptyState {...empty} />;
   }
 

@@ -12,7 +12,7 @@ import { getErrorMessage } from '../services/errors';
  * Pass `data` when it is not `query.data` itself, as with queued changes merged in.
  */
 export function QueryView({ query, data = query.data, skeleton, children }) {
-  if (data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  if (data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
 
   return (
     <>
@@ -22,7 +22,7 @@ export function QueryView({ query, data = query.data, skeleton, children }) {
   );
 }
 
-export function QueryPlaceholder({ query, skeleton = <Skeleton /> }) {
+export function QueryFallback({ query, skeleton = <Skeleton /> }) {
   return query.isError && !query.isFetching ? <LoadErrorState query={query} /> : skeleton;
 }
 

@@ -4,9 +4,10 @@ import { QrScanner } from '../../src/adapters/QrScanner';
 import { ROUTE_NAMES } from '../../src/constants/routeNames';
 import { typeSessionCode } from '../support/checkInSteps';
 import { CAMERA_PERMISSIONS, getCameraPermission } from '../support/mockCamera';
-import { pressButton, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { createConference } from '../support/scheduleFixtures';
 import { createTraineeProgram } from '../support/testProgram';
+import { pressButton } from '../support/userSteps';
 
 jest.mock('expo-camera', () => jest.requireActual('../support/mockCamera'));
 

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ROUTE_NAMES } from '../../src/constants/routeNames';
-import { buildShift, logShift, pickFieldValue, waitForStoredShifts } from '../support/dutyFixtures';
-import { pressButton, pressTab, renderApp, waitUntilCached } from '../support/renderApp';
+import { buildShift, logShift, waitForStoredShifts } from '../support/dutyFixtures';
+import { renderApp, waitUntilCached } from '../support/renderApp';
 import { createTraineeProgram } from '../support/testProgram';
+import { pickFieldValue, pressButton, pressTab } from '../support/userSteps';
 
 test('check 7: 340 h over four weeks appear as a weekly-average violation once they sync', async () => {
   const { admin, trainee } = await createTraineeProgram();

@@ -7,7 +7,8 @@ import {
   createEvaluationProgram,
   submitEvaluation,
 } from '../support/evaluationFixtures';
-import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { pressButton, pressControl, pressTab } from '../support/userSteps';
 
 test('check 2: Submit with a required question blank is blocked, and highlights it', async () => {
   const program = await createEvaluationProgram();

@@ -9,7 +9,8 @@ import {
   waitForPreferences,
   waitForPush,
 } from '../support/messageFixtures';
-import { pressControl, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userSteps';
 
 async function verifyNewProcedure({ admin, trainee }, name) {
   const procedureType = await admin.api.post('/admin/procedure-types', { name, requiredCount: 5 });

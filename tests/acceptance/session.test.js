@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  launchApp,
-  renderApp,
-  restartApp,
-  signOutFromHome,
-  submitSignInForm,
-} from '../support/renderApp';
+import { launchApp, renderApp, restartApp } from '../support/renderApp';
 import { createTestDevice } from '../support/testDevice';
 import { createTestProgram } from '../support/testProgram';
+import { signOutFromHome, submitSignInForm } from '../support/userSteps';
 
 async function signInOnNewDevice() {
   const trainee = await (await createTestProgram()).addTrainee();

@@ -1,4 +1,4 @@
-import { enterText, pressButton } from './renderApp';
+import { enterText, pressButton } from './userSteps';
 
 /** Shows `text` as a QR code to the stand-in camera of the open scanner. */
 export async function scanQrCode(text) {

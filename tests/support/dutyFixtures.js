@@ -1,7 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { pickDateOrTime, pressButton, pressControl, pressTab } from './renderApp';
 import { getInterval } from '../../dev/lib/relativeDates';
 import { createSyncedRecord } from '../../dev/lib/syncedWrites';
 
@@ -38,14 +37,4 @@ export function waitForStoredShifts({ api }, expectedCount) {
       shiftType,
     }));
   });
-}
-
-export async function openDutySegment() {
-  await pressTab('Logs');
-  await pressControl('tab', 'Duty hours');
-}
-
-export async function pickFieldValue(label, value) {
-  await pressButton(new RegExp(`^${label}:`));
-  await pickDateOrTime(value);
 }

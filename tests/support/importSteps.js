@@ -1,4 +1,5 @@
-import { pressButton, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
+import { pressButton } from './userSteps';
 import { ROUTE_NAMES } from '../../src/constants/routeNames';
 
 export function buildPickedCsv(lines) {

@@ -1,14 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { listProcedures } from './logFixtures';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  pressTab,
-  renderApp,
-  waitUntilCached,
-} from './renderApp';
+import { renderApp, waitUntilCached } from './renderApp';
+import { enterText, pressButton, pressControl, pressTab } from './userSteps';
 
 const OFFLINE_PATHS = ['/people', '/procedure-types', '/procedure-logs', '/patient-logs'];
 
@@ -24,6 +18,11 @@ export async function openLogsTabOffline(account) {
   const app = await openLogsTab(account);
   app.device.networkMonitor.setConnected(false);
   return app;
+}
+
+export async function openDutySegment() {
+  await pressTab('Logs');
+  await pressControl('tab', 'Duty hours');
 }
 
 export async function saveLogForm() {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, renderApp, signOutFromHome } from '../../../tests/support/renderApp';
+import { renderApp } from '../../../tests/support/renderApp';
 import { createTestProgram } from '../../../tests/support/testProgram';
+import { pressButton, signOutFromHome } from '../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 
 let admin, device, openRoute;

@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { FAULTS, startFaultProxy } from '../../../tests/support/faultProxy';
 import { createLogProgram } from '../../../tests/support/logFixtures';
 import { openLogsTab, saveNewProcedure } from '../../../tests/support/logSteps';
-import { pressButton } from '../../../tests/support/renderApp';
 import { getTestServer } from '../../../tests/support/testProgram';
+import { pressButton } from '../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 
 const REFUSAL_RESPONSE = {

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SwitchField } from '../../components/SwitchField';
@@ -30,7 +30,7 @@ export function ProcedureTypeFormScreen({ route }) {
   const procedureType = id ? query.data?.find((type) => type.id === id) : NEW_PROCEDURE_TYPE;
   if (procedureType) return <ProcedureTypeForm procedureType={procedureType} />;
 
-  return <PlaceholderScreen isModal title={procedureTypeStrings.editTitle} query={query} />;
+  return <QueryFallbackScreen isModal title={procedureTypeStrings.editTitle} query={query} />;
 }
 
 function ProcedureTypeForm({ procedureType: { id, name, requiredCount, isArchived } }) {

@@ -1,5 +1,5 @@
 import { DutyEntryForm } from './components/DutyEntryForm';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { RESOURCES } from '../../constants/resources';
 import { useLog } from '../../hooks/useLog';
 import { dutyStrings } from '../../i18n/dutyHours';
@@ -8,7 +8,7 @@ export function DutyEntryFormScreen({ route }) {
   const { id, suggestion } = route.params ?? {};
   const { query, log: entry } = useLog(RESOURCES.dutyEntries, id);
   if (id && !entry)
-    return <PlaceholderScreen isModal title={dutyStrings.editTitle} query={query} />;
+    return <QueryFallbackScreen isModal title={dutyStrings.editTitle} query={query} />;
 
   return <DutyEntryForm entry={entry} suggestion={suggestion} />;
 }

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { OwnerActions } from '../../components/OwnerActions';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -30,7 +30,7 @@ import { LogStatusNotice } from '../logs/components/LogStatusNotice';
 export function DutyEntryScreen({ route }) {
   const { user } = useSession();
   const { query, log: entry } = useLog(RESOURCES.dutyEntries, route.params.id);
-  if (!entry) return <PlaceholderScreen title={dutyStrings.entryTitle} query={query} />;
+  if (!entry) return <QueryFallbackScreen title={dutyStrings.entryTitle} query={query} />;
 
   // An entry that exists only in the queue has no `userId` yet.
   const isOwn = (entry.userId ?? user.id) === user.id;

@@ -5,7 +5,7 @@ import { LimitField } from './components/LimitField';
 import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { Notice } from '../../components/Notice';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -29,7 +29,7 @@ export function DutyRulesScreen() {
   const query = useQuery(getDutyRulesQuery());
   if (query.data) return <DutyRulesForm rules={query.data} />;
 
-  return <PlaceholderScreen title={dutyRulesStrings.title} query={query} />;
+  return <QueryFallbackScreen title={dutyRulesStrings.title} query={query} />;
 }
 
 function DutyRulesForm({ rules }) {

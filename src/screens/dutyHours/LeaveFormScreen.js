@@ -8,7 +8,7 @@ import { ControlledField } from '../../components/ControlledField';
 import { DateField } from '../../components/DateFields';
 import { DeleteRecordButton } from '../../components/DeleteRecordButton';
 import { Row } from '../../components/Layout';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SyncFailureNotice } from '../../components/SyncFailureNotice';
@@ -25,7 +25,7 @@ export function LeaveFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log: period } = useLog(RESOURCES.leavePeriods, id);
   if (id && !period)
-    return <PlaceholderScreen isModal title={leaveStrings.editTitle} query={query} />;
+    return <QueryFallbackScreen isModal title={leaveStrings.editTitle} query={query} />;
 
   return <LeaveForm period={period} />;
 }

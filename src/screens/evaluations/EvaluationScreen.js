@@ -1,7 +1,7 @@
 import { EvaluationDetail } from './components/EvaluationDetail';
 import { EvaluationForm } from './components/EvaluationForm';
 import { useEvaluation } from './hooks/useEvaluation';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { useSession } from '../../hooks/useSession';
 import { evaluationStrings } from '../../i18n/evaluations';
 import { isUnfinished } from '../../utils/evaluations';
@@ -12,7 +12,7 @@ export function EvaluationScreen({ route }) {
   const { query, evaluation } = useEvaluation(route.params);
 
   if (!evaluation) {
-    return <PlaceholderScreen title={evaluationStrings.evaluation} query={query} />;
+    return <QueryFallbackScreen title={evaluationStrings.evaluation} query={query} />;
   }
 
   const isEditable =

@@ -9,7 +9,7 @@ import { summarizeImport } from './importSummary';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ItemList } from '../../components/ItemList';
-import { QueryPlaceholder } from '../../components/QueryView';
+import { QueryFallback } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
 import { commonStrings } from '../../i18n/common';
@@ -89,7 +89,7 @@ function PreviewPlaceholder({ query }) {
       />
     );
   }
-  if (!query.error?.isRefusal) return <QueryPlaceholder query={query} />;
+  if (!query.error?.isRefusal) return <QueryFallback query={query} />;
 
   return (
     <EmptyState

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { ControlledField } from '../../components/ControlledField';
 import { DueDateField, getDefaultDueDate } from '../../components/DueDateField';
 import { PeopleField } from '../../components/PeopleField';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
@@ -42,7 +42,7 @@ function ExistingMaterialForm({ id }) {
   const query = useQuery(getLearningMaterialQuery(id));
   if (query.data) return <MaterialForm material={query.data} />;
 
-  return <PlaceholderScreen isModal title={learningStrings.editAssignment} query={query} />;
+  return <QueryFallbackScreen isModal title={learningStrings.editAssignment} query={query} />;
 }
 
 function MaterialForm({ material, isNew = false }) {

@@ -5,7 +5,7 @@ import { useLogForm } from './hooks/useLogForm';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ControlledField } from '../../components/ControlledField';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RESOURCES } from '../../constants/resources';
@@ -24,7 +24,7 @@ export function PatientLogFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log } = useLog(RESOURCES.patientLogs, id);
   if (id && !log)
-    return <PlaceholderScreen isModal title={logStrings.editPatientLog} query={query} />;
+    return <QueryFallbackScreen isModal title={logStrings.editPatientLog} query={query} />;
 
   return <PatientLogForm key={id} editedLog={log} />;
 }

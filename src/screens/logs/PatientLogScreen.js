@@ -1,12 +1,12 @@
 import { LogDetail } from './components/LogDetail';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { PATIENT_LOG } from '../../constants/logTypes';
 import { useLog } from '../../hooks/useLog';
 import { logStrings } from '../../i18n/logs';
 
 export function PatientLogScreen({ route }) {
   const { query, log } = useLog(PATIENT_LOG.resource, route.params.id);
-  if (!log) return <PlaceholderScreen title={logStrings.patientLog} query={query} />;
+  if (!log) return <QueryFallbackScreen title={logStrings.patientLog} query={query} />;
 
   return (
     <LogDetail

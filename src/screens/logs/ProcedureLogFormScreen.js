@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ControlledField } from '../../components/ControlledField';
 import { Column } from '../../components/Layout';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { RefetchErrorBanner } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -38,7 +38,7 @@ export function ProcedureLogFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log } = useLog(RESOURCES.procedureLogs, id);
   if (id && !log)
-    return <PlaceholderScreen isModal title={logStrings.editProcedure} query={query} />;
+    return <QueryFallbackScreen isModal title={logStrings.editProcedure} query={query} />;
 
   return <ProcedureLogForm key={id} editedLog={log} />;
 }

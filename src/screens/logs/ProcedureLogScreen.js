@@ -5,7 +5,7 @@ import { LogDetail } from './components/LogDetail';
 import { useLogPermissions } from './hooks/useLogPermissions';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { PROCEDURE_LOG } from '../../constants/logTypes';
 import { USER_ROLES } from '../../constants/roles';
 import { ROUTE_NAMES } from '../../constants/routeNames';
@@ -26,7 +26,7 @@ function formatRole(log) {
 
 export function ProcedureLogScreen({ route }) {
   const { query, log } = useLog(PROCEDURE_LOG.resource, route.params.id);
-  if (!log) return <PlaceholderScreen title={logStrings.procedure} query={query} />;
+  if (!log) return <QueryFallbackScreen title={logStrings.procedure} query={query} />;
 
   return <ProcedureLogDetail key={log.id} log={log} query={query} />;
 }

@@ -7,7 +7,7 @@ import { ReadReceiptsSheet } from './components/ReadReceiptsSheet';
 import { ReplyForm } from './components/ReplyForm';
 import { useMarkThreadRead } from './hooks/useMarkThreadRead';
 import { Notice } from '../../components/Notice';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { RefetchErrorBanner, hasRefetchError } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
@@ -27,7 +27,7 @@ export function ThreadScreen({ route }) {
 
   const refetch = () => Promise.all([threadQuery.refetch(), messagesQuery.refetch()]);
   return (
-    <PlaceholderScreen title={messageStrings.threadTitle} query={{ ...unloadedQuery, refetch }} />
+    <QueryFallbackScreen title={messageStrings.threadTitle} query={{ ...unloadedQuery, refetch }} />
   );
 }
 

@@ -13,7 +13,7 @@ import {
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Notice } from '../../components/Notice';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { ROUTE_NAMES } from '../../constants/routeNames';
@@ -29,7 +29,7 @@ export function MilestonesScreen({ navigation, route }) {
   const userId = route.params?.userId ?? user.id;
   const { query, report, isOwnReport, selfLabel } = useMilestoneReport(userId);
   const [chosenStartDate, setChosenStartDate] = useState(null);
-  if (!report) return <PlaceholderScreen title={milestoneStrings.title} query={query} />;
+  if (!report) return <QueryFallbackScreen title={milestoneStrings.title} query={query} />;
 
   const { subject, periods, unfinishedSelfAssessmentId } = report;
   const period =

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ControlledField } from '../../components/ControlledField';
 import { Column } from '../../components/Layout';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SwitchField } from '../../components/SwitchField';
@@ -39,7 +39,7 @@ export function SubcompetencyFormScreen({ route }) {
     ? query.data?.find((candidate) => candidate.id === id)
     : NEW_SUBCOMPETENCY;
   if (!subcompetency)
-    return <PlaceholderScreen isModal title={subcompetencyStrings.editTitle} query={query} />;
+    return <QueryFallbackScreen isModal title={subcompetencyStrings.editTitle} query={query} />;
 
   const competencyNames = groupByCompetency(query.data ?? []).map((group) => group.name);
   return <SubcompetencyForm subcompetency={subcompetency} competencyNames={competencyNames} />;

@@ -8,8 +8,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CompletionBar } from '../../components/CompletionBar';
 import { Column, Row } from '../../components/Layout';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { ProgressBar } from '../../components/ProgressBar';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -26,7 +26,7 @@ export function QuizResultDetailScreen({ navigation, route }) {
   const [view, setView] = useState('submitted');
   const query = useQuery(getQuizResultsQuery(templateId));
   const results = query.data;
-  if (!results) return <PlaceholderScreen title={quizStrings.quiz} query={query} />;
+  if (!results) return <QueryFallbackScreen title={quizStrings.quiz} query={query} />;
 
   const header = (
     <>

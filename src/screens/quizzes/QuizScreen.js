@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { QuizForm } from './components/QuizForm';
 import { QuizReview } from './components/QuizReview';
 import { useQuizDraft } from './hooks/useQuizDraft';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { quizStrings } from '../../i18n/quizzes';
 import { getQuizAttemptQuery } from '../../services/quizzesApi';
 
@@ -19,6 +19,6 @@ function Quiz({ attemptId }) {
   const { answers, setAnswer } = useQuizDraft(attemptId, isSubmitted);
 
   if (isSubmitted) return <QuizReview attempt={attempt} query={query} />;
-  if (!attempt || !answers) return <PlaceholderScreen title={quizStrings.quiz} query={query} />;
+  if (!attempt || !answers) return <QueryFallbackScreen title={quizStrings.quiz} query={query} />;
   return <QuizForm attempt={attempt} answers={answers} onAnswer={setAnswer} />;
 }

@@ -15,7 +15,7 @@ import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { DeferredContent } from '../../components/DeferredContent';
 import { QueryList } from '../../components/QueryList';
-import { QueryPlaceholder } from '../../components/QueryView';
+import { QueryFallback } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton } from '../../components/Skeleton';
@@ -65,7 +65,7 @@ export function TraineeSummaryScreen({ route }) {
         />
       ) : (
         <ScrollBody>
-          <QueryPlaceholder query={query} skeleton={<Skeleton shape="cards" />} />
+          <QueryFallback query={query} skeleton={<Skeleton shape="cards" />} />
         </ScrollBody>
       )}
     </Screen>

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { TemplateEditor } from './components/TemplateEditor';
 import { buildTemplateValues } from './templateValues';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { STARTER_TEMPLATES } from '../../i18n/starterTemplates';
 import { templateStrings } from '../../i18n/templates';
 import { getTemplateQuery } from '../../services/templatesApi';
@@ -18,7 +18,8 @@ export function TemplateEditorScreen({ route }) {
 
 function StoredTemplateEditor({ id, isCopy }) {
   const query = useQuery(getTemplateQuery(id));
-  if (!query.data) return <PlaceholderScreen isModal title={templateStrings.form} query={query} />;
+  if (!query.data)
+    return <QueryFallbackScreen isModal title={templateStrings.form} query={query} />;
 
   const values = buildTemplateValues(query.data);
   if (!isCopy) return <TemplateEditor templateId={id} defaultValues={values} />;

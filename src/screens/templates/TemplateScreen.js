@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { PlaceholderScreen } from '../../components/PlaceholderScreen';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen';
 import { ReviewCard } from '../../components/ReviewCard';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -32,7 +32,7 @@ export function TemplateScreen({ navigation, route }) {
       isArchived ? templateStrings.archiveDone : templateStrings.restoreDone,
     onSuccess: (template) => storeQueryData(queryClient, getTemplateQuery(id), template),
   });
-  if (!query.data) return <PlaceholderScreen title={templateStrings.form} query={query} />;
+  if (!query.data) return <QueryFallbackScreen title={templateStrings.form} query={query} />;
 
   const template = query.data;
   const { name, kind, revision, isArchived } = template;

@@ -3,18 +3,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { runServerCommand } from '../../../dev/lib/server';
 import { FAULTS, startFaultProxy } from '../../../tests/support/faultProxy';
 import {
-  enterText,
   launchApp,
-  pressButton,
-  pressControl,
   renderApp,
   restartApp,
-  signOutFromHome,
-  submitSignInForm,
   waitUntilCached,
 } from '../../../tests/support/renderApp';
 import { createTestDevice } from '../../../tests/support/testDevice';
 import { createTestProgram, getTestServer } from '../../../tests/support/testProgram';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  signOutFromHome,
+  submitSignInForm,
+} from '../../../tests/support/userSteps';
 
 let program;
 let trainee;

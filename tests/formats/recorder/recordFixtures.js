@@ -11,15 +11,9 @@ import { assignQuiz } from '../../support/assessmentFixtures';
 import { assignEvaluation } from '../../support/evaluationFixtures';
 import { createLogProgram, logProcedure, verifyProcedure } from '../../support/logFixtures';
 import { editProcedureNotes, fillProcedureForm, saveLogForm } from '../../support/logSteps';
-import {
-  enterText,
-  launchApp,
-  pressButton,
-  pressControl,
-  pressTab,
-  waitUntilCached,
-} from '../../support/renderApp';
+import { launchApp, waitUntilCached } from '../../support/renderApp';
 import { getTestServer } from '../../support/testProgram';
+import { enterText, pressButton, pressControl, pressTab } from '../../support/userSteps';
 import { writeFixtures } from '../fixtureFiles';
 import { capturePhone, restorePhone, updateCredentials } from '../phoneStorage';
 

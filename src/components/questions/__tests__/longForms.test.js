@@ -10,7 +10,8 @@ import {
   assignEvaluation,
   createEvaluationProgram,
 } from '../../../../tests/support/evaluationFixtures';
-import { enterText, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { enterText } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { QuestionHeading } from '../QuestionHeading';
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPickedCsv } from '../../../../tests/support/importSteps';
-import { pressButton, pressTab, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { pressButton, pressTab } from '../../../../tests/support/userSteps';
 import { fetchImportSample, importFile } from '../../../services/importsApi';
 
 async function importSample({ api }, kind) {

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { startMailServer } from '../../../../dev/lib/mailServer';
 import { startTemporaryServer } from '../../../../dev/lib/temporaryServer';
-import { enterText, pressButton, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram, getTestServer } from '../../../../tests/support/testProgram';
+import { enterText, pressButton } from '../../../../tests/support/userSteps';
 
 async function requestCode(server, { institutionCode, username }) {
   await renderApp(null, { adapters: { apiBaseUrl: server.baseUrl } });

@@ -5,12 +5,8 @@ import {
   logProcedure,
   verifyProcedure,
 } from '../../../../tests/support/logFixtures';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { toString as renderQrCode } from 'qrcode';
 
+import { renderApp } from '../../../../tests/support/renderApp';
+import { createCmeTemplate, createConference } from '../../../../tests/support/scheduleFixtures';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import {
   enterText,
   pickDateOrTime,
   pressButton,
   pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
-import { createCmeTemplate, createConference } from '../../../../tests/support/scheduleFixtures';
-import { createTraineeProgram } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { formatApiDate } from '../../../utils/dates';
 

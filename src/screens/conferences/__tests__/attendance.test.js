@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  confirmDialog,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createConference } from '../../../../tests/support/scheduleFixtures';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { confirmDialog, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 test('records several people at a past conference', async () => {

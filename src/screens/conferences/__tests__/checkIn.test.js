@@ -2,14 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { scanQrCode, typeSessionCode } from '../../../../tests/support/checkInSteps';
 import { CAMERA_PERMISSIONS, getCameraPermission } from '../../../../tests/support/mockCamera';
-import {
-  pressButton,
-  pressControl,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { createCmeTemplate, createConference } from '../../../../tests/support/scheduleFixtures';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { QrScanner } from '../../../adapters/QrScanner';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 

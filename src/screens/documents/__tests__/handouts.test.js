@@ -2,15 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { uploadFile } from '../../../../dev/lib/sampleFiles';
 import { setPickedFile } from '../../../../tests/support/documentFixtures';
-import {
-  confirmDialog,
-  pressButton,
-  renderApp,
-  restartApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { createConference } from '../../../../tests/support/scheduleFixtures';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { confirmDialog, pressButton } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

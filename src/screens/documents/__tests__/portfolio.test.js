@@ -2,15 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addPortfolioDocument, setPickedFile } from '../../../../tests/support/documentFixtures';
 import { startFaultProxy } from '../../../../tests/support/faultProxy';
-import {
-  confirmDialog,
-  pressButton,
-  renderApp,
-  restartApp,
-  signOutFromHome,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { createTraineeProgram, getTestServer } from '../../../../tests/support/testProgram';
+import { confirmDialog, pressButton, signOutFromHome } from '../../../../tests/support/userSteps';
 import { MAX_DOCUMENT_BYTES } from '../../../constants/documentTypes';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 

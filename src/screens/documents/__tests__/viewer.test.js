@@ -3,13 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildPdf, buildWordDocument } from '../../../../dev/lib/sampleFiles';
 import { addPortfolioDocument } from '../../../../tests/support/documentFixtures';
 import { FAULTS, startFaultProxy } from '../../../../tests/support/faultProxy';
-import {
-  pressButton,
-  pressControl,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { createTraineeProgram, getTestServer } from '../../../../tests/support/testProgram';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

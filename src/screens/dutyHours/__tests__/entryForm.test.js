@@ -2,21 +2,16 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { getDate, getInstant } from '../../../../dev/lib/relativeDates';
-import {
-  buildShift,
-  logShift,
-  pickFieldValue,
-  waitForStoredShifts,
-} from '../../../../tests/support/dutyFixtures';
+import { buildShift, logShift, waitForStoredShifts } from '../../../../tests/support/dutyFixtures';
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   pickDateOrTime,
+  pickFieldValue,
   pressButton,
   pressControl,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
-import { createTraineeProgram } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function openOffline(trainee, route, params) {

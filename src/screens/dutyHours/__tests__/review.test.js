@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildShift, logShift } from '../../../../tests/support/dutyFixtures';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   enterText,
   pressButton,
   pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
-import { createTraineeProgram } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function createProgramWithLongShift() {

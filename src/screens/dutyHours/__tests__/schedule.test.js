@@ -4,12 +4,12 @@ import dayjs from 'dayjs';
 import {
   buildShift,
   logShift,
-  pickFieldValue,
   scheduleShift,
   waitForStoredShifts,
 } from '../../../../tests/support/dutyFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { pickFieldValue, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function renderOneSuggestion() {

@@ -1,14 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import {
-  buildShift,
-  logShift,
-  openDutySegment,
-  pickFieldValue,
-  waitForStoredShifts,
-} from '../../../../tests/support/dutyFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { buildShift, logShift, waitForStoredShifts } from '../../../../tests/support/dutyFixtures';
+import { openDutySegment } from '../../../../tests/support/logSteps';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { pickFieldValue, pressButton, pressControl } from '../../../../tests/support/userSteps';
 
 // Starts at midnight, so that today's occurrence has started whenever the test runs.
 const EARLY_SHIFT = { startTime: '00:00', hours: 0.5 };

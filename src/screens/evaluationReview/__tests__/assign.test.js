@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEvaluationProgram } from '../../../../tests/support/evaluationFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function openAssignForm() {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { createEvaluationProgram } from '../../../../tests/support/evaluationFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { formatApiDate, formatDate } from '../../../utils/dates';
 

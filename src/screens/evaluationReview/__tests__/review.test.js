@@ -6,13 +6,13 @@ import {
   createEvaluationProgram,
   submitEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
+import { renderApp } from '../../../../tests/support/renderApp';
 import {
   enterText,
   pickDateOrTime,
   pressButton,
   pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { formatApiDate } from '../../../utils/dates';
 

@@ -7,17 +7,15 @@ import {
   saveEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
 import { FAULTS, startFaultProxy } from '../../../../tests/support/faultProxy';
+import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { getTestServer } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   enterText,
   pressButton,
   pressControl,
-  renderApp,
-  restartApp,
   submitSignInForm,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
-import { getTestServer } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { MAX_TEXT_LENGTH } from '../../../constants/limits';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 

@@ -4,7 +4,8 @@ import {
   createEvaluationProgram,
   submitEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
-import { enterText, pressButton, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { enterText, pressButton } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function typeSignatureComment() {

@@ -5,7 +5,8 @@ import {
   createEvaluationProgram,
   submitEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
-import { pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function renderSummaries(evaluatorNames) {

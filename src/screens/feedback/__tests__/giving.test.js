@@ -6,14 +6,8 @@ import {
   createFeedbackProgram,
 } from '../../../../tests/support/feedbackFixtures';
 import { createLogProgram, logProcedure } from '../../../../tests/support/logFixtures';
-import {
-  confirmDialog,
-  pressButton,
-  pressControl,
-  renderApp,
-  restartApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { confirmDialog, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function rateQuestion(question) {

@@ -1,12 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFeedbackProgram, requestFeedback } from '../../../../tests/support/feedbackFixtures';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function fillRequestForm() {

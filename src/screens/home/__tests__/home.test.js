@@ -6,12 +6,8 @@ import {
   saveEvaluation,
   submitEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
-import {
-  pressButton,
-  pressControl,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 
 test('a count opens the Task list filtered to its type', async () => {
   const program = await createEvaluationProgram({ requiresSubjectSignature: true });

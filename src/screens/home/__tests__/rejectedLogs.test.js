@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildShift, logShift } from '../../../../tests/support/dutyFixtures';
 import { createLogProgram, logProcedure } from '../../../../tests/support/logFixtures';
 import { editProcedureNotes } from '../../../../tests/support/logSteps';
-import { pressButton, renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { pressButton } from '../../../../tests/support/userSteps';
 
 test('Home links to rejected hours', async () => {
   const { admin, trainee } = await createTraineeProgram();

@@ -2,13 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { buildPickedCsv, previewCsv } from '../../../../tests/support/importSteps';
-import {
-  confirmDialog,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { confirmDialog, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { importFile } from '../../../services/importsApi';
 import { formatApiDate } from '../../../utils/dates';

@@ -2,16 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { assignLearningMaterial, setPickedFile } from '../../../../tests/support/documentFixtures';
+import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   enterText,
   pressButton,
   pressControl,
-  renderApp,
-  restartApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
-import { createTraineeProgram } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

@@ -15,15 +15,15 @@ import {
   openLogsTabOffline,
   waitUntilServerHasProcedures,
 } from '../../../../tests/support/logSteps';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { getTestServer } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   enterText,
   pickDateOrTime,
   pressButton,
   pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
-import { getTestServer } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

@@ -6,12 +6,8 @@ import {
   verifyProcedure,
 } from '../../../../tests/support/logFixtures';
 import { openLogsTab, openLogsTabOffline } from '../../../../tests/support/logSteps';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 const PAGE_SIZE = 50;

@@ -8,13 +8,13 @@ import {
   verifyProcedure,
 } from '../../../../tests/support/logFixtures';
 import { waitUntilServerHasProcedures } from '../../../../tests/support/logSteps';
+import { renderApp } from '../../../../tests/support/renderApp';
 import {
   confirmDialog,
   enterText,
   pressButton,
   pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMessageProgram } from '../../../../tests/support/messageFixtures';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program, device;

@@ -6,8 +6,9 @@ import {
   listMessageBodies,
   startThread,
 } from '../../../../tests/support/messageFixtures';
-import { enterText, pressButton, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { getTestServer } from '../../../../tests/support/testProgram';
+import { enterText, pressButton } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program, thread, proxy;

@@ -6,13 +6,8 @@ import {
   postReply,
   startThread,
 } from '../../../../tests/support/messageFixtures';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let admin, trainee, intern, thread;

@@ -4,13 +4,9 @@ import {
   createSubcompetency,
   submitFacultyRating,
 } from '../../../../tests/support/assessmentFixtures';
-import {
-  pressButton,
-  pressControl,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 const LEVEL_DESCRIPTIONS = ['Uses a checklist', '', 'Gets a focused story', '', 'Coaches others'];

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSubcompetency } from '../../../../tests/support/assessmentFixtures';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let admin;

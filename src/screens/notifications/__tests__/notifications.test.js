@@ -6,7 +6,8 @@ import {
   startThread,
   waitForPreferences,
 } from '../../../../tests/support/messageFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let admin, trainee;

@@ -7,14 +7,9 @@ import {
   waitForPreferences,
   waitForPush,
 } from '../../../../tests/support/messageFixtures';
-import {
-  launchApp,
-  renderApp,
-  restartApp,
-  signOutFromHome,
-  submitSignInForm,
-} from '../../../../tests/support/renderApp';
+import { launchApp, renderApp, restartApp } from '../../../../tests/support/renderApp';
 import { getTestServer } from '../../../../tests/support/testProgram';
+import { signOutFromHome, submitSignInForm } from '../../../../tests/support/userSteps';
 import { NOTIFICATION_CATEGORIES } from '../../../constants/notificationCategories';
 import { FEATURES } from '../../../navigation/features';
 import { getTargetRoute } from '../notificationTargets';

@@ -6,8 +6,9 @@ import {
   assignEvaluation,
   createEvaluationProgram,
 } from '../../../../tests/support/evaluationFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 describe('for evaluations', () => {

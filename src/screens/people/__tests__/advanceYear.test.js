@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  confirmDialog,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { confirmDialog, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function openAdvanceYear() {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { enterText, pressButton } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 async function submitNewEmail(getPassword) {

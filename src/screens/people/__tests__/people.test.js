@@ -1,14 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { createTestProgram } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   enterText,
   pressButton,
   pressControl,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
-import { createTestProgram } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 const SETUP_CODE_PATTERN = /^\w{5}-\w{5}$/;

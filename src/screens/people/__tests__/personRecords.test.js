@@ -4,7 +4,8 @@ import {
   createEvaluationProgram,
   submitEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
-import { pressButton, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { pressButton } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

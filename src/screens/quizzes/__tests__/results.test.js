@@ -5,12 +5,8 @@ import {
   createQuizProgram,
   submitFirstOptions,
 } from '../../../../tests/support/assessmentFixtures';
-import {
-  confirmDialog,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { confirmDialog, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 let program;

@@ -6,15 +6,9 @@ import {
   submitFirstOptions,
 } from '../../../../tests/support/assessmentFixtures';
 import { FAULTS, startFaultProxy } from '../../../../tests/support/faultProxy';
-import {
-  confirmDialog,
-  pressButton,
-  pressControl,
-  renderApp,
-  restartApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { getTestServer } from '../../../../tests/support/testProgram';
+import { confirmDialog, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { STORAGE_AREAS, getAreaPrefix, listStorageKeys } from '../../../utils/storageKeys';
 

@@ -5,13 +5,9 @@ import {
   createEvaluationProgram,
   submitEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
-import {
-  pickDateOrTime,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { pickDateOrTime, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { formatApiDate } from '../../../utils/dates';
 

@@ -6,7 +6,8 @@ import {
   saveEvaluation,
   submitEvaluation,
 } from '../../../../tests/support/evaluationFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 // The summary opens on the period of this many days ago.

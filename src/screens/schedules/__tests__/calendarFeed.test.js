@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmDialog, pressButton, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import { confirmDialog, pressButton } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 test('turns the calendar feed on and shares its address', async () => {

@@ -1,21 +1,19 @@
 import { act, screen, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import {
-  launchApp,
-  pickDateOrTime,
-  pressButton,
-  pressControl,
-  pressTab,
-  renderApp,
-  waitUntilCached,
-} from '../../../../tests/support/renderApp';
+import { launchApp, renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import {
   createConference,
   scheduleCall,
   scheduleRotation,
 } from '../../../../tests/support/scheduleFixtures';
 import { createTraineeProgram } from '../../../../tests/support/testProgram';
+import {
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '../../../../tests/support/userSteps';
 import { getScheduleQuery } from '../../../services/schedulesApi';
 import { formatApiDate, getWeekStart } from '../../../utils/dates';
 

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { pickFieldValue } from '../../../../tests/support/dutyFixtures';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { scheduleCall, scheduleRotation } from '../../../../tests/support/scheduleFixtures';
+import { createTraineeProgram } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   enterText,
+  pickFieldValue,
   pressButton,
   pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
-import { scheduleCall, scheduleRotation } from '../../../../tests/support/scheduleFixtures';
-import { createTraineeProgram } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { formatApiDate, getWeekStart } from '../../../utils/dates';
 

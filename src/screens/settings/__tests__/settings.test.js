@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp, restartApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { DARK_TOKENS } from '../../../constants/designTokens';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 

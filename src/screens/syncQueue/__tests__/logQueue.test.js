@@ -16,16 +16,16 @@ import {
   saveNewProcedure,
   waitUntilServerHasProcedures,
 } from '../../../../tests/support/logSteps';
+import { restartApp } from '../../../../tests/support/renderApp';
+import { getTestServer } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   pressButton,
   pressControl,
   pressTab,
-  restartApp,
   signOutFromHome,
   submitSignInForm,
-} from '../../../../tests/support/renderApp';
-import { getTestServer } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 
 let program;
 let proxy;

@@ -4,8 +4,9 @@ import {
   assignEvaluation,
   createEvaluationProgram,
 } from '../../../../tests/support/evaluationFixtures';
-import { enterText, pressButton, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { enterText, pressButton } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 test('a queued evaluation draft opens from the sync screen', async () => {

@@ -7,8 +7,9 @@ import {
 } from '../../../../tests/support/evaluationFixtures';
 import { createLogProgram, logProcedure } from '../../../../tests/support/logFixtures';
 import { startThread } from '../../../../tests/support/messageFixtures';
-import { pressButton, pressControl, renderApp } from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram, createTraineeProgram } from '../../../../tests/support/testProgram';
+import { pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 test.each([

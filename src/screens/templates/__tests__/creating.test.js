@@ -1,13 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createSubcompetency } from '../../../../tests/support/assessmentFixtures';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { renderApp } from '../../../../tests/support/renderApp';
 import { createTestProgram } from '../../../../tests/support/testProgram';
+import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { STARTER_TEMPLATES } from '../../../i18n/starterTemplates';
 

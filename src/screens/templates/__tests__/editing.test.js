@@ -5,14 +5,14 @@ import {
   assignEvaluation,
   createEvaluationProgram,
 } from '../../../../tests/support/evaluationFixtures';
+import { renderApp } from '../../../../tests/support/renderApp';
+import { createTestProgram } from '../../../../tests/support/testProgram';
 import {
   confirmDialog,
   enterText,
   pressButton,
   pressControl,
-  renderApp,
-} from '../../../../tests/support/renderApp';
-import { createTestProgram } from '../../../../tests/support/testProgram';
+} from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
 /** Opens a stored template on `route`. By default it asks "Punctual?", "Prepared?" and "Kind?". */

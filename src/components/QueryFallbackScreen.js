@@ -1,14 +1,14 @@
-import { QueryPlaceholder } from './QueryView';
+import { QueryFallback } from './QueryView';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
 import { Skeleton } from './Skeleton';
 
 /** The loading, offline or error state of a screen whose `query` has no data yet. */
-export function PlaceholderScreen({ query, ...screenProps }) {
+export function QueryFallbackScreen({ query, ...screenProps }) {
   return (
     <Screen {...screenProps}>
       <ScrollBody>
-        <QueryPlaceholder query={query} skeleton={<Skeleton shape="cards" />} />
+        <QueryFallback query={query} skeleton={<Skeleton shape="cards" />} />
       </ScrollBody>
     </Screen>
   );
