@@ -1,4 +1,4 @@
-import { definePagedQuery, defineQuery } from './queryDefinitions';
+import { definePagedQuery, defineQuery, flattenPages } from './queryDefinitions';
 import { RESOURCES } from '../constants/resources';
 
 const RESOURCES_BY_TASK_TYPE = {
@@ -36,7 +36,8 @@ export function getTasksQuery({ type, status = 'open' } = {}) {
 export async function prefetchOpenTasks(queryClient, type) {
   const query = getTasksQuery({ type });
   await queryClient.prefetchInfiniteQuery(query);
-  return queryClient.getQueryData(query.queryKey)?.pages.flatMap((page) => page.items) ?? [];
+  const data = queryClient.getQueryData(query.queryKey);
+  return data ? flattenPages(data) : [];
 }
 
 /** Data: {@link import('./apiTypes').AdminOverview} */

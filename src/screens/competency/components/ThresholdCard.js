@@ -5,7 +5,7 @@ import { Card, Inset } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { RADIUS, SPACE } from '../../../constants/designTokens';
-import { useDesignTokens } from '../../../hooks/useDesignTokens';
+import { useTintStyle } from '../../../hooks/useTintStyle';
 import { competencyStrings } from '../../../i18n/competency';
 import { logStrings } from '../../../i18n/logs';
 
@@ -27,12 +27,12 @@ function describeOutcome({ requiredCount, verifiedCountsByRole: { performed }, i
 }
 
 export function ThresholdCard({ report }) {
-  const { tones } = useDesignTokens();
   const { tone, icon, title, message } = describeOutcome(report);
+  const tintStyle = useTintStyle(tone);
 
   return (
     <Card>
-      <Row accessible gap="md" style={[styles.outcome, { backgroundColor: tones[tone].tint }]}>
+      <Row accessible gap="md" style={[styles.outcome, tintStyle]}>
         <Icon name={icon} size={42} color={tone} />
         <Column gap="none" fill>
           <AppText variant="stackTitle" color={tone}>

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
 import { RADIUS, SPACE } from '../../../constants/designTokens';
-import { useDesignTokens } from '../../../hooks/useDesignTokens';
+import { useTintStyle } from '../../../hooks/useTintStyle';
 
 /** The month and day of `date`, as the leading element of a row. */
 export function DateTile({ date, tone = 'neutral' }) {
-  const { tones } = useDesignTokens();
+  const tintStyle = useTintStyle(tone);
 
   return (
-    <Column gap="none" align="center" style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+    <Column gap="none" align="center" style={[styles.tile, tintStyle]}>
       <AppText variant="badge" color={tone}>
         {dayjs(date).format('MMM')}
       </AppText>

@@ -3,7 +3,7 @@ import { Card, Inset } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { QuestionHeading } from '../../../components/questions/QuestionHeading';
-import { useDesignTokens } from '../../../hooks/useDesignTokens';
+import { useTintStyle } from '../../../hooks/useTintStyle';
 import { questionStrings } from '../../../i18n/questions';
 import { quizStrings } from '../../../i18n/quizzes';
 import { joinDetails } from '../../../utils/text';
@@ -29,11 +29,11 @@ export function ScoredAnswerCard({ question, index, answer, answerLabel }) {
 }
 
 function MarkedOption({ label, text, isCorrect }) {
-  const { tones } = useDesignTokens();
   const tone = isCorrect ? 'success' : 'danger';
+  const tintStyle = useTintStyle(tone);
 
   return (
-    <Inset style={{ backgroundColor: tones[tone].tint }}>
+    <Inset style={tintStyle}>
       <Row align="flex-start">
         <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={tone} />
         <Column gap="none" fill>
