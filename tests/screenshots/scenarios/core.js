@@ -11,6 +11,7 @@ async function submitWrongPassword(page) {
 module.exports = [
   { name: 'sign-in', route: 'SignIn' },
   { name: 'sign-in-invalid', route: 'SignIn', prepare: (page) => tapButton(page, 'Sign in') },
+  { name: 'sign-in-offline', route: 'SignIn', prepare: (page) => page.context().setOffline(true) },
   { name: 'sign-in-refused', route: 'SignIn', prepare: submitWrongPassword },
   {
     name: 'setup-code-invalid',
