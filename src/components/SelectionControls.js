@@ -15,7 +15,12 @@ export function SelectionToggle({ selection }) {
 export function SelectionFooter({ selection, ...buttonProps }) {
   return (
     <Row wrap>
-      <Button variant="outlined" label={commonStrings.selectAll} onPress={selection.selectAll} />
+      <Button
+        fill
+        variant="outlined"
+        label={commonStrings.selectAll}
+        onPress={selection.selectAll}
+      />
       <Button fill disabled={selection.selectedItems.length === 0} {...buttonProps} />
     </Row>
   );

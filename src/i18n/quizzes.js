@@ -6,7 +6,7 @@ export const quizStrings = {
   submit: 'Submit',
   confirmTitle: 'Submit your answers?',
   confirmMessage: 'You can’t change them afterwards.',
-  submissionNeedsConnection: 'You can answer now. Submitting needs a connection.',
+  submissionNeedsConnection: 'Submitting needs a connection',
   cancelSubmission: 'Not yet',
   submitted: 'Quiz submitted',
 

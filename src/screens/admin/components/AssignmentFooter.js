@@ -12,6 +12,7 @@ export function AssignmentFooter({ type, canRemind, assignLabel, onAssign }) {
       {canRemind && (
         <SendReminderButton
           type={type}
+          fill={isCompact}
           variant="outlined"
           icon={!isCompact && 'notifications-outline'}
         />

@@ -57,12 +57,12 @@ export function EvaluationDetail({ evaluation, query }) {
     }
     if (!canReview) return null;
     if (isUnfinished(evaluation)) return <DueDateButton evaluation={evaluation} />;
-    if (isAwaitingSignature(evaluation)) return <ReturnButton fill evaluationId={id} />;
+    if (isAwaitingSignature(evaluation)) return <ReturnButton evaluationId={id} />;
     if (!canBeAcknowledged(evaluation)) return null;
 
     return (
       <Row gap="md" wrap>
-        {status === 'submitted' && <ReturnButton evaluationId={id} />}
+        {status === 'submitted' && <ReturnButton hasShortLabel evaluationId={id} />}
         <AcknowledgeButton evaluationId={id} />
       </Row>
     );

@@ -35,17 +35,17 @@ export function AcknowledgeButton({ evaluationId }) {
   );
 }
 
-export function ReturnButton({ evaluationId, fill }) {
+export function ReturnButton({ evaluationId, hasShortLabel = false }) {
   const { title } = reviewStrings.return;
 
   return (
     <ReviewCommentAction evaluationId={evaluationId} action="return">
       {(openSheet) => (
         <Button
-          fill={fill}
+          fill
           variant="outlined"
           aria-label={title}
-          label={fill ? title : reviewStrings.returnShortLabel}
+          label={hasShortLabel ? reviewStrings.returnShortLabel : title}
           onPress={openSheet}
         />
       )}

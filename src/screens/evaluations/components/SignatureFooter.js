@@ -26,6 +26,7 @@ export function SignatureFooter({ evaluation: { id, revision } }) {
       </Footnote>
       <Row gap="md" wrap>
         <Button
+          fill
           variant="outlined"
           label={evaluationStrings.signWithComment}
           onPress={() => setIsSheetOpen(true)}

@@ -103,6 +103,7 @@ export function TemplateEditor({ templateId, defaultValues }) {
       footer={
         <Row gap="md" wrap>
           <Button
+            fill
             variant="outlined"
             icon="add"
             label={templateStrings.addQuestion}
