@@ -10,6 +10,8 @@ import { useFontScale } from '../hooks/useFontScale';
 
 // One long word of a title, at the default text size.
 const MIN_TEXT_WIDTH = 104;
+// Above this, a long word needs the width of the decorative icon.
+const MAX_ICON_FONT_SCALE = 1.7;
 
 /**
  * `leading` replaces the icon tile and `trailing` the chevron; `children` go under the subtitle.
@@ -30,6 +32,7 @@ export function ListRow({
   ...touchableProps
 }) {
   const fontScale = useFontScale();
+  const hasIcon = Boolean(icon) && fontScale <= MAX_ICON_FONT_SCALE;
   const isCheckable = isChecked !== undefined;
 
   const text = (
@@ -53,7 +56,7 @@ export function ListRow({
 
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (hasIcon && <IconTile icon={icon} tone={tone} />)}
       {trailing ? (
         <Row gap="none" wrap fill style={styles.textAndTrailing}>
           {text}

@@ -1,6 +1,7 @@
 export const questionStrings = {
   yesNo: { yes: 'Yes', no: 'No' },
   namedLevels: { below_level_1: 'Below level 1', not_assessable: 'Not yet assessable' },
+  scaleEnds: ['Lowest', 'Highest'],
   optional: 'Optional',
   textPlaceholder: 'Write your answer',
   missingAnswer: 'Answer this question to submit',

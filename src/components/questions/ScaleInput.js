@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { questionStrings } from '../../i18n/questions';
 import { getMaxRating } from '../../utils/answers';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
@@ -16,7 +17,11 @@ export function ScaleInput({ question, value, onChange }) {
   return (
     <Column gap="sm">
       <ChoiceGroup isFilled options={options} value={value} onChange={onChange} />
-      {question.options && <ScaleCaption labels={question.options} value={value} />}
+      {question.options ? (
+        <ScaleCaption labels={question.options} value={value} />
+      ) : (
+        <ScaleCaption labels={questionStrings.scaleEnds} />
+      )}
     </Column>
   );
 }

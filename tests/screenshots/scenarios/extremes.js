@@ -20,6 +20,13 @@ function rewriteResponse(page, urlPattern, getChangedFields) {
   });
 }
 
+/** Restarts the app first, because it has already prefetched the list's original response. */
+async function openFromAdminTab(page, linkName) {
+  await page.reload();
+  await tapControl(page, 'tab', 'Admin');
+  await tapButton(page, linkName);
+}
+
 async function submitLongForm(page) {
   await rewriteResponse(page, /\/evaluations\//, (evaluation) => {
     const questions = repeatItems(evaluation.questions.slice(0, 1), 60);
@@ -43,7 +50,7 @@ async function openInboxOfOne(page) {
   await rewriteResponse(page, /\/admin\/evaluations\?/, ({ items }) => ({
     items: repeatItems(items, 1, { title: LONG_TITLE, subjectName: LONG_NAME }),
   }));
-  await openRoute(page, 'DirectorInbox');
+  await openFromAdminTab(page, /^PD inbox/);
   await page.getByText(LONG_NAME).waitFor();
 }
 
@@ -78,7 +85,7 @@ async function openLargeQuizResults(page) {
       },
     ],
   }));
-  await openRoute(page, 'QuizResults');
+  await openFromAdminTab(page, /^Quiz assignments/);
   await page.getByText(LONG_TITLE).waitFor();
 }
 
