@@ -51,15 +51,14 @@ async fn fetch_procedure_logs(
 ) -> sqlx::Result<Batch<SortKey>> {
     let (after_date, after_created_at, after_id) = after_key.unwrap_or_default();
     sqlx::query!(
-        r#"SELECT log.id, date, log.created_at, procedure_types.name, role::text AS "role!",
+        r#"SELECT id, date, created_at, procedure_type_id, role::text AS "role!",
                   verified_role::text, age_band::text, notes, status::text AS "status!",
                   reviewed_at, rejection_reason,
                   supervisor_id, reviewed_by
-           FROM procedure_logs AS log
-           JOIN procedure_types ON procedure_types.id = procedure_type_id
+           FROM procedure_logs
            WHERE user_id = $1 AND daterange($2, $3, '[]') @> date
-             AND (date, log.created_at, log.id) > ($4, $5, $6)
-           ORDER BY date, log.created_at, log.id
+             AND (date, created_at, id) > ($4, $5, $6)
+           ORDER BY date, created_at, id
            LIMIT $7"#,
         member.id,
         scope.start_date,
@@ -73,7 +72,7 @@ async fn fetch_procedure_logs(
         let cells = vec![
             member.display_name.clone(),
             log.date.to_string(),
-            log.name,
+            scope.get_name(log.procedure_type_id),
             format_label(&log.role),
             format_label(&log.verified_role.unwrap_or_default()),
             scope.get_name(log.supervisor_id),

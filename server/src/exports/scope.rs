@@ -1,15 +1,15 @@
 //! Whose records an export holds, and from which dates.
 
-use std::collections::HashMap;
-
 use chrono::NaiveDate;
 use chrono_tz::Tz;
+use rustc_hash::FxHashMap;
 use uuid::Uuid;
 
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Pool;
 use crate::date_ranges::{DateRangeQuery, TimeBounds};
 use crate::error::ApiResult;
+use crate::logs::list_names;
 
 pub struct ExportScope {
     pub pool: Pool,
@@ -24,8 +24,8 @@ pub struct ExportScope {
     pub end_date: Option<NaiveDate>,
     /// The same dates as instants.
     pub bounds: TimeBounds,
-    /// Of everyone in the institution. A lookup in SQL for each row would double an export's time.
-    display_names: HashMap<Uuid, String>,
+    /// Of people and procedure types. A lookup in SQL for each row would double an export's time.
+    names_by_id: FxHashMap<Uuid, String>,
 }
 
 pub struct Member {
@@ -48,7 +48,7 @@ impl ExportScope {
             start_date: range.from,
             end_date: range.to,
             bounds: range.parse(caller.time_zone)?,
-            display_names: load_display_names(pool, caller.institution_id).await?,
+            names_by_id: list_names(pool, caller.institution_id).await?,
         })
     }
 
@@ -64,8 +64,8 @@ impl ExportScope {
     }
 
     /// `None` gives an empty cell.
-    pub fn get_name(&self, user_id: impl Into<Option<Uuid>>) -> String {
-        user_id.into().and_then(|id| self.display_names.get(&id)).cloned().unwrap_or_default()
+    pub fn get_name(&self, id: impl Into<Option<Uuid>>) -> String {
+        id.into().and_then(|id| self.names_by_id.get(&id)).cloned().unwrap_or_default()
     }
 
     /// By name, deactivated people included.
@@ -83,20 +83,4 @@ impl ExportScope {
         .fetch_all(&self.pool)
         .await
     }
-}
-
-async fn load_display_names(
-    pool: &Pool,
-    institution_id: Uuid,
-) -> sqlx::Result<HashMap<Uuid, String>> {
-    let entries = sqlx::query!(
-        "SELECT id, display_name
-         FROM users
-         WHERE institution_id = $1",
-        institution_id
-    )
-    .map(|row| (row.id, row.display_name))
-    .fetch_all(pool)
-    .await?;
-    Ok(HashMap::from_iter(entries))
 }

@@ -14,7 +14,7 @@ mod review;
 mod rules;
 
 pub use models::{AgeBand, CareSetting, ProcedureRole};
-pub use names::NameCache;
+pub use names::{NameCache, list_names};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -105,7 +105,8 @@ impl NameCache {
     }
 }
 
-async fn list_names(
+/// Returns the names of the institution's people and procedure types, by id.
+pub async fn list_names(
     executor: impl PgExecutor<'_>,
     institution_id: Uuid,
 ) -> sqlx::Result<FxHashMap<Uuid, String>> {

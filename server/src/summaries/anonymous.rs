@@ -75,12 +75,13 @@ pub async fn load_anonymous_summaries(
            FROM evaluations
            JOIN pooled_answers AS pooled ON pooled.evaluation_id = evaluations.id
            JOIN templates ON templates.id = evaluations.template_id
-           WHERE evaluations.subject_id = $1 AND evaluations.is_anonymous AND NOT EXISTS (
-               SELECT FROM pooled_answers AS sibling
-               JOIN evaluations AS withdrawn ON withdrawn.id = sibling.evaluation_id
-               WHERE sibling.batch_id = pooled.batch_id AND withdrawn.subject_id = $1
-                 AND withdrawn.status IN ('declined', 'voided')
-           )"#,
+           WHERE evaluations.subject_id = $1 AND evaluations.is_anonymous
+             AND pooled.batch_id NOT IN (
+                 SELECT batch_id
+                 FROM pooled_answers
+                 JOIN evaluations AS withdrawn ON withdrawn.id = evaluation_id
+                 WHERE withdrawn.subject_id = $1 AND withdrawn.status IN ('declined', 'voided')
+             )"#,
         subject_id
     )
     .fetch_all(pool)
