@@ -1,4 +1,7 @@
+import { noop } from '@tanstack/react-query';
+
 import { AssignQuizScreen } from './AssignQuizScreen';
+import { ensureDraftLoaded, getDraftStorageKey } from './quizDraft';
 import { QuizHistoryScreen } from './QuizHistoryScreen';
 import { QuizResultDetailScreen } from './QuizResultDetailScreen';
 import { QuizResultsScreen } from './QuizResultsScreen';
@@ -19,11 +22,14 @@ export const quizzesFeature = {
     { name: ROUTE_NAMES.assignQuiz, component: AssignQuizScreen, requiredRole },
   ],
 
-  async prefetchData({ queryClient }) {
+  async prefetchData({ adapters, queryClient }, user) {
     for (const task of await prefetchOpenTasks(queryClient, 'quiz')) {
       // An unsubmitted attempt never changes, so a cached one is current.
       const query = getQuizAttemptQuery(task.id);
       if (!queryClient.getQueryData(query.queryKey)) queryClient.prefetchQuery(query);
+      ensureDraftLoaded({ adapters, queryClient }, getDraftStorageKey(user.id, task.id)).catch(
+        noop,
+      );
     }
   },
 };

@@ -77,6 +77,12 @@ test('a quiz that was never opened opens offline', async () => {
   expect(await screen.findByText('1. What does pH 7.2 show?')).toBeOnTheScreen();
 });
 
+test('a prefetched quiz opens without a skeleton', () => {
+  openQuiz();
+
+  expect(screen.getByText('1. What does pH 7.2 show?')).toBeOnTheScreen();
+});
+
 test('an offline quiz says that submitting needs a connection', async () => {
   app.device.networkMonitor.setConnected(false);
 

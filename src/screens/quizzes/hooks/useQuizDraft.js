@@ -5,41 +5,22 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { StorageError } from '../../../services/errors';
-import { STORAGE_AREAS, getUserStorageKey } from '../../../utils/storageKeys';
-
-async function loadAnswers({ keyValueStore, crashReporter }, storageKey) {
-  try {
-    return JSON.parse(await keyValueStore.getItem(storageKey)) ?? {};
-  } catch (error) {
-    crashReporter.recordError(error);
-    return {};
-  }
-}
+import { ensureDraftLoaded, getDraftStorageKey } from '../quizDraft';
 
 /**
  * Holds the answers to an attempt, and keeps them on the phone until `isSubmitted`. `answers` is
- * undefined while the stored ones load; on a revisit they come from the query cache at once.
+ * undefined while the stored ones load; after a prefetch or a visit they are there at once.
  * `setAnswer` keeps one identity, for the memoized question cards.
  */
 export function useQuizDraft(attemptId, isSubmitted) {
   const { adapters, queryClient } = useServices();
   const { keyValueStore, crashReporter } = adapters;
   const { showError } = useFeedback();
-  const storageKey = getUserStorageKey(
-    STORAGE_AREAS.draft,
-    useSession().user.id,
-    `quiz:${attemptId}`,
-  );
+  const storageKey = getDraftStorageKey(useSession().user.id, attemptId);
   const [answers, setAnswers] = useState(() => queryClient.getQueryData([storageKey]));
 
   useEffect(() => {
-    queryClient
-      .ensureQueryData({
-        queryKey: [storageKey],
-        queryFn: () => loadAnswers(adapters, storageKey),
-        gcTime: Infinity,
-      })
-      .then(setAnswers, noop);
+    ensureDraftLoaded({ adapters, queryClient }, storageKey).then(setAnswers, noop);
   }, [adapters, queryClient, storageKey]);
 
   useEffect(() => {
