@@ -4,11 +4,14 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { SPACE } from '../constants/designTokens';
+import { useFontScale } from '../hooks/useFontScale';
 
 /** `action` is an optional `{ label, onPress }`. `isMinor` gives the small uppercase style. */
 export function SectionHeader({ title, action, isMinor = false }) {
+  const hasLargeText = useFontScale() > 1;
+
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row justify="space-between" wrap={hasLargeText} style={styles.header}>
       <AppText
         role="heading"
         variant={isMinor ? 'overline' : 'section'}
