@@ -1,5 +1,8 @@
 //! Keyset paging. A cursor is the sort key of the previous page's last item.
 
+use actix_web::body::BoxBody;
+use actix_web::http::header::ContentType;
+use actix_web::{HttpRequest, HttpResponse, Responder};
 use base64::Engine;
 use base64::prelude::BASE64_URL_SAFE_NO_PAD;
 use chrono::{DateTime, Utc};
@@ -96,6 +99,18 @@ impl<T> Page<T> {
 
     pub fn with_items<Item>(self, items: Vec<Item>) -> Page<Item> {
         Page { items, next_cursor: self.next_cursor }
+    }
+}
+
+/// Pages are the largest JSON responses, and sonic-rs encodes them faster than Actix's `Json`.
+impl<T: Serialize> Responder for Page<T> {
+    type Body = BoxBody;
+
+    fn respond_to(self, _: &HttpRequest) -> HttpResponse {
+        match sonic_rs::to_vec(&self) {
+            Ok(body) => HttpResponse::Ok().content_type(ContentType::json()).body(body),
+            Err(error) => HttpResponse::from_error(ApiError::internal(error)),
+        }
     }
 }
 

@@ -42,7 +42,7 @@ async fn list_managed_conferences(
     database: Data<Database>,
     filter: Query<ConferencePeriodQuery>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<ManagedConference>>> {
+) -> ApiResult<Page<ManagedConference>> {
     let page = page.parse()?;
     let (pool, program_id) = (&database.pool, admin.program_id);
     let sort_keys = match filter.period {
@@ -59,7 +59,7 @@ async fn list_managed_conferences(
     let ids = page.build_id_page(sort_keys);
     let mut connection = pool.acquire().await?;
     let items = queries::find_managed_conferences(&mut connection, &admin, &ids.items).await?;
-    Ok(Json(ids.with_items(items)))
+    Ok(ids.with_items(items))
 }
 
 /// Creates a conference, or with `repeatUntil` a weekly series, and returns the first.

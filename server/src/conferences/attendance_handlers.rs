@@ -1,6 +1,6 @@
 //! Attendance history, and attendance that administrators record for others.
 
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Path, Query};
 use actix_web::{HttpResponse, delete, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
@@ -36,7 +36,7 @@ async fn list_attendance_history(
     database: Data<Database>,
     attendee: Query<AttendeeQuery>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Attendance>>> {
+) -> ApiResult<Page<Attendance>> {
     let (pool, page) = (&database.pool, page.parse()?);
     let owner = authorize_record_owner(pool, &user, attendee.user_id.unwrap_or(user.id)).await?;
 
@@ -56,7 +56,7 @@ async fn list_conference_attendance(
     database: Data<Database>,
     id: Path<Uuid>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Attendance>>> {
+) -> ApiResult<Page<Attendance>> {
     let (pool, page) = (&database.pool, page.parse()?);
     let conference = queries::load_conference(pool, &admin, *id).await?;
     if conference.program_id != admin.program_id {
@@ -79,7 +79,7 @@ async fn record_attendance_for_others(
     database: Data<Database>,
     id: Path<Uuid>,
     request: ValidJson<RecordAttendanceRequest>,
-) -> ApiResult<Json<Page<Attendance>>> {
+) -> ApiResult<Page<Attendance>> {
     let mut transaction = database.begin().await?;
     let conference = queries::lock_conference(&mut transaction, &admin, *id).await?;
     rules::validate_not_cancelled(&conference)?;
@@ -131,7 +131,7 @@ fn validate_other_people(admin: &AdminUser, user_ids: &[Uuid]) -> ApiResult<()> 
     Ok(())
 }
 
-async fn load_page(pool: &Pool, ids: Page<Uuid>) -> ApiResult<Json<Page<Attendance>>> {
+async fn load_page(pool: &Pool, ids: Page<Uuid>) -> ApiResult<Page<Attendance>> {
     let items = attendance::load_records(pool, &ids.items).await?;
-    Ok(Json(ids.with_items(items)))
+    Ok(ids.with_items(items))
 }

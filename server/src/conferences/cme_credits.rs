@@ -1,7 +1,7 @@
 //! The CME history, read from the `cme_credits` view.
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -55,7 +55,7 @@ async fn list_cme_credits(
     database: Data<Database>,
     attendee: Query<AttendeeQuery>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<CmeCredit>>> {
+) -> ApiResult<Page<CmeCredit>> {
     let (pool, page) = (&database.pool, page.parse::<InstantKey>()?);
     let owner = authorize_record_owner(pool, &user, attendee.user_id.unwrap_or(user.id)).await?;
 
@@ -76,7 +76,7 @@ async fn list_cme_credits(
     )
     .fetch_all(pool)
     .await?;
-    Ok(Json(page.build_page(credits, |credit| (credit.start, credit.conference_id))))
+    Ok(page.build_page(credits, |credit| (credit.start, credit.conference_id)))
 }
 
 /// Lists a person's CME hours per calendar year, latest first.
@@ -90,7 +90,7 @@ async fn list_cme_totals(
     user: CurrentUser,
     database: Data<Database>,
     attendee: Query<AttendeeQuery>,
-) -> ApiResult<Json<Page<CmeYearTotal>>> {
+) -> ApiResult<Page<CmeYearTotal>> {
     let pool = &database.pool;
     let owner = authorize_record_owner(pool, &user, attendee.user_id.unwrap_or(user.id)).await?;
 
@@ -107,5 +107,5 @@ async fn list_cme_totals(
     )
     .fetch_all(pool)
     .await?;
-    Ok(Json(Page::from(totals)))
+    Ok(Page::from(totals))
 }

@@ -29,7 +29,7 @@ async fn list_upcoming_conferences(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Conference>>> {
+) -> ApiResult<Page<Conference>> {
     let page = page.parse()?;
     let min_end = Utc::now() - RECENT_DURATION;
     let sort_keys =
@@ -37,7 +37,7 @@ async fn list_upcoming_conferences(
 
     let ids = page.build_id_page(sort_keys);
     let items = queries::find_conferences(&database.pool, &user, &ids.items).await?;
-    Ok(Json(ids.with_items(items)))
+    Ok(ids.with_items(items))
 }
 
 /// Returns a conference of the caller's institution.

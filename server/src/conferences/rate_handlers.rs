@@ -1,5 +1,5 @@
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use uuid::Uuid;
@@ -31,7 +31,7 @@ pub async fn list_attendance_rates(
     dates: Query<DateRangeQuery>,
     filter: Query<AttendanceRateFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<AttendanceRate>>> {
+) -> ApiResult<Page<AttendanceRate>> {
     let bounds = dates.parse(admin.time_zone)?;
     let page = page.parse::<(String, Uuid)>()?;
 
@@ -57,5 +57,5 @@ pub async fn list_attendance_rates(
 
     let rates =
         load_attendance_rates(&mut connection, admin.program_id, &member_ids, bounds).await?;
-    Ok(Json(page.build_page(rates, |rate| (rate.display_name.clone(), rate.user_id))))
+    Ok(page.build_page(rates, |rate| (rate.display_name.clone(), rate.user_id)))
 }

@@ -4,7 +4,7 @@ use actix_files::NamedFile;
 use actix_web::http::header::{
     CONTENT_RANGE, Charset, ContentDisposition, DispositionParam, DispositionType, ExtendedValue,
 };
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Path, Query};
 use actix_web::{HttpRequest, HttpResponse, get};
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -48,11 +48,11 @@ async fn list_portfolio_documents(
     database: Data<Database>,
     filter: Query<PortfolioFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Document>>> {
+) -> ApiResult<Page<Document>> {
     let owner_id = filter.user_id.unwrap_or(user.id);
     authorize_record_owner(&database.pool, &user, owner_id).await?;
 
-    Ok(Json(queries::list_portfolio(&database.pool, owner_id, &page.parse()?).await?))
+    Ok(queries::list_portfolio(&database.pool, owner_id, &page.parse()?).await?)
 }
 
 /// Lists a conference's handouts in upload order.
@@ -67,10 +67,10 @@ async fn list_conference_handouts(
     database: Data<Database>,
     id: Path<Uuid>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Document>>> {
+) -> ApiResult<Page<Document>> {
     queries::load_conference_program_id(&database.pool, &user, *id).await?;
 
-    Ok(Json(queries::list_handouts(&database.pool, *id, &page.parse()?).await?))
+    Ok(queries::list_handouts(&database.pool, *id, &page.parse()?).await?)
 }
 
 /// Lists the handouts of each of the program's conferences from a day ago to a week ahead.
@@ -84,9 +84,9 @@ async fn list_upcoming_handouts(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<ConferenceHandouts>>> {
+) -> ApiResult<Page<ConferenceHandouts>> {
     let page = page.parse()?;
-    Ok(Json(queries::list_upcoming_handouts(&database.pool, user.program_id, &page).await?))
+    Ok(queries::list_upcoming_handouts(&database.pool, user.program_id, &page).await?)
 }
 
 /// Sends a document's content, with the type that was verified at upload.

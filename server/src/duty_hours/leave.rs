@@ -64,10 +64,10 @@ async fn list_leave_periods(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<LeavePeriod>>> {
+) -> ApiResult<Page<LeavePeriod>> {
     let page = page.parse()?;
     let periods = list_own_periods(&database.pool, user.id, &page).await?;
-    Ok(Json(page.build_page(periods, |period| (period.start_date, period.id))))
+    Ok(page.build_page(periods, |period| (period.start_date, period.id)))
 }
 
 /// Returns a leave period to its owner or their administrator.

@@ -1,5 +1,5 @@
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -40,10 +40,10 @@ async fn list_trainees_without_hours(
     admin: AdminUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<TraineeWithoutHours>>> {
+) -> ApiResult<Page<TraineeWithoutHours>> {
     let page = page.parse()?;
     let trainees = find_trainees(&database.pool, &admin, &page).await?;
-    Ok(Json(page.build_page(trainees, |trainee| (trainee.display_name.clone(), trainee.id))))
+    Ok(page.build_page(trainees, |trainee| (trainee.display_name.clone(), trainee.id)))
 }
 
 async fn find_trainees(

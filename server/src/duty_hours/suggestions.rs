@@ -1,6 +1,6 @@
 //! Suggested hours: a trainee's past scheduled shifts that have no duty entry.
 
-use actix_web::web::{Data, Json, Path};
+use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, delete, get, put};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
@@ -44,13 +44,13 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 async fn list_duty_suggestions(
     user: CurrentUser,
     database: Data<Database>,
-) -> ApiResult<Json<Page<DutySuggestion>>> {
+) -> ApiResult<Page<DutySuggestion>> {
     if !user.has_role(Role::Trainee) {
-        return Ok(Json(Page::from(Vec::new())));
+        return Ok(Page::from(Vec::new()));
     }
 
     let shifts = list_unlogged_shifts(&database.pool, &user).await?;
-    Ok(Json(Page::from(trim_to_valid_entries(shifts))))
+    Ok(Page::from(trim_to_valid_entries(shifts)))
 }
 
 /// Stops suggesting a scheduled shift.

@@ -41,10 +41,8 @@ async fn list_program_evaluations(
     database: Data<Database>,
     filter: Query<ProgramEvaluationFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<EvaluationSummary>>> {
-    Ok(Json(
-        lists::list_program_evaluations(&database.pool, &admin, &filter, &page.parse()?).await?,
-    ))
+) -> ApiResult<Page<EvaluationSummary>> {
+    Ok(lists::list_program_evaluations(&database.pool, &admin, &filter, &page.parse()?).await?)
 }
 
 /// Assigns one evaluation per evaluator. Repeating the request creates no duplicates.
@@ -58,7 +56,7 @@ async fn assign_evaluations(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<AssignEvaluationsRequest>,
-) -> ApiResult<Json<Page<EvaluationSummary>>> {
+) -> ApiResult<Page<EvaluationSummary>> {
     let pool = &database.pool;
     let template =
         resolve_template(pool, admin.program_id, "templateId", request.template_id).await?;
@@ -84,7 +82,7 @@ async fn assign_evaluations(
     let mut transaction = database.begin().await?;
     let summaries = assign_as_admin(&mut transaction, &admin, &assignment, &evaluations).await?;
     transaction.commit().await?;
-    Ok(Json(Page::from(summaries)))
+    Ok(Page::from(summaries))
 }
 
 /// Changes the due date of an unfinished evaluation.

@@ -1,7 +1,7 @@
 //! The people whom the app suggests when someone gives or requests feedback.
 
 use actix_web::get;
-use actix_web::web::{Data, Json};
+use actix_web::web::Data;
 
 use crate::auth::CurrentUser;
 use crate::database::Database;
@@ -19,7 +19,7 @@ const MAX_CONTACT_COUNT: i64 = 6;
 pub async fn list_feedback_contacts(
     user: CurrentUser,
     database: Data<Database>,
-) -> ApiResult<Json<Page<Person>>> {
+) -> ApiResult<Page<Person>> {
     let contact_ids = sqlx::query_scalar!(
         "WITH shared_record AS (
              SELECT subject_id AS user_id, created_at
@@ -56,5 +56,5 @@ pub async fn list_feedback_contacts(
 
     let mut contacts = find_people(&database.pool, &user, &contact_ids).await?;
     contacts.sort_by_key(|contact| contact_ids.iter().position(|id| *id == contact.id));
-    Ok(Json(Page::from(contacts)))
+    Ok(Page::from(contacts))
 }

@@ -95,10 +95,10 @@ async fn list_feedback_requests(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<FeedbackRequest>>> {
+) -> ApiResult<Page<FeedbackRequest>> {
     let evaluations =
         lists::list_requested_evaluations(&database.pool, user.id, &page.parse()?).await?;
-    Ok(Json(evaluations.map(FeedbackRequest::from)))
+    Ok(evaluations.map(FeedbackRequest::from))
 }
 
 /// Asks someone in the institution to evaluate the calling trainee within 14 days.

@@ -32,8 +32,8 @@ async fn list_own_evaluations(
     database: Data<Database>,
     filter: Query<OwnEvaluationFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<EvaluationSummary>>> {
-    Ok(Json(lists::list_own_evaluations(&database.pool, &user, &filter, &page.parse()?).await?))
+) -> ApiResult<Page<EvaluationSummary>> {
+    Ok(lists::list_own_evaluations(&database.pool, &user, &filter, &page.parse()?).await?)
 }
 
 /// Returns an evaluation with its questions.

@@ -1,7 +1,7 @@
 //! The forms that the app offers when someone gives or requests feedback.
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
@@ -45,7 +45,7 @@ pub async fn list_on_demand_templates(
     database: Data<Database>,
     filter: Query<OnDemandTemplateFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<OnDemandTemplate>>> {
+) -> ApiResult<Page<OnDemandTemplate>> {
     let page = page.parse::<(String, Uuid)>()?;
     let (after_name, after_id) = page.cursor.clone().unwrap_or_default();
 
@@ -67,5 +67,5 @@ pub async fn list_on_demand_templates(
     )
     .fetch_all(&database.pool)
     .await?;
-    Ok(Json(page.build_page(templates, |template| (template.name.clone(), template.id))))
+    Ok(page.build_page(templates, |template| (template.name.clone(), template.id)))
 }

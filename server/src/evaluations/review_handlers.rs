@@ -37,7 +37,7 @@ async fn acknowledge_evaluations(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<AcknowledgeEvaluationsRequest>,
-) -> ApiResult<Json<Page<EvaluationSummary>>> {
+) -> ApiResult<Page<EvaluationSummary>> {
     let mut transaction = database.begin().await?;
     let evaluations = queries::lock_all_for_review(&mut transaction, &admin, &request.ids).await?;
     evaluations.iter().try_for_each(rules::validate_acknowledgement)?;
@@ -50,7 +50,7 @@ async fn acknowledge_evaluations(
 
     let summaries = queries::find_summaries(&mut *transaction, &admin, &request.ids).await?;
     transaction.commit().await?;
-    Ok(Json(Page::from(summaries)))
+    Ok(Page::from(summaries))
 }
 
 /// Acknowledges an evaluation that is signed, or submitted and needs no signature.

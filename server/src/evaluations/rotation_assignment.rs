@@ -3,7 +3,7 @@
 use std::collections::HashMap;
 
 use actix_web::post;
-use actix_web::web::{Data, Json};
+use actix_web::web::Data;
 use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use itertools::Itertools;
@@ -62,7 +62,7 @@ pub async fn assign_rotation_evaluations(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<RotationAssignmentRequest>,
-) -> ApiResult<Json<Page<EvaluationSummary>>> {
+) -> ApiResult<Page<EvaluationSummary>> {
     let RotationAssignmentRequest { rotation_id, end_date, template_id, due_at, pairs } = request.0;
     let program_id = admin.program_id;
     let pairs = pairs.into_iter().unique().collect_vec();
@@ -107,7 +107,7 @@ pub async fn assign_rotation_evaluations(
     let ids = pairs.iter().filter_map(|pair| ids_by_pair.get(pair).copied()).collect_vec();
     let summaries = queries::find_summaries(&mut *transaction, &admin, &ids).await?;
     transaction.commit().await?;
-    Ok(Json(Page::from(summaries)))
+    Ok(Page::from(summaries))
 }
 
 /// Returns the evaluation id of each pair that was assigned the template for `observed_on`.

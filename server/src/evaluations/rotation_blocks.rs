@@ -1,7 +1,7 @@
 //! The date ranges of a rotation for which an administrator can assign evaluations.
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use chrono::{NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -41,7 +41,7 @@ pub async fn list_rotation_blocks(
     admin: AdminUser,
     database: Data<Database>,
     filter: Query<RotationBlockFilter>,
-) -> ApiResult<Json<Page<RotationBlock>>> {
+) -> ApiResult<Page<RotationBlock>> {
     let blocks = sqlx::query_as!(
         RotationBlock,
         r#"SELECT start_date AS "start_date!", end_date AS "end_date!"
@@ -58,5 +58,5 @@ pub async fn list_rotation_blocks(
     )
     .fetch_all(&database.pool)
     .await?;
-    Ok(Json(Page::from(blocks)))
+    Ok(Page::from(blocks))
 }

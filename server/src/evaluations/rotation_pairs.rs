@@ -1,7 +1,7 @@
 //! Reads from the schedule who worked with whom on a rotation.
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use chrono::NaiveDate;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
@@ -68,7 +68,7 @@ pub async fn list_rotation_pairs(
     database: Data<Database>,
     filter: Query<RotationPairFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<RotationPair>>> {
+) -> ApiResult<Page<RotationPair>> {
     validate_request(&*filter)?;
     check_field("endDate", validate_date_order(filter.start_date, filter.end_date))?;
 
@@ -83,7 +83,7 @@ pub async fn list_rotation_pairs(
             pair.is_assigned = assigned_pairs.contains_key(&key);
         }
     }
-    Ok(Json(pairs))
+    Ok(pairs)
 }
 
 async fn find_pairs(

@@ -37,8 +37,8 @@ async fn list_learning_materials(
     admin: AdminUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<LearningMaterialSummary>>> {
-    Ok(Json(materials::list_materials(&database.pool, &admin, &page.parse()?).await?))
+) -> ApiResult<Page<LearningMaterialSummary>> {
+    Ok(materials::list_materials(&database.pool, &admin, &page.parse()?).await?)
 }
 
 /// Returns a learning material with each learner's progress.

@@ -1,7 +1,7 @@
 //! A person's procedure counts against their program's required counts.
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use serde::{Deserialize, Serialize};
 use sqlx::PgExecutor;
 use utoipa::{IntoParams, ToSchema};
@@ -59,18 +59,14 @@ async fn get_competency_reports(
     database: Data<Database>,
     filter: Query<CompetencyFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<CompetencyReport>>> {
+) -> ApiResult<Page<CompetencyReport>> {
     let page = page.parse()?;
     if find_people(&database.pool, &user, &[filter.user_id]).await?.is_empty() {
         return Err(ApiError::not_found("user", filter.user_id));
     }
 
     let reports = load_reports(&database.pool, &filter, &page).await?;
-    Ok(Json(
-        page.build_page(reports, |report| {
-            (report.procedure_type.clone(), report.procedure_type_id)
-        }),
-    ))
+    Ok(page.build_page(reports, |report| (report.procedure_type.clone(), report.procedure_type_id)))
 }
 
 /// Lists every report of `user_id`, by procedure name. The caller authorizes the access.

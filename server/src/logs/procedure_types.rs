@@ -64,7 +64,7 @@ async fn list_procedure_types(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<ProcedureType>>> {
+) -> ApiResult<Page<ProcedureType>> {
     let page = page.parse::<String>()?;
     let procedure_types = sqlx::query_as!(
         ProcedureType,
@@ -79,7 +79,7 @@ async fn list_procedure_types(
     )
     .fetch_all(&database.pool)
     .await?;
-    Ok(Json(page.build_page(procedure_types, |procedure_type| procedure_type.name.clone())))
+    Ok(page.build_page(procedure_types, |procedure_type| procedure_type.name.clone()))
 }
 
 /// Adds a procedure type to the program.

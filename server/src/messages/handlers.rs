@@ -66,11 +66,11 @@ async fn list_threads(
     database: Data<Database>,
     filter: Query<ThreadFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<ThreadSummary>>> {
+) -> ApiResult<Page<ThreadSummary>> {
     let page = page.parse()?;
     let is_unread_only = filter.is_unread_only.unwrap_or_default();
     let threads = queries::list_threads(&database.pool, user.id, is_unread_only, &page).await?;
-    Ok(Json(page.build_page(threads, |thread| (thread.last_sent_at, thread.id))))
+    Ok(page.build_page(threads, |thread| (thread.last_sent_at, thread.id)))
 }
 
 /// Returns a thread that the caller started or received.
@@ -93,13 +93,13 @@ async fn list_thread_messages(
     database: Data<Database>,
     id: Path<Uuid>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Message>>> {
+) -> ApiResult<Page<Message>> {
     let page = page.parse()?;
     let mut connection = database.pool.acquire().await?;
     let thread = queries::get_thread(&mut connection, &user, *id).await?;
     let messages =
         queries::list_messages(&mut *connection, user.id, thread.id, None, &page).await?;
-    Ok(Json(page.build_page(messages, |message| (message.sent_at, message.id))))
+    Ok(page.build_page(messages, |message| (message.sent_at, message.id)))
 }
 
 /// Sends a reply. That of a recipient goes to the thread's author only.

@@ -25,11 +25,11 @@ async fn list_subcompetencies(
     admin: AdminUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Subcompetency>>> {
+) -> ApiResult<Page<Subcompetency>> {
     let page = page.parse()?;
     let rows =
         subcompetencies::list_subcompetency_page(&database.pool, admin.program_id, &page).await?;
-    Ok(Json(page.build_page(rows, |subcompetency| subcompetency.sort_order)))
+    Ok(page.build_page(rows, |subcompetency| subcompetency.sort_order))
 }
 
 /// Creates a subcompetency.

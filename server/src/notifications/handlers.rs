@@ -31,10 +31,10 @@ async fn list_notifications(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Notification>>> {
+) -> ApiResult<Page<Notification>> {
     let page = page.parse()?;
     let notifications = queries::list_notifications(&database.pool, user.id, &page).await?;
-    Ok(Json(page.build_page(notifications, |item| (item.created_at, item.id))))
+    Ok(page.build_page(notifications, |item| (item.created_at, item.id)))
 }
 
 /// Counts the caller's unread notifications.

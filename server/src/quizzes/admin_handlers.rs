@@ -41,7 +41,7 @@ async fn assign_quiz(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<AssignQuizRequest>,
-) -> ApiResult<Json<Page<QuizAttemptSummary>>> {
+) -> ApiResult<Page<QuizAttemptSummary>> {
     let template =
         resolve_template(&database.pool, admin.program_id, "templateId", request.template_id)
             .await?;
@@ -56,7 +56,7 @@ async fn assign_quiz(
     let assigned_ids = queries::list_assigned_ids(&mut transaction, &request).await?;
     let attempts = queries::load_summaries(&mut *transaction, &assigned_ids).await?;
     transaction.commit().await?;
-    Ok(Json(Page::from(attempts)))
+    Ok(Page::from(attempts))
 }
 
 async fn notify_learners(transaction: &mut Transaction, attempt_ids: &[Uuid]) -> sqlx::Result<()> {
@@ -87,12 +87,12 @@ async fn list_program_quiz_attempts(
     database: Data<Database>,
     filter: Query<QuizAttemptFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<QuizAttemptSummary>>> {
+) -> ApiResult<Page<QuizAttemptSummary>> {
     let page = page.parse()?;
     let attempt_ids =
         results::list_program_attempt_ids(&database.pool, &admin, &filter, &page).await?;
     let attempts = queries::load_summaries(&database.pool, &attempt_ids).await?;
-    Ok(Json(page.build_page(attempts, |attempt| (attempt.user_name.clone(), attempt.id))))
+    Ok(page.build_page(attempts, |attempt| (attempt.user_name.clone(), attempt.id)))
 }
 
 /// Withdraws a quiz that its learner has not submitted.
@@ -125,12 +125,12 @@ async fn list_quiz_totals(
     admin: AdminUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<QuizTotals>>> {
+) -> ApiResult<Page<QuizTotals>> {
     let page = page.parse()?;
     let template_ids =
         results::list_quiz_template_ids(&database.pool, admin.program_id, &page).await?;
     let totals = results::load_totals(&database.pool, &admin, &template_ids).await?;
-    Ok(Json(page.build_page(totals, |quiz| (quiz.title.clone(), quiz.template_id))))
+    Ok(page.build_page(totals, |quiz| (quiz.title.clone(), quiz.template_id)))
 }
 
 /// Returns the totals of a quiz template, and how often each question was answered correctly.

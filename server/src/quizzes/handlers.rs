@@ -25,13 +25,13 @@ async fn list_own_quiz_attempts(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<QuizAttemptSummary>>> {
+) -> ApiResult<Page<QuizAttemptSummary>> {
     let page = page.parse()?;
     let attempt_ids = queries::list_own_ids(&database.pool, user.id, &page).await?;
     let attempts = queries::load_summaries(&database.pool, &attempt_ids).await?;
-    Ok(Json(page.build_page(attempts, |attempt| {
+    Ok(page.build_page(attempts, |attempt| {
         (attempt.submitted_at.is_none(), attempt.due_at, attempt.id)
-    })))
+    }))
 }
 
 /// Returns a quiz attempt to its learner or their administrator.

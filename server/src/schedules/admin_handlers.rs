@@ -42,7 +42,7 @@ async fn list_program_schedule_entries(
     dates: Query<DateRangeQuery>,
     filter: Query<ProgramScheduleFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<ProgramScheduleEntry>>> {
+) -> ApiResult<Page<ProgramScheduleEntry>> {
     let bounds = dates.parse(admin.time_zone)?;
     let page = page.parse()?;
 
@@ -50,7 +50,7 @@ async fn list_program_schedule_entries(
     let sort_keys = queries::list_sort_keys(pool, admin.program_id, &filter, bounds, &page).await?;
     let ids = page.build_id_page(sort_keys);
     let items = queries::find_entries(pool, admin.program_id, &ids.items).await?;
-    Ok(Json(ids.with_items(items)))
+    Ok(ids.with_items(items))
 }
 
 /// Creates one entry per person. Repeating the request creates no duplicates.
@@ -64,7 +64,7 @@ async fn create_schedule_entries(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<CreateScheduleEntriesRequest>,
-) -> ApiResult<Json<Page<ProgramScheduleEntry>>> {
+) -> ApiResult<Page<ProgramScheduleEntry>> {
     validate_request(&request.entry)?;
     resolve_people(&database.pool, &admin, "userIds", &request.user_ids).await?;
 
@@ -76,7 +76,7 @@ async fn create_schedule_entries(
     let entries = queries::find_entries(&mut *transaction, admin.program_id, &ids).await?;
 
     commit_change(transaction, &admin, Action::CreateScheduleEntry, &entries).await?;
-    Ok(Json(Page::from(entries)))
+    Ok(Page::from(entries))
 }
 
 /// Returns one of the program's entries.

@@ -1,7 +1,7 @@
 //! A user's own schedule: their entries, merged with the conferences of their program.
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
@@ -36,12 +36,12 @@ pub async fn list_own_schedule_entries(
     database: Data<Database>,
     dates: Query<DateRangeQuery>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<ScheduleEntry>>> {
+) -> ApiResult<Page<ScheduleEntry>> {
     let bounds = dates.parse(user.time_zone)?;
     let page = page.parse()?;
 
     let entries = list_entries(&database.pool, user.id, user.program_id, bounds, &page).await?;
-    Ok(Json(page.build_page(entries, |entry| (entry.start, entry.id))))
+    Ok(page.build_page(entries, |entry| (entry.start, entry.id)))
 }
 
 pub async fn load_today(connection: &mut PgConnection, user: &CurrentUser) -> sqlx::Result<Today> {

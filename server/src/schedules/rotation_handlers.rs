@@ -33,10 +33,10 @@ async fn list_rotations(
     admin: AdminUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<RotationSummary>>> {
+) -> ApiResult<Page<RotationSummary>> {
     let page = page.parse()?;
     let rows = rotations::list_rotations(&database.pool, admin.program_id, &page).await?;
-    Ok(Json(page.build_page(rows, |rotation| (rotation.name.clone(), rotation.id))))
+    Ok(page.build_page(rows, |rotation| (rotation.name.clone(), rotation.id)))
 }
 
 /// Adds a rotation to the program's list.

@@ -1,7 +1,7 @@
 //! What the subject of anonymous evaluations sees of them.
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use itertools::Itertools;
 use serde::Deserialize;
 use sqlx::types::Json as JsonColumn;
@@ -49,7 +49,7 @@ pub async fn list_anonymous_summaries(
     database: Data<Database>,
     filter: Query<AnonymousSummaryFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<TemplateResults>>> {
+) -> ApiResult<Page<TemplateResults>> {
     let page = page.parse::<(String, Uuid)>()?;
     let subject =
         authorize_record_owner(&database.pool, &user, filter.subject_id.unwrap_or(user.id)).await?;
@@ -59,7 +59,7 @@ pub async fn list_anonymous_summaries(
         .into_iter()
         .filter(|summary| Some(get_sort_key(summary)) > page.cursor)
         .collect();
-    Ok(Json(page.build_page(summaries, get_sort_key)))
+    Ok(page.build_page(summaries, get_sort_key))
 }
 
 /// A batch with a voided or declined evaluation is left out whole: without only that evaluation,

@@ -1,5 +1,5 @@
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 
 use super::models::{Task, TaskFilter, TaskStatus};
 use super::queries;
@@ -16,7 +16,7 @@ pub async fn list_tasks(
     database: Data<Database>,
     filter: Query<TaskFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Task>>> {
+) -> ApiResult<Page<Task>> {
     let page = page.parse()?;
     let pool = &database.pool;
 
@@ -28,5 +28,5 @@ pub async fn list_tasks(
             queries::list_completed_tasks(pool, user.id, filter.task_type, &page).await?
         }
     };
-    Ok(Json(page.build_page(tasks, |task| (task.completed_at.unwrap_or(task.due_at), task.id))))
+    Ok(page.build_page(tasks, |task| (task.completed_at.unwrap_or(task.due_at), task.id)))
 }

@@ -31,13 +31,13 @@ async fn list_templates(
     database: Data<Database>,
     filter: Query<TemplateFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<FormTemplate>>> {
+) -> ApiResult<Page<FormTemplate>> {
     let page = page.parse()?;
     let is_archived = filter.is_archived.unwrap_or(false);
     let template_ids =
         queries::list_template_ids(&database.pool, admin.program_id, is_archived, &page).await?;
     let templates = queries::find_templates(&database.pool, &template_ids).await?;
-    Ok(Json(page.build_page(templates, |template| (template.name.clone(), template.id))))
+    Ok(page.build_page(templates, |template| (template.name.clone(), template.id)))
 }
 
 /// Creates a template.

@@ -26,13 +26,13 @@ async fn list_users(
     database: Data<Database>,
     filter: Query<MemberFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Member>>> {
+) -> ApiResult<Page<Member>> {
     validate_request(&*filter)?;
     let page = page.parse()?;
 
     let members =
         members::list_members(&database.pool, admin.program_id, None, &filter, &page).await?;
-    Ok(Json(page.build_page(members, |member| (member.display_name.clone(), member.id))))
+    Ok(page.build_page(members, |member| (member.display_name.clone(), member.id)))
 }
 
 /// Adds a person to the caller's program.

@@ -53,8 +53,8 @@ async fn list_people(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Person>>> {
+) -> ApiResult<Page<Person>> {
     let page = page.parse()?;
     let people = directory::list_active_people(&database.pool, user.institution_id, &page).await?;
-    Ok(Json(page.build_page(people, |person| (person.display_name.clone(), person.id))))
+    Ok(page.build_page(people, |person| (person.display_name.clone(), person.id)))
 }

@@ -38,11 +38,11 @@ async fn list_duty_entries(
     database: Data<Database>,
     filter: Query<DutyEntryFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<DutyEntry>>> {
+) -> ApiResult<Page<DutyEntry>> {
     let page = page.parse()?;
     let ids = queries::list_own_entry_ids(&database.pool, user.id, &filter, &page).await?;
     let entries = queries::find_entries(&database.pool, &user, &ids).await?;
-    Ok(Json(page.build_page(entries, |entry| (entry.start, entry.id))))
+    Ok(page.build_page(entries, |entry| (entry.start, entry.id)))
 }
 
 /// Returns a duty entry to its owner or their administrator.

@@ -43,12 +43,12 @@ async fn verify_duty_entries(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<ReviewDutyEntriesRequest>,
-) -> ApiResult<Json<Page<DutyEntry>>> {
+) -> ApiResult<Page<DutyEntry>> {
     let mut transaction = database.begin().await?;
     let entries =
         apply_decision(&mut transaction, &admin, &request.entries, Decision::Verify).await?;
     transaction.commit().await?;
-    Ok(Json(Page::from(entries)))
+    Ok(Page::from(entries))
 }
 
 /// Makes all of the verified entries pending again, or none.
@@ -62,12 +62,12 @@ async fn unverify_duty_entries(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<ReviewDutyEntriesRequest>,
-) -> ApiResult<Json<Page<DutyEntry>>> {
+) -> ApiResult<Page<DutyEntry>> {
     let mut transaction = database.begin().await?;
     let entries =
         apply_decision(&mut transaction, &admin, &request.entries, Decision::Unverify).await?;
     transaction.commit().await?;
-    Ok(Json(Page::from(entries)))
+    Ok(Page::from(entries))
 }
 
 /// Rejects a pending entry, and recomputes its owner's violations without it.

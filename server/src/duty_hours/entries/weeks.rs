@@ -3,7 +3,7 @@
 use std::collections::HashMap;
 
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use chrono::NaiveDate;
 use garde::Validate;
 use itertools::Itertools;
@@ -75,7 +75,7 @@ async fn list_duty_weeks(
     database: Data<Database>,
     filter: Query<DutyWeekFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<DutyWeek>>> {
+) -> ApiResult<Page<DutyWeek>> {
     validate_request(&*filter)?;
     let page = page.parse()?;
 
@@ -85,7 +85,7 @@ async fn list_duty_weeks(
     let entry_ids = weeks.items.iter().flat_map(|row| &row.entry_ids).copied().collect_vec();
     let entries = queries::find_entries(&database.pool, &admin, &entry_ids).await?;
     let mut entries_by_id = entries.into_iter().map(|entry| (entry.id, entry)).collect();
-    Ok(Json(weeks.map(|row| build_week(row, &mut entries_by_id))))
+    Ok(weeks.map(|row| build_week(row, &mut entries_by_id)))
 }
 
 fn build_week(row: WeekRow, entries_by_id: &mut HashMap<Uuid, DutyEntry>) -> DutyWeek {

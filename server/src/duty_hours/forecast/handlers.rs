@@ -1,4 +1,4 @@
-use actix_web::web::{Data, Json};
+use actix_web::web::Data;
 use actix_web::{get, post};
 use itertools::Itertools;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -27,9 +27,9 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 async fn get_duty_forecast(
     user: CurrentUser,
     database: Data<Database>,
-) -> ApiResult<Json<Page<ForecastWarning>>> {
+) -> ApiResult<Page<ForecastWarning>> {
     let mut connection = database.pool.acquire().await?;
-    Ok(Json(Page::from(forecast_schedule(&mut connection, &user, &[user.id]).await?)))
+    Ok(Page::from(forecast_schedule(&mut connection, &user, &[user.id]).await?))
 }
 
 /// Lists the forecast warnings of the program's active trainees, except the caller's own.
@@ -38,10 +38,10 @@ async fn get_duty_forecast(
 async fn get_program_duty_forecast(
     admin: AdminUser,
     database: Data<Database>,
-) -> ApiResult<Json<Page<ForecastWarning>>> {
+) -> ApiResult<Page<ForecastWarning>> {
     let mut connection = database.pool.acquire().await?;
     let trainee_ids = queries::list_other_trainee_ids(&mut connection, &admin).await?;
-    Ok(Json(Page::from(forecast_schedule(&mut connection, &admin, &trainee_ids).await?)))
+    Ok(Page::from(forecast_schedule(&mut connection, &admin, &trainee_ids).await?))
 }
 
 /// Lists the warnings that a schedule entry would cause for the program's trainees. Stores nothing.
@@ -55,7 +55,7 @@ async fn preview_duty_forecast(
     admin: AdminUser,
     database: Data<Database>,
     request: ValidJson<ForecastPreviewRequest>,
-) -> ApiResult<Json<Page<ForecastWarning>>> {
+) -> ApiResult<Page<ForecastWarning>> {
     let ForecastPreviewRequest { kind, start, end, excluded_entry_id, .. } = *request;
     validate_time_range(start, end)?;
 
@@ -69,5 +69,5 @@ async fn preview_duty_forecast(
     let warnings =
         forecast_proposed_shifts(&mut connection, &admin, &shifts, excluded_entry_id.as_slice())
             .await?;
-    Ok(Json(Page::from(warnings)))
+    Ok(Page::from(warnings))
 }

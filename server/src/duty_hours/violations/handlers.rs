@@ -34,7 +34,7 @@ async fn list_own_violations(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Violation>>> {
+) -> ApiResult<Page<Violation>> {
     let filter = ViolationFilter { user_id: Some(user.id), ..Default::default() };
     load_page(&database, &user, None, &filter, &page).await
 }
@@ -51,7 +51,7 @@ async fn list_program_violations(
     database: Data<Database>,
     filter: Query<ViolationFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<Violation>>> {
+) -> ApiResult<Page<Violation>> {
     load_page(&database, &admin, Some(admin.id), &filter, &page).await
 }
 
@@ -117,12 +117,12 @@ async fn load_page(
     excluded_user_id: Option<Uuid>,
     filter: &ViolationFilter,
     page: &PageQuery,
-) -> ApiResult<Json<Page<Violation>>> {
+) -> ApiResult<Page<Violation>> {
     let page = page.parse()?;
     let mut connection = database.pool.acquire().await?;
     let violations =
         queries::list_violations(&mut connection, caller, excluded_user_id, filter, &page).await?;
-    Ok(Json(page.build_page(violations, |item| (item.finding.period_start, item.id))))
+    Ok(page.build_page(violations, |item| (item.finding.period_start, item.id)))
 }
 
 /// Reads the violation again under the lock, since a recomputation may have changed or removed it.

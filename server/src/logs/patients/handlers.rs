@@ -44,12 +44,12 @@ async fn list_patient_logs(
     query: Query<LogQuery>,
     setting_filter: Query<SettingFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<PatientLog>>> {
+) -> ApiResult<Page<PatientLog>> {
     let page = page.parse()?;
     let filter = query.authorize_filter(&database.pool, &user).await?;
     let rows = queries::list_logs(&database.pool, &filter, setting_filter.setting, &page).await?;
     let logs = name_cache.add_names(&database.pool, &user, rows).await?;
-    Ok(Json(page.build_page(logs, |log| (log.row.date, log.row.created_at, log.row.id))))
+    Ok(page.build_page(logs, |log| (log.row.date, log.row.created_at, log.row.id)))
 }
 
 /// Creates or edits one of the caller's patient logs.

@@ -14,12 +14,11 @@ pub async fn list_logs(
     setting: Option<CareSetting>,
     page: &PageRequest<LogSortKey>,
 ) -> sqlx::Result<Vec<PatientLogRow>> {
-    sqlx::query_as!(
-        PatientLogRow,
-        r#"SELECT id, revision, user_id, $9::uuid AS "program_id!", date,
-                  setting AS "setting: CareSetting", diagnosis, age_band AS "age_band: AgeBand",
-                  supervisor_id, status AS "status: VerificationStatus", rejection_reason,
-                  reviewed_by, reviewed_at, created_at
+    sqlx::query!(
+        r#"SELECT id, revision, date, setting AS "setting: CareSetting", diagnosis,
+                  age_band AS "age_band: AgeBand", supervisor_id,
+                  status AS "status: VerificationStatus", rejection_reason, reviewed_by,
+                  reviewed_at, created_at
            FROM patient_logs
            WHERE user_id = $1
              AND coalesce(status = $2, true)
@@ -37,9 +36,24 @@ pub async fn list_logs(
         page.cursor.map(|(date, _, _)| date),
         page.cursor.map(|(_, created_at, _)| created_at),
         page.cursor.map(|(_, _, id)| id),
-        page.row_limit,
-        filter.owner_program_id
+        page.row_limit
     )
+    .map(|log| PatientLogRow {
+        user_id: filter.owner_id,
+        program_id: filter.owner_program_id,
+        id: log.id,
+        revision: log.revision,
+        date: log.date,
+        setting: log.setting,
+        diagnosis: log.diagnosis,
+        age_band: log.age_band,
+        supervisor_id: log.supervisor_id,
+        status: log.status,
+        rejection_reason: log.rejection_reason,
+        reviewed_by: log.reviewed_by,
+        reviewed_at: log.reviewed_at,
+        created_at: log.created_at,
+    })
     .fetch_all(executor)
     .await
 }

@@ -44,12 +44,12 @@ async fn list_procedure_logs(
     query: Query<LogQuery>,
     procedure_filter: Query<ProcedureFilter>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<ProcedureLog>>> {
+) -> ApiResult<Page<ProcedureLog>> {
     let page = page.parse()?;
     let filter = query.authorize_filter(&database.pool, &user).await?;
     let rows = queries::list_logs(&database.pool, &filter, &procedure_filter, &page).await?;
     let logs = name_cache.add_names(&database.pool, &user, rows).await?;
-    Ok(Json(page.build_page(logs, |log| (log.row.date, log.row.created_at, log.row.id))))
+    Ok(page.build_page(logs, |log| (log.row.date, log.row.created_at, log.row.id)))
 }
 
 /// Creates or edits one of the caller's procedure logs.

@@ -8,18 +8,16 @@ use crate::logs::{AgeBand, ProcedureRole};
 use crate::pagination::PageRequest;
 use crate::verification::VerificationStatus;
 
-/// Enum columns name their type: with `_`, SQLx would check the type of every value at run time.
 pub async fn list_logs(
     executor: impl PgExecutor<'_>,
     filter: &LogFilter,
     procedure_filter: &ProcedureFilter,
     page: &PageRequest<LogSortKey>,
 ) -> sqlx::Result<Vec<ProcedureLogRow>> {
-    sqlx::query_as!(
-        ProcedureLogRow,
-        r#"SELECT id, revision, user_id, $10::uuid AS "program_id!", date, procedure_type_id,
-                  role AS "role: ProcedureRole", supervisor_id, age_band AS "age_band: AgeBand",
-                  notes, status AS "status: VerificationStatus",
+    sqlx::query!(
+        r#"SELECT id, revision, date, procedure_type_id, role AS "role: ProcedureRole",
+                  supervisor_id, age_band AS "age_band: AgeBand", notes,
+                  status AS "status: VerificationStatus",
                   verified_role AS "verified_role: ProcedureRole", rejection_reason, reviewed_by,
                   reviewed_at, is_imported, created_at
            FROM procedure_logs
@@ -44,9 +42,27 @@ pub async fn list_logs(
         page.cursor.map(|(date, _, _)| date),
         page.cursor.map(|(_, created_at, _)| created_at),
         page.cursor.map(|(_, _, id)| id),
-        page.row_limit,
-        filter.owner_program_id
+        page.row_limit
     )
+    .map(|log| ProcedureLogRow {
+        user_id: filter.owner_id,
+        program_id: filter.owner_program_id,
+        id: log.id,
+        revision: log.revision,
+        date: log.date,
+        procedure_type_id: log.procedure_type_id,
+        role: log.role,
+        supervisor_id: log.supervisor_id,
+        age_band: log.age_band,
+        notes: log.notes,
+        status: log.status,
+        verified_role: log.verified_role,
+        rejection_reason: log.rejection_reason,
+        reviewed_by: log.reviewed_by,
+        reviewed_at: log.reviewed_at,
+        is_imported: log.is_imported,
+        created_at: log.created_at,
+    })
     .fetch_all(executor)
     .await
 }

@@ -1,4 +1,4 @@
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Query};
 use actix_web::{HttpResponse, get, post};
 use itertools::Itertools;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -28,9 +28,9 @@ async fn list_supervised_pending_logs(
     user: CurrentUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<PendingLog>>> {
+) -> ApiResult<Page<PendingLog>> {
     let page = page.parse()?;
-    Ok(Json(list_pending_logs(&database.pool, &user, PendingScope::Supervised, &page).await?))
+    Ok(list_pending_logs(&database.pool, &user, PendingScope::Supervised, &page).await?)
 }
 
 /// Lists every pending log of the program except the caller's own, oldest first.
@@ -40,9 +40,9 @@ async fn list_program_pending_logs(
     admin: AdminUser,
     database: Data<Database>,
     page: Query<PageQuery>,
-) -> ApiResult<Json<Page<PendingLog>>> {
+) -> ApiResult<Page<PendingLog>> {
     let page = page.parse()?;
-    Ok(Json(list_pending_logs(&database.pool, &admin, PendingScope::Program, &page).await?))
+    Ok(list_pending_logs(&database.pool, &admin, PendingScope::Program, &page).await?)
 }
 
 /// Verifies all of the logs, each procedure in its logged role, or none.
