@@ -1,5 +1,5 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { notifyManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
@@ -9,10 +9,17 @@ import { mergeList, mergeRecord } from '../sync/mergeRecords';
 
 /** Returns the queued records of `resource`, or all of them. */
 export function useQueuedRecords(resource) {
+  const { syncQueueStore } = useServices();
   const selectRecords = useShallow((state) =>
     Object.values(state.records).filter((record) => !resource || record.resource === resource),
   );
-  return useStore(useServices().syncQueueStore, selectRecords);
+
+  // Renders in a later task, as queries do, so that the queue's next request is sent first.
+  const subscribeToQueue = useCallback(
+    (listener) => syncQueueStore.subscribe(notifyManager.batchCalls(listener)),
+    [syncQueueStore],
+  );
+  return useSyncExternalStore(subscribeToQueue, () => selectRecords(syncQueueStore.getState()));
 }
 
 export function useQueuedRecord(id) {
