@@ -7,6 +7,13 @@ import { useServices } from './useServices';
 import { getSyncedListQuery, getSyncedRecordQuery } from '../services/syncApi';
 import { mergeList, mergeRecord } from '../sync/mergeRecords';
 
+/** While the queue is sending, `listener` runs in a later task, so the next request leaves first. */
+function subscribeToQueue(syncQueueStore, listener) {
+  return syncQueueStore.subscribe(({ isSending }) =>
+    isSending ? notifyManager.schedule(listener) : listener(),
+  );
+}
+
 /** Returns the queued records of `resource`, or all of them. */
 export function useQueuedRecords(resource) {
   const { syncQueueStore } = useServices();
@@ -14,12 +21,11 @@ export function useQueuedRecords(resource) {
     Object.values(state.records).filter((record) => !resource || record.resource === resource),
   );
 
-  // Renders in a later task, as queries do, so that the queue's next request is sent first.
-  const subscribeToQueue = useCallback(
-    (listener) => syncQueueStore.subscribe(notifyManager.batchCalls(listener)),
+  const subscribe = useCallback(
+    (listener) => subscribeToQueue(syncQueueStore, listener),
     [syncQueueStore],
   );
-  return useSyncExternalStore(subscribeToQueue, () => selectRecords(syncQueueStore.getState()));
+  return useSyncExternalStore(subscribe, () => selectRecords(syncQueueStore.getState()));
 }
 
 export function useQueuedRecord(id) {

@@ -37,7 +37,7 @@ export const commonStrings = {
   offlineTitle: 'You’re offline',
   offlineMessage: 'This isn’t saved on your phone yet. It will load when you’re back online.',
   noMatchesTitle: 'Nothing matches',
-  noMatchesMessage: 'Your search or filter hides everything here.',
+  noMatchesMessage: 'Your search or filter hides everything.',
 
   leaveFormTitle: 'Discard your changes?',
   leaveFormMessage: 'What you entered hasn’t been saved.',
