@@ -85,7 +85,10 @@ test('the form offers Retry when the procedure list cannot be loaded', async () 
     adapters: { apiBaseUrl: proxy.baseUrl },
   });
 
-  expect(await screen.findByRole('button', { name: 'Retry' })).toHaveTextContent(/Server busy/);
+  // A background refetch replaces the banner, so it is found and read in one step.
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Retry' })).toHaveTextContent(/Server busy/),
+  );
   proxy.stopProxy();
 });
 
