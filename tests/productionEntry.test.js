@@ -36,6 +36,7 @@ beforeAll(() => {
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  keychain.clear();
   await AsyncStorage.clear();
   program = await createTraineeProgram();
 
@@ -44,9 +45,12 @@ beforeEach(async () => {
   await screen.findByText('All tasks');
 });
 
-function restartProductionApp() {
+/** Waits for the silent sign-in, which would otherwise store its credentials during the next test. */
+async function restartProductionApp() {
+  const previousKeychain = new Map(keychain);
   screen.unmount();
   render(<ProductionApp />);
+  await waitFor(() => expect(keychain).not.toEqual(previousKeychain));
 }
 
 test('hides the splash screen', () => {
@@ -54,7 +58,7 @@ test('hides the splash screen', () => {
 });
 
 test('opens Home after a restart, with the credentials of the secure store', async () => {
-  restartProductionApp();
+  await restartProductionApp();
 
   expect(await screen.findByText('All tasks')).toBeOnTheScreen();
 });
@@ -66,7 +70,7 @@ test('opens the item of a notification whose tap started the app', async () => {
     notification: { request: { content: { data: items[0] } } },
   });
 
-  restartProductionApp();
+  await restartProductionApp();
 
   expect(await screen.findByText('We leave at eight')).toBeOnTheScreen();
 });

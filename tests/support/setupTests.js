@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import 'react-native-gesture-handler/jestSetup';
 
+import './delayRequests';
 import './trackSockets';
 
 // Under the React Native presets, axios would use the mocked XMLHttpRequest.

@@ -25,8 +25,8 @@ export function StartFeedbackScreen({ navigation, route }) {
   });
   const chosenSubjectId = useWatch({ control, name: 'subjectId' });
 
-  const people = useQuery(getPeopleQuery()).data;
-  const findPerson = (id) => people?.find((person) => person.id === id);
+  const peopleQuery = useQuery(getPeopleQuery());
+  const findPerson = (id) => peopleQuery.data?.find((person) => person.id === id);
   const subject = findPerson(chosenSubjectId);
   const templatesQuery = useQuery(getOnDemandTemplatesQuery((subject ?? user).programId));
   const topicTemplate = subject && topic && findTemplateForTopic(templatesQuery.data ?? [], topic);
@@ -69,7 +69,8 @@ export function StartFeedbackScreen({ navigation, route }) {
         />
         <TemplateRows
           label={topic ? feedbackStrings.formatFormsFor(topic) : feedbackStrings.chooseForm}
-          query={templatesQuery}
+          // The forms depend on the trainee's program, so they wait for the people.
+          query={peopleQuery.data ? templatesQuery : peopleQuery}
           onChange={(template) => handleSubmit(() => openForm(template))()}
         />
       </ScrollBody>

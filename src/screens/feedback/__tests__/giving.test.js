@@ -1,12 +1,14 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { assignEvaluation } from '../../../../tests/support/evaluationFixtures';
+import { FAULTS, startFaultProxy } from '../../../../tests/support/faultProxy';
 import {
   addOnDemandTemplate,
   createFeedbackProgram,
 } from '../../../../tests/support/feedbackFixtures';
 import { createLogProgram, logProcedure } from '../../../../tests/support/logFixtures';
 import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { getTestServer } from '../../../../tests/support/testProgram';
 import { confirmDialog, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
@@ -27,10 +29,11 @@ function findReceivedEvaluation({ trainee }) {
   });
 }
 
-function renderStartScreen({ faculty, trainee }, params) {
+function renderStartScreen({ faculty, trainee }, params, adapters) {
   return renderApp(faculty, {
     route: ROUTE_NAMES.startFeedback,
     params: { subjectId: trainee.id, ...params },
+    adapters,
   });
 }
 
@@ -64,6 +67,18 @@ test('asks for a trainee before opening a form', async () => {
   await pressButton(/Central line/);
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Choose a trainee first');
+});
+
+test('offers no form until the trainee has loaded', async () => {
+  const program = await createFeedbackProgram();
+  const proxy = await startFaultProxy(getTestServer().baseUrl);
+  proxy.chooseFault = ({ url }) => url.startsWith('/people') && FAULTS.serverError;
+  const { device } = await renderStartScreen(program, {}, { apiBaseUrl: proxy.baseUrl });
+  await waitUntilCached(device, '/on-demand-templates');
+  await screen.findByRole('button', { name: 'Retry' });
+  proxy.stopProxy();
+
+  expect(screen.queryByRole('button', { name: /Central line/ })).not.toBeOnTheScreen();
 });
 
 test('opens the form at once when one template fits the topic', async () => {
