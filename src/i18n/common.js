@@ -39,6 +39,7 @@ export const commonStrings = {
   noMatchesTitle: 'Nothing matches',
   noMatchesMessage: 'Your search or filter hides everything.',
 
+  draftRestored: 'Restored what you hadn’t saved',
   leaveFormTitle: 'Discard your changes?',
   leaveFormMessage: 'What you entered hasn’t been saved.',
   keepEditing: 'Keep editing',

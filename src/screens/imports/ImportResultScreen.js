@@ -24,9 +24,11 @@ export function ImportResultScreen({ kind, result }) {
   const unmailedCount = invitedRows.length - result.mailedCount;
 
   useLeaveGuard(unmailedCount > 0 && !hasSharedCodes, {
-    title: importStrings.leaveCodesTitle,
-    message: importStrings.leaveCodesMessage,
-    confirmLabel: importStrings.leave,
+    dialog: {
+      title: importStrings.leaveCodesTitle,
+      message: importStrings.leaveCodesMessage,
+      confirmLabel: importStrings.leave,
+    },
   });
 
   async function shareSetupCodes() {

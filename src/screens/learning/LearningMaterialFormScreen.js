@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { AttachmentsField } from './components/AttachmentsField';
 import { Button } from '../../components/Button';
@@ -14,7 +14,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useNextField } from '../../hooks/useNextField';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { assignmentStrings } from '../../i18n/assignments';
@@ -54,21 +54,23 @@ function MaterialForm({ material, isNew = false }) {
       attachmentIds: material.attachments.map((attachment) => attachment.id),
       userIds: material.learners.map((learner) => learner.userId),
       dueAt: formatApiDate(material.dueAt),
+      // Not fields, but a restored draft needs them.
+      documents: material.attachments,
+      openedRevision: material.revision,
     },
   });
   const { control } = form;
   const [bodyRef, nextKeyProps] = useNextField();
-  const [openedRevision] = useState(material.revision);
   const hasFinishedLearners = material.learners.some((learner) => learner.completedAt);
 
-  const [documents, setDocuments] = useState(material.attachments);
+  const documents = useWatch({ control, name: 'documents' });
   const upload = useDocumentUpload(ATTACHMENT_UPLOAD_PATH, (document) => {
-    setDocuments((previous) => [...previous, document]);
+    form.setValue('documents', [...form.getValues('documents'), document]);
     const attachmentIds = [...form.getValues('attachmentIds'), document.id];
     form.setValue('attachmentIds', attachmentIds, { shouldDirty: true });
   });
 
-  const leaveScreen = useLeaveGuard(form.formState.isDirty || upload.isUploading);
+  const leaveScreen = useFormDraft(form, form.formState.isDirty || upload.isUploading);
   const saveMutation = useServerMutation({
     sendRequest: (apiClient, request) => saveLearningMaterial(apiClient, material.id, request),
     resources: [RESOURCES.learningAssignments],
@@ -78,7 +80,7 @@ function MaterialForm({ material, isNew = false }) {
     onSuccess: () => leaveScreen(),
   });
 
-  function submitForm(values) {
+  function submitForm({ documents: _documents, openedRevision, ...values }) {
     // The user has been told of a conflict, so saving again replaces the other version.
     const revision = saveMutation.error?.currentRevision ?? openedRevision;
 

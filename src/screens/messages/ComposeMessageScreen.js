@@ -7,8 +7,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNextField } from '../../hooks/useNextField';
 import { useSession } from '../../hooks/useSession';
 import { messageStrings } from '../../i18n/messages';
@@ -21,7 +21,7 @@ export function ComposeMessageScreen({ route }) {
     defaultValues: { toIds: route.params?.toIds ?? [], subject: '', body: '' },
   });
   const [bodyRef, nextKeyProps] = useNextField();
-  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useFormDraft(form, form.formState.isDirty);
   const sendMutation = useIdempotentMutation({
     sendRequest: createThread,
     resources: [RESOURCES.messages],

@@ -6,7 +6,7 @@ import {
   postReply,
   startThread,
 } from '../../../../tests/support/messageFixtures';
-import { renderApp, waitUntilCached } from '../../../../tests/support/renderApp';
+import { renderApp, restartApp, waitUntilCached } from '../../../../tests/support/renderApp';
 import { enterText, pressButton, pressControl } from '../../../../tests/support/userSteps';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 
@@ -81,6 +81,23 @@ test('answers privately a reply that arrived after the thread was opened', async
 
   await sendReply('Of course');
 
+  expect(await listMessageBodies(intern, thread)).not.toContain('Of course');
+});
+
+test('restores a reply with its private recipient after a restart', async () => {
+  await postReply(trainee, thread, 'May I skip it?');
+  const { device } = await renderThread(admin);
+  await enterText('Reply', 'Of course');
+  await postReply(intern, thread, 'Is there parking?');
+
+  const { openRoute } = await restartApp(device);
+  openRoute(ROUTE_NAMES.thread, { id: thread.id });
+  await screen.findByText('Is there parking?');
+  await pressButton('Send');
+
+  await waitFor(async () =>
+    expect(await listMessageBodies(trainee, thread)).toContain('Of course'),
+  );
   expect(await listMessageBodies(intern, thread)).not.toContain('Of course');
 });
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { ReplyRecipient } from './ReplyRecipient';
@@ -5,8 +6,8 @@ import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import { RADIUS, SPACE, TEXT_VARIANTS } from '../../../constants/designTokens';
 import { RESOURCES } from '../../../constants/resources';
+import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 import { useStyles } from '../../../hooks/useStyles';
 import { messageStrings } from '../../../i18n/messages';
@@ -22,14 +23,18 @@ export function ReplyForm({ thread, recipientId, onRecipientChange }) {
   const styles = useStyles(createStyles);
   const { queryClient } = useServices();
 
-  const form = useForm({ defaultValues: { body: '' } });
+  const form = useForm({ defaultValues: { body: '', toId: recipientId } });
   const { field, fieldState } = useController({
     control: form.control,
     name: 'body',
     rules: buildTextRules(),
   });
   const hasText = field.value.trim() !== '';
-  useLeaveGuard(hasText);
+
+  // The recipient is part of the draft, so that a private reply is never restored to everyone.
+  const { setValue } = form;
+  useEffect(() => setValue('toId', recipientId), [setValue, recipientId]);
+  useFormDraft(form, hasText, ({ toId }) => onRecipientChange(toId));
 
   const sendMutation = useIdempotentMutation({
     sendRequest: (apiClient, request) => sendReply(apiClient, thread.id, request),
@@ -39,7 +44,7 @@ export function ReplyForm({ thread, recipientId, onRecipientChange }) {
       cacheSentMessage(queryClient, message);
       // Text that was typed while the request was under way stays in the input.
       const remainingText = form.getValues('body').replace(sentText, '');
-      form.setValue('body', remainingText);
+      setValue('body', remainingText);
       if (remainingText === '') onRecipientChange(undefined);
     },
   });

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { RESOURCES } from '../../../constants/resources';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useServerMutation } from '../../../hooks/useServerMutation';
 import { useServices } from '../../../hooks/useServices';
 import { commonStrings } from '../../../i18n/common';
@@ -24,7 +24,7 @@ export function useSaveTemplate({ templateId, form, onFieldError, onQuestionErro
   const navigation = useNavigation();
   const { queryClient } = useServices();
   const { requestConfirmation, showError } = useFeedback();
-  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useFormDraft(form, form.formState.isDirty);
 
   const saveMutation = useServerMutation({
     sendRequest: (apiClient, values) =>
