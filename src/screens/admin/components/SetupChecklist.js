@@ -18,6 +18,8 @@ function listSteps(overview) {
     },
     {
       isDone: overview.procedureTypeCount > 0,
+      // Some specialties log no procedures.
+      isOptional: true,
       icon: 'medkit-outline',
       title: checklistStrings.procedureTypes,
       hint: checklistStrings.procedureTypesHint,
@@ -47,11 +49,11 @@ function listSteps(overview) {
   ];
 }
 
-/** Leads a new program through its setup, and renders nothing once every step is done. */
+/** Leads a new program through its setup, and renders nothing once the required steps are done. */
 export function SetupChecklist({ overview }) {
   const steps = listSteps(overview);
   const doneCount = steps.filter((step) => step.isDone).length;
-  if (doneCount === steps.length) return null;
+  if (steps.every((step) => step.isDone || step.isOptional)) return null;
 
   return (
     <Card gap="sm">
