@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { LinkRow } from './LinkRow';
@@ -6,16 +5,16 @@ import { RecordStatus } from './RecordStatus';
 
 export const ESTIMATED_RECORD_ROW_HEIGHT = 92;
 
-/** Merging the queue into a list copies every record, so `record` is compared by its fields. */
-function arePropsEqual({ record, ...rowProps }, { record: nextRecord, ...nextRowProps }) {
-  return shallow(record, nextRecord) && shallow(rowProps, nextRowProps);
+/** For `memo`. Merging the queue into a list copies every `record`, so its fields are compared. */
+export function areRecordPropsEqual({ record, ...props }, { record: nextRecord, ...nextProps }) {
+  return shallow(record, nextRecord) && shallow(props, nextProps);
 }
 
 /** A `LinkRow` that opens a logged `record` and shows its status. */
-export const RecordRow = memo(function RecordRow({ record, ...rowProps }) {
+export function RecordRow({ record, ...rowProps }) {
   return (
     <LinkRow params={{ id: record.id }} {...rowProps}>
       <RecordStatus record={record} />
     </LinkRow>
   );
-}, arePropsEqual);
+}

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '../constants/designTokens';
@@ -26,10 +26,14 @@ export function RowGroupCell({ isFirst, isLast, style, children }) {
   return (
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell, style]}>
       {children}
-      {!isLast && <View style={styles.divider} />}
+      {!isLast && <Divider />}
     </View>
   );
 }
+
+const Divider = memo(function Divider() {
+  return <View style={useStyles(createStyles).divider} />;
+});
 
 const createStyles = ({ colors }) => ({
   cell: {

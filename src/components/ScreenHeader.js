@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
@@ -11,7 +11,13 @@ import { useServices } from '../hooks/useServices';
 import { commonStrings } from '../i18n/common';
 
 /** `children` stand at its end. A screen reader starts a newly opened screen at the title. */
-export function ScreenHeader({ title, eyebrow, isTab, isModal, children }) {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  eyebrow,
+  isTab,
+  isModal,
+  children,
+}) {
   const navigation = useNavigation();
   const { screenReader } = useServices().adapters;
   const titleRef = useRef(null);
@@ -53,7 +59,7 @@ export function ScreenHeader({ title, eyebrow, isTab, isModal, children }) {
       </Row>
     </FontScaleProvider>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

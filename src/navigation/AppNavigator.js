@@ -15,7 +15,7 @@ import { SignedInUserContext } from '../hooks/useSession';
 import { SIGNED_OUT_ROUTES } from '../screens/auth';
 
 const Stack = createStackNavigator();
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const STACK_OPTIONS = { headerShown: false, headerMode: 'float', cardStyle: { flex: 1 } };
 const SIGNED_IN_ROUTES = [
   { name: ROUTE_NAMES.tabs, component: MainTabs },
   ...FEATURES.flatMap((feature) => feature.routes),

@@ -10,8 +10,10 @@ import { getDutyWeeksQuery, getProgramViolationsQuery } from '../services/dutyHo
 import { getOwnEvaluationsQuery, getProgramEvaluationsQuery } from '../services/evaluationsApi';
 import { getLearningMaterialsQuery } from '../services/learningApi';
 import { getProgramPendingLogsQuery } from '../services/logsApi';
+import { getSubcompetenciesQuery } from '../services/milestonesApi';
+import { getNotificationPreferencesQuery } from '../services/notificationsApi';
 import { getOwnQuizAttemptsQuery, getQuizTotalsQuery } from '../services/quizzesApi';
-import { getProgramScheduleQuery } from '../services/schedulesApi';
+import { getCalendarFeedQuery, getProgramScheduleQuery } from '../services/schedulesApi';
 import { getTemplatesQuery } from '../services/templatesApi';
 import { holdsRole } from '../utils/people';
 
@@ -19,7 +21,13 @@ function listHomeLinkQueries(user) {
   const roleQueries = holdsRole(user, USER_ROLES.trainee)
     ? [getOwnEvaluationsQuery('subject')]
     : [getOwnEvaluationsQuery('evaluator'), getCmeCreditsQuery(), getCmeTotalsQuery()];
-  return [...roleQueries, getAttendanceHistoryQuery(), getOwnQuizAttemptsQuery()];
+  return [
+    ...roleQueries,
+    getAttendanceHistoryQuery(),
+    getOwnQuizAttemptsQuery(),
+    getNotificationPreferencesQuery(),
+    getCalendarFeedQuery(),
+  ];
 }
 
 function listAdminLinkQueries() {
@@ -37,12 +45,13 @@ function listAdminLinkQueries() {
     getProgramScheduleQuery(),
     getLearningMaterialsQuery(),
     getQuizTotalsQuery(),
+    getSubcompetenciesQuery(),
   ];
 }
 
 /**
- * Returns the lists that open from Home or the Admin tab and that no feature's `prefetchData`
- * loads, each with the filter that its screen starts with.
+ * Returns the queries of the screens that open from a tab or from Settings and that no feature's
+ * `prefetchData` loads, each with the filter that its screen starts with.
  */
 export function listLinkedScreenQueries(user) {
   const adminQueries = holdsRole(user, USER_ROLES.admin) ? listAdminLinkQueries() : [];

@@ -4,7 +4,6 @@ export const coreRouteNames = {
   setupCode: 'SetupCode',
   tabs: 'Tabs',
   home: 'Home',
-  // Params: segment?
   logs: 'Logs',
   schedules: 'Schedules',
   admin: 'Admin',

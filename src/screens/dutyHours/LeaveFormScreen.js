@@ -71,7 +71,6 @@ function LeaveForm({ period }) {
       <Button
         fill
         label={commonStrings.save}
-        isBusy={formState.isSubmitting}
         onPress={handleSubmit((values) => savePeriod(values).catch(showError))}
       />
     </Row>

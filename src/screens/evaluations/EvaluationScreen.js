@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { EvaluationDetail } from './components/EvaluationDetail';
 import { EvaluationForm } from './components/EvaluationForm';
 import { useEvaluation } from './hooks/useEvaluation';
@@ -9,7 +11,9 @@ import { isUnfinished } from '../../utils/evaluations';
 /** Shows the form while the evaluation is the user's to complete, and its detail otherwise. */
 export function EvaluationScreen({ route }) {
   const { user } = useSession();
-  const { query, evaluation } = useEvaluation(route.params);
+  const { query, evaluation: latestEvaluation } = useEvaluation(route.params);
+  // Each autosave changes the evaluation, and rendering that must not delay the next keystroke.
+  const evaluation = useDeferredValue(latestEvaluation);
 
   if (!evaluation) {
     return <QueryFallbackScreen title={evaluationStrings.evaluation} query={query} />;

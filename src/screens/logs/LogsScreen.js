@@ -1,8 +1,11 @@
+import { useState } from 'react';
+
 import { PatientLogList } from './components/PatientLogList';
 import { ProcedureLogList } from './components/ProcedureLogList';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentPanel } from '../../components/SegmentPanel';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useToday } from '../../hooks/useCurrentTime';
 import { commonStrings } from '../../i18n/common';
@@ -18,8 +21,15 @@ const FORM_ROUTE_NAMES = {
   dutyHours: ROUTE_NAMES.dutyEntryForm,
 };
 
-export function LogsScreen({ navigation, route }) {
-  const segment = route.params?.segment ?? 'procedures';
+// Constant elements, so that a switch renders none of the lists again.
+const LISTS = {
+  procedures: <ProcedureLogList />,
+  patients: <PatientLogList />,
+  dutyHours: <DutyHoursSegment />,
+};
+
+export function LogsScreen({ navigation }) {
+  const [segment, setSegment] = useState('procedures');
   const today = useToday();
 
   return (
@@ -37,17 +47,13 @@ export function LogsScreen({ navigation, route }) {
           onPress={() => navigation.navigate(FORM_ROUTE_NAMES[segment])}
         />
       }
-      toolbar={
-        <SegmentedControl
-          options={SEGMENT_OPTIONS}
-          value={segment}
-          onChange={(value) => navigation.setParams({ segment: value })}
-        />
-      }
+      toolbar={<SegmentedControl options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />}
     >
-      {segment === 'procedures' && <ProcedureLogList />}
-      {segment === 'patients' && <PatientLogList />}
-      {segment === 'dutyHours' && <DutyHoursSegment />}
+      {SEGMENT_OPTIONS.map(({ value }) => (
+        <SegmentPanel key={value} isActive={value === segment}>
+          {LISTS[value]}
+        </SegmentPanel>
+      ))}
     </Screen>
   );
 }

@@ -40,20 +40,14 @@ function PatientLogForm({ editedLog }) {
     setting,
     supervisorId,
   });
-  const { control, formState, handleSubmit } = form;
+  const { control, handleSubmit } = form;
   const savePatientLog = (values) => saveLog({ ...values, diagnosis: values.diagnosis.trim() });
 
   return (
     <Screen
       isModal
       title={editedLog ? logStrings.editPatientLog : logStrings.addLabels.patients}
-      footer={
-        <Button
-          label={commonStrings.save}
-          isBusy={formState.isSubmitting}
-          onPress={handleSubmit(savePatientLog)}
-        />
-      }
+      footer={<Button label={commonStrings.save} onPress={handleSubmit(savePatientLog)} />}
     >
       <ScrollBody gap="lg">
         <ControlledField

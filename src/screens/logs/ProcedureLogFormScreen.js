@@ -55,7 +55,7 @@ function ProcedureLogForm({ editedLog }) {
     ...getRepeatedValues(editedLog ?? recentLogs[0]),
   });
   const { control, formState, handleSubmit, resetField } = form;
-  const { dirtyFields, isSubmitting } = formState;
+  const { dirtyFields } = formState;
   const procedureTypeId = useWatch({ control, name: 'procedureTypeId' });
 
   const typeOptions = (typesQuery.data ?? [])
@@ -84,13 +84,7 @@ function ProcedureLogForm({ editedLog }) {
     <Screen
       isModal
       title={editedLog ? logStrings.editProcedure : logStrings.addLabels.procedures}
-      footer={
-        <Button
-          label={commonStrings.save}
-          isBusy={isSubmitting}
-          onPress={handleSubmit(saveProcedure)}
-        />
-      }
+      footer={<Button label={commonStrings.save} onPress={handleSubmit(saveProcedure)} />}
     >
       <ScrollBody gap="lg">
         <Column gap="sm">

@@ -20,6 +20,10 @@ async function getVerifiedTraineeLog(account, { accounts }) {
   );
 }
 
+function openPatientLogs(page) {
+  return tapControl(page, 'tab', 'Patient logs');
+}
+
 async function saveProcedure(page, name) {
   await tapButton(page, 'Log a procedure');
   await tapControl(page, 'radio', name);
@@ -77,9 +81,9 @@ module.exports = [
     ...logsTab,
     name: 'patients-empty',
     username: 'pstone',
-    getParams: () => ({ segment: 'patients' }),
+    prepare: openPatientLogs,
   },
-  { ...logsTab, name: 'patients', getParams: () => ({ segment: 'patients' }) },
+  { ...logsTab, name: 'patients', prepare: openPatientLogs },
 
   {
     ...procedureForm,

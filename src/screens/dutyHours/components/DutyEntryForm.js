@@ -64,11 +64,7 @@ export function DutyEntryForm({ entry, suggestion }) {
       footer={
         <>
           <ShiftsPreview shifts={buildShifts(values)} />
-          <Button
-            label={commonStrings.save}
-            isBusy={formState.isSubmitting}
-            onPress={() => submitForm().catch(showError)}
-          />
+          <Button label={commonStrings.save} onPress={() => submitForm().catch(showError)} />
         </>
       }
     >

@@ -89,7 +89,7 @@ export function DutyHoursSegment() {
       estimatedItemHeight={ESTIMATED_RECORD_ROW_HEIGHT}
       refreshControl={refreshControl}
       getSectionTitle={(entry) => entry.sectionTitle}
-      renderItem={(entry) => <DutyEntryRow entry={entry} />}
+      renderItem={(entry) => <DutyEntryRow record={entry} />}
       onClearFilter={isFiltered ? () => setFilter(NO_FILTER) : undefined}
       empty={{
         icon: 'time-outline',

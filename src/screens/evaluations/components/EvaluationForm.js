@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DeclineButton } from './DeclineButton';
@@ -22,7 +22,7 @@ import { evaluationStrings } from '../../../i18n/evaluations';
 import { describeSubject, describeVisibility } from '../descriptions';
 import { useEvaluationDraft } from '../hooks/useEvaluationDraft';
 
-export function EvaluationForm({ evaluation }) {
+export const EvaluationForm = memo(function EvaluationForm({ evaluation }) {
   const { id, title, kind, origin, status, questions, reviewComment, syncFailure } = evaluation;
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -109,7 +109,7 @@ export function EvaluationForm({ evaluation }) {
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Reserves the button's height, so that its appearance does not move the questions.

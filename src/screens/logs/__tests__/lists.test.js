@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createLogProgram,
@@ -37,6 +37,26 @@ test('the status filter works offline', async () => {
 
   expect(screen.getByText('Central line')).toBeOnTheScreen();
   expect(screen.queryByText('Paracentesis')).not.toBeOnTheScreen();
+});
+
+test('a search outlasts a visit to another segment', async () => {
+  await openLogsTab(program.trainee);
+  await enterText('Search procedures', 'albumin');
+
+  await pressControl('tab', 'Patient logs');
+  await pressControl('tab', 'Procedures');
+
+  expect(screen.getByLabelText('Search procedures')).toHaveDisplayValue('albumin');
+});
+
+test('a segment shows the log that was synced while it was hidden', async () => {
+  await openLogsTab(program.trainee);
+  await pressControl('tab', 'Patient logs');
+  await logProcedure(program);
+
+  await pressControl('tab', 'Procedures');
+
+  await waitFor(() => expect(screen.getAllByText('Central line')).toHaveLength(2));
 });
 
 test('search finds a log that is older than the cached page', async () => {

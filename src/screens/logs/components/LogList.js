@@ -65,7 +65,7 @@ export function LogList({
       estimatedHeaderHeight={ESTIMATED_HEADER_HEIGHT}
       estimatedItemHeight={ESTIMATED_RECORD_ROW_HEIGHT}
       getSectionTitle={(log) => formatMonth(log.date)}
-      renderItem={(log) => <LogRow logType={logType} log={log} details={formatDetails(log)} />}
+      renderItem={(log) => <LogRow logType={logType} record={log} details={formatDetails(log)} />}
       keyboardDismissMode="on-drag"
       onClearFilter={isFiltered && list.clearFilter}
       empty={{

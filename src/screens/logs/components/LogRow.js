@@ -1,17 +1,19 @@
-import { RecordRow } from '../../../components/RecordRow';
+import { memo } from 'react';
+
+import { RecordRow, areRecordPropsEqual } from '../../../components/RecordRow';
 import { formatRelativeDate } from '../../../utils/dates';
 import { getLogTitle } from '../../../utils/logs';
 import { insertNoBreakSpaces, joinDetails } from '../../../utils/text';
 
-export function LogRow({ logType, log, details }) {
+export const LogRow = memo(function LogRow({ logType, record, details }) {
   return (
     <RecordRow
       icon={logType.icon}
       tone={logType.tone}
-      title={getLogTitle(log)}
-      subtitle={insertNoBreakSpaces(joinDetails(formatRelativeDate(log.date), details))}
+      title={getLogTitle(record)}
+      subtitle={insertNoBreakSpaces(joinDetails(formatRelativeDate(record.date), details))}
       routeName={logType.routeName}
-      record={log}
+      record={record}
     />
   );
-}
+}, areRecordPropsEqual);
