@@ -102,8 +102,9 @@ fn get_recent_cutoff(
     cutoff
 }
 
-/// Leaves out the shifts of `user_ids[index]` that start before `cutoffs[index]`. A user's shifts
-/// are one row of arrays, because sending a row for each costs more than reading them.
+/// Of the shifts of `user_ids[index]` that start before `cutoffs[index]`, only the last is loaded:
+/// free days are counted from its end. A user's shifts are one row of arrays, because sending a row
+/// for each costs more than reading them.
 async fn load_shifts_by_user(
     connection: &mut PgConnection,
     user_ids: &[Uuid],
@@ -118,8 +119,12 @@ async fn load_shifts_by_user(
                SELECT array_agg(start_at) AS starts, array_agg(end_at) AS ends,
                       array_agg(shift_type) AS shift_types, array_agg(pgy_level) AS pgy_levels
                FROM duty_entries
-               WHERE user_id = owner.id AND start_at >= coalesce(cutoff, '-infinity')
-                 AND status <> 'rejected'
+               WHERE user_id = owner.id AND status <> 'rejected'
+                 AND start_at >= (
+                     SELECT coalesce(max(start_at), '-infinity')
+                     FROM duty_entries
+                     WHERE user_id = owner.id AND status <> 'rejected' AND start_at < cutoff
+                 )
            ) AS shifts ON starts IS NOT NULL"#,
         user_ids,
         cutoffs as _

@@ -9,6 +9,7 @@ use super::models::{ForecastWarning, ScheduledShift};
 use super::{projection, queries};
 use crate::auth::CurrentUser;
 use crate::duty_hours::history::{HistorySpan, load_histories};
+use crate::duty_hours::rules::Finding;
 use crate::users::Role;
 use crate::users::directory::{Person, find_people};
 
@@ -69,32 +70,33 @@ async fn build_warnings(
 
     let recent_histories =
         load_histories(connection, caller, &list_ids(&trainees), HistorySpan::Recent).await?;
-    let violating_trainees = trainees
-        .into_iter()
-        .zip(recent_histories)
-        .filter_map(|(trainee, history)| {
-            projection::has_violation(history, get_baseline(&trainee), &added_by_user[&trainee.id])
-                .then_some(trainee)
-        })
-        .collect_vec();
-
-    // Which of several overlapping windows is reported can depend on any earlier window.
-    let full_histories =
-        load_histories(connection, caller, &list_ids(&violating_trainees), HistorySpan::Full)
-            .await?;
     let mut warnings = Vec::new();
-    for (trainee, history) in violating_trainees.iter().zip(full_histories) {
-        let findings = projection::project_findings(
-            history,
-            get_baseline(trainee),
-            &added_by_user[&trainee.id],
-        );
-        for (finding, shift) in findings {
-            warnings.push(ForecastWarning::new(trainee, finding, shift));
+    let mut undecided_trainees = Vec::new();
+    for (trainee, history) in trainees.into_iter().zip(recent_histories) {
+        let shifts = &added_by_user[&trainee.id];
+        match projection::project_recent_findings(history, get_baseline(&trainee), shifts) {
+            Some(findings) => warnings.extend(convert_findings(&trainee, findings)),
+            None => undecided_trainees.push(trainee),
         }
+    }
+
+    let full_histories =
+        load_histories(connection, caller, &list_ids(&undecided_trainees), HistorySpan::Full)
+            .await?;
+    for (trainee, history) in undecided_trainees.iter().zip(full_histories) {
+        let shifts = &added_by_user[&trainee.id];
+        let findings = projection::project_findings(history, get_baseline(trainee), shifts);
+        warnings.extend(convert_findings(trainee, findings));
     }
     warnings.sort_by_key(|warning| warning.shift.start);
     Ok(warnings)
+}
+
+fn convert_findings(
+    trainee: &Person,
+    findings: Vec<(Finding, ScheduledShift)>,
+) -> impl Iterator<Item = ForecastWarning> {
+    findings.into_iter().map(|(finding, shift)| ForecastWarning::new(trainee, finding, shift))
 }
 
 fn list_ids(people: &[Person]) -> Vec<Uuid> {

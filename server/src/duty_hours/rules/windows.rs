@@ -3,7 +3,7 @@
 use std::iter::once;
 
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
-use itertools::Itertools;
+use itertools::{Itertools, chain};
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -13,7 +13,15 @@ use super::{DutyHistory, DutyRule, DutyRules, Finding};
 use crate::numbers::convert_to_hours;
 use crate::time_zones::get_local_date;
 
-pub fn find_window_violations(rules: &DutyRules, days: &[CalendarDay]) -> Vec<Finding> {
+/// A window that breaks `rule`. Unlike findings, these may overlap.
+#[derive(PartialEq)]
+pub struct ViolatingWindow {
+    first_index: usize,
+    finding: Finding,
+}
+
+/// Ordered by rule, and then by start.
+pub fn list_violating_windows(rules: &DutyRules, days: &[CalendarDay]) -> Vec<ViolatingWindow> {
     let windows = Windows { days, length: rules.get_window_length() };
 
     let weekly_averages = windows
@@ -22,12 +30,44 @@ pub fn find_window_violations(rules: &DutyRules, days: &[CalendarDay]) -> Vec<Fi
     let free_day_counts = windows.sum_each(|day| day.free_day_count).map(|total| total as f64);
     let call_counts = windows.sum_each(|day| day.call_count).map(|total| total as f64);
 
-    [
-        windows.select_worst(DutyRule::WeeklyAverage, weekly_averages, rules.max_weekly_avg),
-        windows.select_worst(DutyRule::DaysOff, free_day_counts, rules.get_min_free_day_count()),
-        windows.select_worst(DutyRule::CallFrequency, call_counts, rules.get_max_call_count()),
-    ]
-    .concat()
+    chain!(
+        windows.filter_violating(DutyRule::WeeklyAverage, weekly_averages, rules.max_weekly_avg),
+        windows.filter_violating(
+            DutyRule::DaysOff,
+            free_day_counts,
+            rules.get_min_free_day_count()
+        ),
+        windows.filter_violating(DutyRule::CallFrequency, call_counts, rules.get_max_call_count()),
+    )
+    .collect()
+}
+
+pub fn find_window_violations(rules: &DutyRules, days: &[CalendarDay]) -> Vec<Finding> {
+    list_violating_windows(rules, days)
+        .chunk_by(|window, next_window| window.finding.rule == next_window.finding.rule)
+        .flat_map(|windows| select_worst(windows, rules.get_window_length(), days.len()))
+        .collect()
+}
+
+/// Reports the worst of `windows` (the earliest on a tie), drops those that overlap it, and repeats.
+fn select_worst(windows: &[ViolatingWindow], length: usize, day_count: usize) -> Vec<Finding> {
+    let get_severity = |ViolatingWindow { finding, .. }: &ViolatingWindow| {
+        (finding.measured_value - finding.limit_value).abs()
+    };
+    let sorted_windows =
+        windows.iter().sorted_by(|left, right| get_severity(right).total_cmp(&get_severity(left)));
+
+    let mut is_reported = vec![false; day_count];
+    let mut findings = Vec::new();
+    for &ViolatingWindow { first_index, finding } in sorted_windows {
+        // Windows have one length, so an overlap always covers the first or the last day.
+        let last_index = first_index + length - 1;
+        if !is_reported[first_index] && !is_reported[last_index] {
+            is_reported[first_index..=last_index].fill(true);
+            findings.push(finding);
+        }
+    }
+    findings
 }
 
 fn get_weekly_average(rules: &DutyRules, work_duration: TimeDelta) -> f64 {
@@ -54,43 +94,29 @@ impl Windows<'_> {
         (0..window_count).map(move |index| prefix_sums[index + self.length] - prefix_sums[index])
     }
 
-    /// Reports the worst violating window (the earliest on a tie), drops the windows that overlap
-    /// it, and repeats.
-    fn select_worst(
+    fn filter_violating(
         &self,
         rule: DutyRule,
         values: impl Iterator<Item = f64>,
         limit: i32,
-    ) -> Vec<Finding> {
+    ) -> impl Iterator<Item = ViolatingWindow> {
         let limit_value = f64::from(limit);
-        let get_severity = |value: &f64| (value - limit_value).abs();
-        let violating_windows = values
-            .enumerate()
-            .filter(|(_, value)| rule.is_worse(*value, limit_value))
-            .sorted_by(|(_, left), (_, right)| get_severity(right).total_cmp(&get_severity(left)));
-
-        let mut is_reported = vec![false; self.days.len()];
-        let mut findings = Vec::new();
-        for (first_index, measured_value) in violating_windows {
-            // Windows have one length, so an overlap always covers the first or the last day.
-            let last_index = first_index + self.length - 1;
-            if is_reported[first_index] || is_reported[last_index] {
-                continue;
-            }
-
-            is_reported[first_index..=last_index].fill(true);
-            let (first_day, last_day) = (self.days[first_index], self.days[last_index]);
-            findings.push(Finding {
-                rule,
-                period_start: first_day.date,
-                period_end: last_day.date,
-                start: first_day.start,
-                end: last_day.end,
-                measured_value,
-                limit_value,
-            });
-        }
-        findings
+        values.enumerate().filter(move |(_, value)| rule.is_worse(*value, limit_value)).map(
+            move |(first_index, measured_value)| {
+                let first_day = self.days[first_index];
+                let last_day = self.days[first_index + self.length - 1];
+                let finding = Finding {
+                    rule,
+                    period_start: first_day.date,
+                    period_end: last_day.date,
+                    start: first_day.start,
+                    end: last_day.end,
+                    measured_value,
+                    limit_value,
+                };
+                ViolatingWindow { first_index, finding }
+            },
+        )
     }
 }
 

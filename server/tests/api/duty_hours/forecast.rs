@@ -95,6 +95,20 @@ async fn names_the_shift_that_causes_a_warning() {
 }
 
 #[actix_web::test]
+async fn finds_a_window_that_starts_in_a_long_gap_before_the_first_shift() {
+    let app = TestApp::start().await;
+    // Free days are counted from 10:00, so today's is cut short by tomorrow's shift.
+    log_entry(&app.trainee, get_relative_instant(-70, 6), 4).await;
+    for day_offset in (1..=27).filter(|day_offset| day_offset % 7 != 0) {
+        schedule_shift(&app, &app.trainee, "clinic", get_relative_instant(day_offset, 7), 8).await;
+    }
+
+    let forecast = get_forecast(&app.trainee).await;
+
+    assert_eq!(forecast.iter().map(|warning| &warning["rule"]).collect_vec(), ["days_off"]);
+}
+
+#[actix_web::test]
 async fn counts_no_hour_twice_where_shifts_overlap() {
     let app = TestApp::start().await;
     let start = get_relative_instant(3, 7);
