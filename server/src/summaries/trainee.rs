@@ -113,8 +113,12 @@ async fn load_summary(
         end: Some(get_end_of_day(period.end_date, user.time_zone)),
     };
 
-    let (subcompetencies, milestones) =
-        load_period_milestones(pool, &trainee, period, ReviewPeriod::from_date(today)).await?;
+    // The slowest parts run at once, which leaves the other connections of the pool free.
+    let ((subcompetencies, milestones), anonymous_summaries, procedures) = tokio::try_join!(
+        load_period_milestones(pool, &trainee, period, ReviewPeriod::from_date(today)),
+        load_anonymous_summaries(pool, trainee.id),
+        list_competency_reports(pool, trainee.id),
+    )?;
     let attendance = load_attendance_rates(
         &mut *pool.acquire().await?,
         trainee.program_id,
@@ -138,8 +142,8 @@ async fn load_summary(
             .iter()
             .flat_map(|evaluation| list_comments(evaluation, &question_sets))
             .collect(),
-        anonymous_summaries: load_anonymous_summaries(pool, trainee.id).await?,
-        procedures: list_competency_reports(pool, trainee.id).await?,
+        anonymous_summaries,
+        procedures,
         duty_totals: queries::load_duty_totals(pool, trainee.id, bounds).await?,
         violations: list_period_violations(pool, user, trainee.id, period).await?,
         attendance,
