@@ -27,6 +27,7 @@ const EVERY_INTERFACE = '0.0.0.0';
 // Every interface by default, so that a phone on the same network can reach the API.
 const API_HOST = process.env.API_HOST ?? EVERY_INTERFACE;
 const SERVER_LOG_PATH = path.join(LOCAL_DIRECTORY, 'server.log');
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 
 async function checkPortIsFree(port, variableName) {
   const listener = net.createServer().listen(port, API_HOST);
@@ -93,6 +94,10 @@ Institution code ${TEST_INSTITUTION_CODE}, password ${TEST_PASSWORD}, and one of
   );
 }
 
+function exitOnSignal() {
+  process.exit(1);
+}
+
 async function runExpoServer() {
   const expoProcess = spawn(
     process.execPath,
@@ -103,13 +108,17 @@ async function runExpoServer() {
       stdio: 'inherit',
     },
   );
-  ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, () => expoProcess.kill(signal)));
+  for (const signal of STOP_SIGNALS) {
+    process.off(signal, exitOnSignal).on(signal, () => expoProcess.kill(signal));
+  }
 
   const [status] = await once(expoProcess, 'exit');
   return status ?? 0;
 }
 
 runScript(async () => {
+  // Without a listener, a signal would skip the exit handler that stops the server.
+  STOP_SIGNALS.forEach((signal) => process.on(signal, exitOnSignal));
   await checkDatabaseServer();
   await checkPortIsFree(API_PORT, 'API_PORT');
   await checkPortIsFree(EXPO_PORT, 'EXPO_PORT');
