@@ -1,12 +1,12 @@
 // With REQUEST_JITTER_MS set, the app's responses arrive in a random order, which exposes races.
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import axios from 'axios';
+import axios, { getAdapter } from 'axios';
 
 const jitterMs = Number(process.env.REQUEST_JITTER_MS ?? 0);
 
 if (jitterMs > 0) {
-  const sendRequest = axios.getAdapter('http');
+  const sendRequest = getAdapter('http');
   const sleepRandomly = () => sleep((Math.random() * jitterMs) / 2);
 
   axios.defaults.adapter = async (config) => {
