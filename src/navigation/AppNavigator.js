@@ -15,6 +15,7 @@ import { SignedInUserContext } from '../hooks/useSession';
 import { SIGNED_OUT_ROUTES } from '../screens/auth';
 
 const Stack = createStackNavigator();
+// Screens draw their own header. With 'float', a card mounts no empty container for one.
 const STACK_OPTIONS = { headerShown: false, headerMode: 'float', cardStyle: { flex: 1 } };
 const SIGNED_IN_ROUTES = [
   { name: ROUTE_NAMES.tabs, component: MainTabs },
