@@ -2,7 +2,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 export async function pressControl(role, name, container = screen) {
-  const control = await container.findByRole(role, { name, disabled: false });
+  const control = await container.findByRole(role, { name, disabled: false, busy: false });
   // The press handler's promise is not awaited, because it may wait for a dialog.
   await act(async () => {
     fireEvent.press(control);
