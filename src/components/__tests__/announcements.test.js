@@ -62,9 +62,9 @@ test('announces that a queued write waits for a busy server', async () => {
 });
 
 test('announces why a screen did not load', async () => {
-  injectFault('GET', '/calendar-feed', FAULTS.serverError);
+  injectFault('GET', '/trainee-summary', FAULTS.serverError);
 
-  openRoute(ROUTE_NAMES.calendarFeed);
+  openRoute(ROUTE_NAMES.traineeSummary, {});
 
   await expectAnnouncements(['Couldn’t load this. Server busy, try again']);
 });
