@@ -1,20 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 
-import { cacheServerRecord } from './cacheUpdates';
+import { cacheServerRecords } from './cacheUpdates';
 import {
   acknowledgeWrite,
-  getFailure,
+  hasDependentWrite,
+  hasOverlapFailure,
+  isDutyEntry,
   listSendableRecords,
   refuseWrite,
   requeueWrite,
 } from './queueRules';
-import { RESOURCES } from '../constants/resources';
-import { ApiError, ERROR_CODES } from '../services/errors';
+import { ApiError } from '../services/errors';
 import { sendWrite } from '../services/syncApi';
 import { getBackoffMs } from '../utils/backoff';
 
+// Storing answers persists and renders whole lists, which takes a phone longer than a request.
+const BATCH_DURATION_MS = 1000;
+
 /**
- * Sends one user's queued writes, one at a time and in saved order.
+ * Sends one user's queued writes, one at a time and in saved order. The answers to consecutive
+ * writes are stored together, as a batch.
  *
  * @param {object} dependencies Those of `createSyncQueue`, with `userId` and its open `storage`.
  */
@@ -37,10 +42,9 @@ export function createQueueProcessor(dependencies) {
 
   const getSendTime = (record) => delaysById.get(record.id)?.sendAt ?? 0;
 
-  function findDueRecord() {
-    return listSendableRecords(storage.listRecords()).find(
-      (record) => getSendTime(record) <= Date.now(),
-    );
+  function findDueRecord(sentIds = []) {
+    const unsentRecords = storage.listRecords().filter(({ id }) => !sentIds.includes(id));
+    return listSendableRecords(unsentRecords).find((record) => getSendTime(record) <= Date.now());
   }
 
   async function processQueue() {
@@ -48,9 +52,9 @@ export function createQueueProcessor(dependencies) {
 
     isRunning = true;
     clearTimeout(timeoutId);
-    for (let record = findDueRecord(); record && !isStopped; record = findDueRecord()) {
+    while (findDueRecord() && !isStopped) {
       syncQueueStore.setState({ isSending: true });
-      await processRecord(record).catch((error) => scheduleRetry(record, error));
+      await storeBatch(await sendBatch());
     }
     isRunning = false;
     if (isStopped) return;
@@ -63,35 +67,53 @@ export function createQueueProcessor(dependencies) {
       timeoutId = setTimeout(processQueue, Math.min(...sendTimes) - Date.now());
   }
 
-  async function processRecord(record) {
-    const { serverRecord, refusal } = await requestOutcome(record);
-    // After sign-out the write stays queued; the server repeats its outcome at the next sign-in.
-    if (isStopped) return;
+  /** Returns the `acceptedWrites`, and the `unacceptedWrite` if one ended the batch. */
+  async function sendBatch() {
+    const deadline = Date.now() + BATCH_DURATION_MS;
+    const acceptedWrites = [];
 
-    if (refusal) await handleRefusal(record, refusal);
-    else await handleSuccess(record, serverRecord);
+    let record = findDueRecord();
+    while (record && !isStopped) {
+      try {
+        acceptedWrites.push({ record, serverRecord: await sendWrite(apiClient, userId, record) });
+      } catch (error) {
+        return { acceptedWrites, unacceptedWrite: { record, error } };
+      }
 
-    delaysById.delete(record.id);
-    changedResources.add(record.resource);
-    syncQueueStore.setState({ isServerBusy: false });
-  }
-
-  async function requestOutcome(record) {
-    try {
-      return { serverRecord: await sendWrite(apiClient, userId, record) };
-    } catch (error) {
-      if (!error.isRefusal) throw error;
-      return { refusal: error };
+      const sentIds = acceptedWrites.map((write) => write.record.id);
+      if (Date.now() >= deadline || hasDependentWrite(storage.listRecords(), sentIds)) break;
+      record = findDueRecord(sentIds);
     }
+    return { acceptedWrites };
   }
 
-  async function handleSuccess(record, serverRecord) {
-    await cacheServerRecord(queryClient, record, serverRecord);
+  async function storeBatch({ acceptedWrites, unacceptedWrite }) {
+    // After sign-out the writes stay queued; the server repeats their outcomes at the next sign-in.
+    if (acceptedWrites.length > 0 && !isStopped) {
+      await handleSuccess(acceptedWrites).catch((error) =>
+        acceptedWrites.forEach(({ record }) => scheduleRetry(record, error)),
+      );
+    }
+    if (!unacceptedWrite || isStopped) return;
+
+    const { record, error } = unacceptedWrite;
+    if (error.isRefusal)
+      await handleRefusal(record, error).catch((cause) => scheduleRetry(record, cause));
+    else scheduleRetry(record, error);
+  }
+
+  async function handleSuccess(acceptedWrites) {
+    await cacheServerRecords(queryClient, acceptedWrites);
     await queryPersistence.flushCache();
 
-    acknowledgedRevisionsById.set(record.id, record.baseRevision + 1);
-    if (record.resource === RESOURCES.dutyEntries) await requeueOverlapFailures();
-    await storage.updateRecord(record.id, acknowledgeWrite);
+    const records = acceptedWrites.map((write) => write.record);
+    records.forEach(({ id, baseRevision }) => acknowledgedRevisionsById.set(id, baseRevision + 1));
+    if (records.some(isDutyEntry)) await requeueOverlapFailures();
+    await storage.updateRecords(
+      records.map((record) => record.id),
+      acknowledgeWrite,
+    );
+    markAnswered(records);
   }
 
   async function handleRefusal(record, { code, message, field, currentRevision }) {
@@ -99,10 +121,18 @@ export function createQueueProcessor(dependencies) {
       refuseWrite(current, { code, message, field, currentRevision }),
     );
     crashReporter.recordError(new Error(`Sync of ${record.resource} failed with code ${code}`));
+    markAnswered([record]);
+  }
+
+  function markAnswered(records) {
+    for (const { id, resource } of records) {
+      delaysById.delete(id);
+      changedResources.add(resource);
+    }
+    syncQueueStore.setState({ isServerBusy: false });
   }
 
   async function requeueOverlapFailures() {
-    const hasOverlapFailure = (record) => getFailure(record)?.code === ERROR_CODES.overlappingEntry;
     for (const { id } of storage.listRecords().filter(hasOverlapFailure)) {
       await storage.updateRecord(id, (record) =>
         hasOverlapFailure(record) ? requeueWrite(record, randomUUID()) : record,

@@ -1,5 +1,6 @@
 // The offline queue's decisions, as pure functions.
 import { RESOURCES } from '../constants/resources';
+import { ERROR_CODES } from '../services/errors';
 
 /**
  * @typedef {object} QueuedWrite
@@ -23,6 +24,16 @@ export const SYNC_STATES = { local: 'local', synced: 'synced', failed: 'failed' 
 /** @param {QueuedRecord} [queuedRecord] */
 export function getFailure(queuedRecord) {
   return queuedRecord?.writes[0].failure;
+}
+
+/** @param {QueuedRecord} [queuedRecord] */
+export function hasOverlapFailure(queuedRecord) {
+  return getFailure(queuedRecord)?.code === ERROR_CODES.overlappingEntry;
+}
+
+/** @param {QueuedRecord} queuedRecord */
+export function isDutyEntry(queuedRecord) {
+  return queuedRecord.resource === RESOURCES.dutyEntries;
 }
 
 /** @param {QueuedRecord[]} queuedRecords */
@@ -53,13 +64,28 @@ export function appendWrite(writes, newWrite) {
  * @returns {QueuedRecord[]}
  */
 export function listSendableRecords(queuedRecords) {
-  const isDutyEntry = (record) => record.resource === RESOURCES.dutyEntries;
   const waitingRecords = queuedRecords
     .filter((record) => !getFailure(record))
     .sort((first, second) => first.writes[0].sequence - second.writes[0].sequence);
 
   const firstDutyEntry = waitingRecords.find(isDutyEntry);
   return waitingRecords.filter((record) => !isDutyEntry(record) || record === firstDutyEntry);
+}
+
+/**
+ * Tells whether acknowledging the records of `sentIds` makes another write sendable: a later write
+ * of the same record, or a duty entry that was refused as an overlap. That write may be the next
+ * in saved order.
+ *
+ * @param {QueuedRecord[]} queuedRecords
+ * @param {string[]} sentIds
+ */
+export function hasDependentWrite(queuedRecords, sentIds) {
+  const sentRecords = queuedRecords.filter((record) => sentIds.includes(record.id));
+  return (
+    sentRecords.some((record) => record.writes.length > 1) ||
+    (sentRecords.some(isDutyEntry) && queuedRecords.some(hasOverlapFailure))
+  );
 }
 
 /** @param {QueuedRecord} record */

@@ -32,15 +32,24 @@ export async function openQueueStorage({ userId, keyValueStore, syncQueueStore, 
       await keyValueStore.removeItem(getKey(id)).catch(throwStorageError);
       records = otherRecords;
     }
-    if (isOpen) syncQueueStore.setState({ records });
+  }
+
+  /** Replaces each record with `getUpdatedRecord(record)`. One without writes is removed. */
+  function updateRecords(ids, getUpdatedRecord) {
+    return runExclusively(async () => {
+      try {
+        for (const id of ids) await storeRecord(id, getUpdatedRecord(records[id]));
+      } finally {
+        if (isOpen) syncQueueStore.setState({ records });
+      }
+    });
   }
 
   return {
     listRecords: () => Object.values(records),
 
-    /** Replaces a record with `getUpdatedRecord(record)`. One without writes is removed. */
-    updateRecord: (id, getUpdatedRecord) =>
-      runExclusively(() => storeRecord(id, getUpdatedRecord(records[id]))),
+    updateRecords,
+    updateRecord: (id, getUpdatedRecord) => updateRecords([id], getUpdatedRecord),
 
     closeStorage() {
       isOpen = false;

@@ -28,6 +28,7 @@ export async function startSimulatedPhone(account, apiBaseUrl) {
     getQueue: () => services.syncQueue,
     listFailedRecords: () => listQueuedRecords().filter(getFailure),
     countWaitingRecords: () => listQueuedRecords().filter((record) => !getFailure(record)).length,
+    getRecordedErrors: () => device.crashReporter.recordError.mock.calls.flat(),
 
     /** Returns what the resource's list screen would show. */
     listVisibleRecords(resource) {

@@ -1,7 +1,7 @@
 import { RESOURCES } from '../../constants/resources';
 import { getBackoffMs } from '../../utils/backoff';
 import { mergeList } from '../mergeRecords';
-import { appendWrite, listSendableRecords, refuseWrite } from '../queueRules';
+import { appendWrite, hasDependentWrite, listSendableRecords, refuseWrite } from '../queueRules';
 
 const FAILURE = { code: 'record_locked', message: 'Locked' };
 
@@ -29,6 +29,32 @@ describe('appendWrite', () => {
     expect(appendWrite([{ sequence: 1, failure: FAILURE }], { sequence: 5 })).toEqual(
       buildWrites(5),
     );
+  });
+});
+
+describe('hasDependentWrite', () => {
+  const overlappingEntry = buildRecord(
+    'overlapping',
+    { sequence: 1, failure: { code: 'overlapping_entry' } },
+    RESOURCES.dutyEntries,
+  );
+
+  test('is true for a sent record that has a later write', () => {
+    const record = { ...buildRecord('sent'), writes: buildWrites(1, 2) };
+
+    expect(hasDependentWrite([record], ['sent'])).toBe(true);
+  });
+
+  test('is true for a sent duty entry while another is refused as an overlap', () => {
+    const record = buildRecord('sent', { sequence: 2 }, RESOURCES.dutyEntries);
+
+    expect(hasDependentWrite([overlappingEntry, record], ['sent'])).toBe(true);
+  });
+
+  test('is false for a sent log while a duty entry is refused as an overlap', () => {
+    const record = buildRecord('sent', { sequence: 2 });
+
+    expect(hasDependentWrite([overlappingEntry, record], ['sent'])).toBe(false);
   });
 });
 
