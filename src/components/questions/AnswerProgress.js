@@ -1,9 +1,11 @@
+import { useStore } from 'zustand';
+
 import { questionStrings } from '../../i18n/questions';
 import { countAnswered } from '../../utils/answers';
 import { ProgressBar } from '../ProgressBar';
 
-export function AnswerProgress({ questions, answers }) {
-  const answeredCount = countAnswered(questions, answers);
+export function AnswerProgress({ questions, answerStore }) {
+  const answeredCount = useStore(answerStore, (answers) => countAnswered(questions, answers));
 
   return (
     <ProgressBar

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useStore } from 'zustand';
 
 import { MilestoneInput } from './MilestoneInput';
 import { QuestionHeading } from './QuestionHeading';
@@ -7,7 +8,7 @@ import { MAX_TEXT_LENGTH } from '../../constants/limits';
 import { useStyles } from '../../hooks/useStyles';
 import { commonStrings } from '../../i18n/common';
 import { questionStrings } from '../../i18n/questions';
-import { isAnswerTooLong } from '../../utils/answers';
+import { isAnswerTooLong, isAnswered } from '../../utils/answers';
 import { buildOptions } from '../../utils/collections';
 import { Card } from '../Card';
 import { ChoiceGroup } from '../ChoiceGroup';
@@ -46,20 +47,23 @@ const INPUTS_BY_TYPE = {
   text: FreeTextInput,
 };
 
-/** Memoized: with a stable `onAnswer(questionId, answer)`, a change renders one question. */
+/** Writes to `answerStore`, and then calls `onChange`, which must keep one identity. */
 export const QuestionCard = memo(function QuestionCard({
   question,
   index,
-  answer,
-  isMissing,
-  onAnswer,
+  answerStore,
+  isValidated,
+  onChange,
 }) {
   const styles = useStyles(createStyles);
+  const answer = useStore(answerStore, (answers) => answers[question.id]);
+  const isMissing = isValidated && question.required && !isAnswered(answer);
   const Input = INPUTS_BY_TYPE[question.type];
 
   function changeAnswer(newAnswer) {
     const isDeselected = newAnswer === answer && !question.required && question.type !== 'text';
-    onAnswer(question.id, isDeselected ? undefined : newAnswer);
+    answerStore.setState({ [question.id]: isDeselected ? undefined : newAnswer });
+    onChange?.();
   }
 
   return (

@@ -2,7 +2,7 @@ import { useImperativeHandle, useState } from 'react';
 
 import { QuestionCard } from './QuestionCard';
 import { useQuestionScroll } from './useQuestionScroll';
-import { findFirstInvalidQuestion, isAnswered } from '../../utils/answers';
+import { findFirstInvalidQuestion } from '../../utils/answers';
 import { ItemList } from '../ItemList';
 
 const ESTIMATED_HEADER_HEIGHT = 100;
@@ -11,13 +11,13 @@ const ESTIMATED_HEADER_HEIGHT = 100;
  * The questions of a form. `ref.current.validateAnswers()` returns whether the answers can be
  * submitted, and otherwise highlights the first invalid one and scrolls to it.
  */
-export function QuestionList({ ref, questions, answers, onAnswer, header }) {
+export function QuestionList({ ref, questions, answerStore, onChange, header }) {
   const { scrollToQuestion, listProps } = useQuestionScroll(questions.length);
   const [invalidQuestionId, setInvalidQuestionId] = useState(null);
 
   useImperativeHandle(ref, () => ({
     validateAnswers() {
-      const invalidQuestion = findFirstInvalidQuestion(questions, answers);
+      const invalidQuestion = findFirstInvalidQuestion(questions, answerStore.getState());
       setInvalidQuestionId(invalidQuestion?.id);
       if (invalidQuestion) scrollToQuestion(questions.indexOf(invalidQuestion));
       return !invalidQuestion;
@@ -35,13 +35,9 @@ export function QuestionList({ ref, questions, answers, onAnswer, header }) {
         <QuestionCard
           question={question}
           index={index}
-          answer={answers[question.id]}
-          isMissing={
-            question.id === invalidQuestionId &&
-            question.required &&
-            !isAnswered(answers[question.id])
-          }
-          onAnswer={onAnswer}
+          answerStore={answerStore}
+          isValidated={question.id === invalidQuestionId}
+          onChange={onChange}
         />
       )}
     />

@@ -16,9 +16,10 @@ function Quiz({ attemptId }) {
   const query = useQuery(getQuizAttemptQuery(attemptId));
   const attempt = query.data;
   const isSubmitted = Boolean(attempt?.submittedAt);
-  const { answers, setAnswer } = useQuizDraft(attemptId, isSubmitted);
+  const { answerStore, saveDraft } = useQuizDraft(attemptId, isSubmitted);
 
   if (isSubmitted) return <QuizReview attempt={attempt} query={query} />;
-  if (!attempt || !answers) return <QueryFallbackScreen title={quizStrings.quiz} query={query} />;
-  return <QuizForm attempt={attempt} answers={answers} onAnswer={setAnswer} />;
+  if (!attempt || !answerStore)
+    return <QueryFallbackScreen title={quizStrings.quiz} query={query} />;
+  return <QuizForm attempt={attempt} answerStore={answerStore} onChange={saveDraft} />;
 }

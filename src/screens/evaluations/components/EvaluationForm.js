@@ -28,7 +28,7 @@ export const EvaluationForm = memo(function EvaluationForm({ evaluation }) {
   const isOffline = useIsOffline();
   const isCompact = useIsCompact();
   const { showSuccess, showError } = useFeedback();
-  const { answers, setAnswer, saveAnswers, declineEvaluation, deleteDraft, resetDraft } =
+  const { answerStore, autosaveDraft, saveAnswers, declineEvaluation, deleteDraft, resetDraft } =
     useEvaluationDraft(evaluation);
   const questionListRef = useRef(null);
   const kindLabel = evaluationStrings.kinds[kind];
@@ -79,8 +79,8 @@ export const EvaluationForm = memo(function EvaluationForm({ evaluation }) {
       <QuestionList
         ref={questionListRef}
         questions={questions}
-        answers={answers}
-        onAnswer={setAnswer}
+        answerStore={answerStore}
+        onChange={autosaveDraft}
         header={
           <>
             {syncFailure && (
@@ -94,7 +94,7 @@ export const EvaluationForm = memo(function EvaluationForm({ evaluation }) {
             >
               <Row gap="lg" style={styles.progressRow}>
                 <Column fill>
-                  <AnswerProgress questions={questions} answers={answers} />
+                  <AnswerProgress questions={questions} answerStore={answerStore} />
                 </Column>
                 {isSelfStarted && status === 'draft' && (
                   <DeleteDraftButton onDelete={deleteDraft} />

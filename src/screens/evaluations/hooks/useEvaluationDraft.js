@@ -3,12 +3,9 @@ import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react
 import { RESOURCES } from '../../../constants/resources';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useServices } from '../../../hooks/useServices';
+import { createAnswerStore } from '../../../store/answerStore';
 
 const AUTOSAVE_SEND_DELAY_MS = 10_000;
-
-function getUneditedDraft(evaluation) {
-  return { answers: evaluation.answers, baseRevision: evaluation.revision };
-}
 
 function buildChange(evaluation, { answers, baseRevision }, statusFields) {
   // The preview holds the questions, so a queued draft opens even when the cache is gone.
@@ -34,40 +31,44 @@ function buildChange(evaluation, { answers, baseRevision }, statusFields) {
 export function useEvaluationDraft(evaluation) {
   const { syncQueue } = useServices();
   const { showError } = useFeedback();
-  const [editedDraft, setEditedDraft] = useState(null);
-  const draft = editedDraft ?? getUneditedDraft(evaluation);
+  const [answerStore] = useState(() => createAnswerStore(evaluation.answers));
+  const editedRevisionRef = useRef(null);
+  // Lets `autosaveDraft` keep one identity, which the memoized question cards depend on.
+  const evaluationRef = useRef(evaluation);
 
-  // Lets `setAnswer` keep one identity, which the memoized question cards depend on.
-  const latestRef = useRef(null);
   useLayoutEffect(() => {
-    latestRef.current = { evaluation, draft };
-  });
+    evaluationRef.current = evaluation;
+    if (editedRevisionRef.current === null) answerStore.setState(evaluation.answers, true);
+  }, [answerStore, evaluation]);
 
-  const setAnswer = useCallback(
-    (questionId, answer) => {
-      const latest = latestRef.current;
-      latest.draft = {
-        ...latest.draft,
-        answers: { ...latest.draft.answers, [questionId]: answer },
-      };
-      setEditedDraft(latest.draft);
-
-      const change = buildChange(latest.evaluation, latest.draft, { status: 'draft' });
-      syncQueue.saveRecord({ ...change, sendDelayMs: AUTOSAVE_SEND_DELAY_MS }).catch(showError);
+  const buildDraftChange = useCallback(
+    (statusFields) => {
+      const baseRevision = editedRevisionRef.current ?? evaluationRef.current.revision;
+      const draft = { answers: answerStore.getState(), baseRevision };
+      return buildChange(evaluationRef.current, draft, statusFields);
     },
-    [showError, syncQueue],
+    [answerStore],
   );
+
+  const autosaveDraft = useCallback(() => {
+    editedRevisionRef.current ??= evaluationRef.current.revision;
+    const change = buildDraftChange({ status: 'draft' });
+    syncQueue.saveRecord({ ...change, sendDelayMs: AUTOSAVE_SEND_DELAY_MS }).catch(showError);
+  }, [buildDraftChange, showError, syncQueue]);
 
   // Leaving the form sends an autosave that is still waiting for its delay.
   useEffect(() => () => syncQueue.retryAll(), [syncQueue]);
 
   return {
-    answers: draft.answers,
-    setAnswer,
-    saveAnswers: (status) => syncQueue.saveRecord(buildChange(evaluation, draft, { status })),
+    answerStore,
+    autosaveDraft,
+    saveAnswers: (status) => syncQueue.saveRecord(buildDraftChange({ status })),
     declineEvaluation: (declineReason) =>
-      syncQueue.saveRecord(buildChange(evaluation, draft, { status: 'declined', declineReason })),
-    deleteDraft: () => syncQueue.deleteRecord(buildChange(evaluation, draft)),
-    resetDraft: () => setEditedDraft(null),
+      syncQueue.saveRecord(buildDraftChange({ status: 'declined', declineReason })),
+    deleteDraft: () => syncQueue.deleteRecord(buildDraftChange()),
+    resetDraft() {
+      editedRevisionRef.current = null;
+      answerStore.setState(evaluationRef.current.answers, true);
+    },
   };
 }

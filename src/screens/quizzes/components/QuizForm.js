@@ -19,7 +19,7 @@ import { getQuizAttemptQuery, submitQuizAttempt } from '../../../services/quizze
 import { countAnswered } from '../../../utils/answers';
 import { describeAttempt } from '../attempts';
 
-export function QuizForm({ attempt, answers, onAnswer }) {
+export function QuizForm({ attempt, answerStore, onChange }) {
   const { id, title, questions } = attempt;
   const { queryClient } = useServices();
   const { requestConfirmation } = useFeedback();
@@ -35,6 +35,7 @@ export function QuizForm({ attempt, answers, onAnswer }) {
   async function confirmSubmission() {
     if (!questionListRef.current.validateAnswers()) return;
 
+    const answers = answerStore.getState();
     const skippedCount = questions.length - countAnswered(questions, answers);
     const isConfirmed = await requestConfirmation({
       title: quizStrings.confirmTitle,
@@ -64,15 +65,15 @@ export function QuizForm({ attempt, answers, onAnswer }) {
       <QuestionList
         ref={questionListRef}
         questions={questions}
-        answers={answers}
-        onAnswer={onAnswer}
+        answerStore={answerStore}
+        onChange={onChange}
         header={
           <ReviewCard
             leading={<IconTile icon="help-circle-outline" tone="info" />}
             title={describeAttempt(attempt)}
             subtitle={quizStrings.instructions}
           >
-            <AnswerProgress questions={questions} answers={answers} />
+            <AnswerProgress questions={questions} answerStore={answerStore} />
           </ReviewCard>
         }
       />

@@ -1,23 +1,19 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { SelfAssessmentNotice } from './SelfAssessmentNotice';
 import { AppText } from '../../../components/AppText';
 import { QuestionList } from '../../../components/questions/QuestionList';
 import { templateStrings } from '../../../i18n/templates';
+import { createAnswerStore } from '../../../store/answerStore';
 
 /** The questions as their recipient sees them. Answers can be tried and are not stored. */
 export function TemplatePreview({ template: { kind, questions }, header }) {
-  const [answers, setAnswers] = useState({});
-  const setAnswer = useCallback(
-    (questionId, answer) => setAnswers((previous) => ({ ...previous, [questionId]: answer })),
-    [],
-  );
+  const [answerStore] = useState(() => createAnswerStore({}));
 
   return (
     <QuestionList
       questions={questions}
-      answers={answers}
-      onAnswer={setAnswer}
+      answerStore={answerStore}
       header={
         <>
           {header}
