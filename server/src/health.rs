@@ -1,12 +1,12 @@
 use actix_web::web::Data;
 use actix_web::{HttpResponse, get, head};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_health).service(head_health);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(get_health).add_route(head_health);
 }
 
 /// Answers 200 when the database answers.

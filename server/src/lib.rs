@@ -7,6 +7,7 @@ pub mod conferences;
 pub mod config;
 pub mod database;
 pub mod date_ranges;
+mod date_serialization;
 pub mod documents;
 pub mod duty_hours;
 pub mod error;

@@ -1,7 +1,6 @@
 use actix_web::web::{Data, Json};
 use actix_web::{HttpResponse, post};
 use sqlx::PgConnection;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::accounts::{self, Account};
 use super::models::{
@@ -14,16 +13,17 @@ use super::{CurrentUser, passwords, setup_codes};
 use crate::audit::{self, Action};
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::users;
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(sign_in)
-        .service(refresh_session)
-        .service(set_password)
-        .service(change_password)
-        .service(sign_out);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(sign_in)
+        .add_route(refresh_session)
+        .add_route(set_password)
+        .add_route(change_password)
+        .add_route(sign_out);
 }
 
 /// Starts a session.

@@ -5,21 +5,21 @@ use actix_web::middleware::Next;
 use actix_web::web::Data;
 use actix_web_httpauth::extractors::bearer::BearerAuth;
 
+use super::AdminUser;
+use super::session_loader::SessionLoader;
 use super::tokens::TokenKeys;
-use super::{AdminUser, sessions};
-use crate::database::Database;
 
 /// Loads the caller before any extractor runs, so that 401 and 403 never wait for the body.
 pub async fn authenticate_request<Body: MessageBody>(
     bearer: Option<BearerAuth>,
     token_keys: Data<TokenKeys>,
-    database: Data<Database>,
+    session_loader: Data<SessionLoader>,
     request: ServiceRequest,
     next: Next<Body>,
 ) -> actix_web::Result<ServiceResponse<EitherBody<Body>>> {
     let session_id = bearer.and_then(|bearer| token_keys.verify_access_token(bearer.token()));
     if let Some(session_id) = session_id {
-        match sessions::find_session_user(&database.pool, session_id).await {
+        match session_loader.find_user(session_id).await {
             Ok(Some(user)) => drop(request.extensions_mut().insert(user)),
             Ok(None) => {}
             Err(error) => return Ok(request.error_response(error).map_into_right_body()),

@@ -7,6 +7,7 @@ pub mod middleware;
 mod models;
 mod passwords;
 pub mod secrets;
+pub mod session_loader;
 pub mod sessions;
 pub mod setup_codes;
 pub mod throttle;

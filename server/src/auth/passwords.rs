@@ -1,7 +1,5 @@
 //! Argon2id hashing, kept off the async workers.
 
-use std::sync::LazyLock;
-
 use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
@@ -9,11 +7,8 @@ use tokio::sync::Semaphore;
 
 use crate::error::{ApiError, ApiResult};
 
-/// Each hash takes a core and 19 MiB, so a burst of sign-ins gets at most half of the cores.
-static HASH_PERMITS: LazyLock<Semaphore> = LazyLock::new(|| {
-    let core_count = std::thread::available_parallelism().map_or(1, |count| count.get());
-    Semaphore::new(core_count.div_ceil(2))
-});
+/// Each hash takes a core and 19 MiB, so a burst of sign-ins runs them one at a time.
+static HASH_PERMITS: Semaphore = Semaphore::const_new(1);
 
 pub async fn hash_password(password: &str) -> ApiResult<String> {
     let password = password.to_owned();

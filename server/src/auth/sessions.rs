@@ -17,37 +17,40 @@ pub struct Session {
     pub refresh_token: String,
 }
 
-/// Loads the user with their current roles, unless the session ended or the user is inactive.
-pub async fn find_session_user(
+/// Loads users with their current roles, leaving out ended sessions and inactive users.
+pub async fn list_session_users(
     executor: impl PgExecutor<'_>,
-    session_id: Uuid,
-) -> ApiResult<Option<CurrentUser>> {
-    let row = sqlx::query!(
-        r#"SELECT users.id, users.institution_id, users.program_id, users.display_name,
-                  users.roles AS "roles: Vec<Role>", users.pgy_level, programs.time_zone,
-                  institutions.names_changed_at
+    session_ids: &[Uuid],
+) -> ApiResult<Vec<CurrentUser>> {
+    let rows = sqlx::query!(
+        r#"SELECT sessions.id AS session_id, users.id, users.institution_id, users.program_id,
+                  users.display_name, users.roles AS "roles: Vec<Role>", users.pgy_level,
+                  programs.time_zone, institutions.names_changed_at
            FROM sessions
            JOIN users ON users.id = sessions.user_id
            JOIN programs ON programs.id = users.program_id
            JOIN institutions ON institutions.id = users.institution_id
-           WHERE sessions.id = $1 AND sessions.expires_at > now() AND users.is_active"#,
-        session_id
+           WHERE sessions.id = ANY($1) AND sessions.expires_at > now() AND users.is_active"#,
+        session_ids
     )
-    .fetch_optional(executor)
+    .fetch_all(executor)
     .await?;
 
-    let Some(row) = row else { return Ok(None) };
-    Ok(Some(CurrentUser {
-        id: row.id,
-        session_id,
-        institution_id: row.institution_id,
-        program_id: row.program_id,
-        display_name: row.display_name,
-        roles: row.roles,
-        pgy_level: row.pgy_level,
-        time_zone: parse_stored_time_zone(&row.time_zone)?,
-        names_changed_at: row.names_changed_at,
-    }))
+    rows.into_iter()
+        .map(|row| {
+            Ok(CurrentUser {
+                id: row.id,
+                session_id: row.session_id,
+                institution_id: row.institution_id,
+                program_id: row.program_id,
+                display_name: row.display_name,
+                roles: row.roles,
+                pgy_level: row.pgy_level,
+                time_zone: parse_stored_time_zone(&row.time_zone)?,
+                names_changed_at: row.names_changed_at,
+            })
+        })
+        .collect()
 }
 
 pub async fn create_session(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<Session> {

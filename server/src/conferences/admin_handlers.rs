@@ -3,7 +3,6 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, post, put};
 use chrono::{DateTime, Utc};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::check_in_window::CHECK_IN_DURATION_BEFORE_START;
@@ -18,16 +17,17 @@ use crate::auth::AdminUser;
 use crate::changes::{Audience, Resource};
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_managed_conferences)
-        .service(create_conference)
-        .service(get_managed_conference)
-        .service(update_conference)
-        .service(cancel_conference);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_managed_conferences)
+        .add_route(create_conference)
+        .add_route(get_managed_conference)
+        .add_route(update_conference)
+        .add_route(cancel_conference);
 }
 
 /// Lists the program's conferences with their codes and attendance.

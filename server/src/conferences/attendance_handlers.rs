@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Path, Query};
 use actix_web::{HttpResponse, delete, get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{Attendance, AttendanceMethod};
@@ -12,16 +11,17 @@ use crate::audit::{self, Action};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::users::directory::{authorize_record_owner, resolve_people};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_attendance_history)
-        .service(list_conference_attendance)
-        .service(record_attendance_for_others)
-        .service(remove_attendance);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_attendance_history)
+        .add_route(list_conference_attendance)
+        .add_route(record_attendance_for_others)
+        .add_route(remove_attendance);
 }
 
 /// Lists a person's attendance, latest conference first.

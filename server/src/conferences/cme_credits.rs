@@ -5,18 +5,18 @@ use actix_web::web::{Data, Query};
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::requests::AttendeeQuery;
 use crate::auth::CurrentUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{InstantKey, Page, PageQuery};
 use crate::users::directory::authorize_record_owner;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_cme_credits).service(list_cme_totals);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(list_cme_credits).add_route(list_cme_totals);
 }
 
 #[derive(Serialize, ToSchema)]

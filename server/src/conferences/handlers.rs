@@ -1,7 +1,6 @@
 use actix_web::get;
 use actix_web::web::{Data, Json, Path, Query};
 use chrono::{TimeDelta, Utc};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::Conference;
@@ -9,13 +8,14 @@ use super::queries;
 use crate::auth::CurrentUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 
 /// The app caches this list, and Home also shows the conferences that ended earlier today.
 const RECENT_DURATION: TimeDelta = TimeDelta::days(1);
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_upcoming_conferences).service(get_conference);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(list_upcoming_conferences).add_route(get_conference);
 }
 
 /// Lists the conferences of the caller's program from 24 hours ago onward, earliest first.

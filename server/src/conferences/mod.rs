@@ -18,12 +18,15 @@ mod updates;
 
 pub use models::AttendanceMethod;
 pub use rates::{AttendanceRate, load_attendance_rates};
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(check_in::check_in_to_conference).service(rate_handlers::list_attendance_rates);
-    handlers::configure_routes(config);
-    admin_handlers::configure_routes(config);
-    attendance_handlers::configure_routes(config);
-    cme_credits::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(check_in::check_in_to_conference)
+        .add_route(rate_handlers::list_attendance_rates);
+    handlers::configure_routes(routes);
+    admin_handlers::configure_routes(routes);
+    attendance_handlers::configure_routes(routes);
+    cme_credits::configure_routes(routes);
 }

@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, delete, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{Document, UploadTarget};
@@ -14,14 +13,15 @@ use crate::changes::{Audience, Resource};
 use crate::config::Config;
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::users::directory::authorize_record_owner;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(upload_portfolio_document)
-        .service(upload_handout)
-        .service(upload_learning_attachment)
-        .service(delete_document);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(upload_portfolio_document)
+        .add_route(upload_handout)
+        .add_route(upload_learning_attachment)
+        .add_route(delete_document);
 }
 
 /// Adds a document to the portfolio of another member of the program.

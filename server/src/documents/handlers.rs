@@ -8,7 +8,6 @@ use actix_web::web::{Data, Path, Query};
 use actix_web::{HttpRequest, HttpResponse, get};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{ConferenceHandouts, Document};
@@ -17,15 +16,16 @@ use crate::auth::CurrentUser;
 use crate::config::Config;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::users::directory::authorize_record_owner;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_portfolio_documents)
-        .service(list_conference_handouts)
-        .service(list_upcoming_handouts)
-        .service(download_document);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_portfolio_documents)
+        .add_route(list_conference_handouts)
+        .add_route(list_upcoming_handouts)
+        .add_route(download_document);
 }
 
 #[derive(Deserialize, IntoParams)]

@@ -10,9 +10,10 @@ pub mod storage;
 mod upload;
 
 pub use models::Document;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    handlers::configure_routes(config);
-    admin_handlers::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    handlers::configure_routes(routes);
+    admin_handlers::configure_routes(routes);
 }

@@ -7,7 +7,6 @@ use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::locks::lock_user_history;
@@ -16,6 +15,7 @@ use crate::auth::CurrentUser;
 use crate::changes::Resource;
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery, PageRequest};
 use crate::sync::{self, DeleteQuery, SavedRecord, SyncWrite};
 use crate::validation::{check_field, validate_date, validate_date_order, validate_request};
@@ -45,12 +45,12 @@ struct SaveLeavePeriodRequest {
     end_date: NaiveDate,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_leave_periods)
-        .service(get_leave_period)
-        .service(save_leave_period)
-        .service(delete_leave_period);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_leave_periods)
+        .add_route(get_leave_period)
+        .add_route(save_leave_period)
+        .add_route(delete_leave_period);
 }
 
 /// Lists the caller's leave periods, newest first.

@@ -3,12 +3,12 @@ use actix_web::web::{Data, Query};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::auth::AdminUser;
 use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery, PageRequest};
 use crate::time_zones::get_local_date;
 
@@ -25,8 +25,8 @@ struct TraineeWithoutHours {
     is_on_leave: bool,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_trainees_without_hours);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(list_trainees_without_hours);
 }
 
 /// Lists the program's active trainees who logged no hours for the last seven days, by name.

@@ -14,16 +14,17 @@ mod violations;
 
 pub use forecast::{ForecastWarning, ScheduledShift, ScheduledShiftKind, forecast_proposed_shifts};
 pub use rules::{DutyRule, ShiftType};
-use utoipa_actix_web::service_config::ServiceConfig;
 pub use violations::{Violation, list_user_violations};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    entries::configure_routes(config);
-    leave::configure_routes(config);
-    summary::configure_routes(config);
-    violations::configure_routes(config);
-    forecast::configure_routes(config);
-    suggestions::configure_routes(config);
-    missing_hours::configure_routes(config);
-    program_rules::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    entries::configure_routes(routes);
+    leave::configure_routes(routes);
+    summary::configure_routes(routes);
+    violations::configure_routes(routes);
+    forecast::configure_routes(routes);
+    suggestions::configure_routes(routes);
+    missing_hours::configure_routes(routes);
+    program_rules::configure_routes(routes);
 }

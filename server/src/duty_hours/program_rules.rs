@@ -3,7 +3,6 @@
 use actix_web::web::{Data, Json};
 use actix_web::{get, put};
 use sqlx::PgConnection;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::history::load_rules;
@@ -15,10 +14,11 @@ use crate::auth::{AdminUser, CurrentUser};
 use crate::changes::{Audience, Resource};
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_duty_rules).service(update_duty_rules);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(get_duty_rules).add_route(update_duty_rules);
 }
 
 /// Returns the limits of the caller's program.

@@ -6,7 +6,6 @@ use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::entries::MAX_ENTRY_DURATION;
@@ -15,6 +14,7 @@ use crate::auth::CurrentUser;
 use crate::changes::{Audience, Resource};
 use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::Page;
 use crate::users::Role;
 
@@ -31,11 +31,11 @@ struct DutySuggestion {
     shift_type: ShiftType,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_duty_suggestions)
-        .service(dismiss_duty_suggestion)
-        .service(restore_duty_suggestion);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_duty_suggestions)
+        .add_route(dismiss_duty_suggestion)
+        .add_route(restore_duty_suggestion);
 }
 
 /// Lists a trainee's unlogged clinic and call of the last 28 days, oldest first.

@@ -4,7 +4,6 @@ use chrono::{NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::history::load_history;
@@ -12,6 +11,7 @@ use super::rules::{DutyRules, WindowTotals, get_current_window};
 use crate::auth::CurrentUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::users::directory::authorize_record_owner;
 
 #[derive(Serialize, ToSchema)]
@@ -33,8 +33,8 @@ struct DutySummaryQuery {
     user_id: Option<Uuid>,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_duty_summary);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(get_duty_summary);
 }
 
 /// Returns the weekly average and the free days of the window that ends today.

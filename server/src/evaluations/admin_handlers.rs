@@ -3,7 +3,6 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, patch, post};
 use itertools::Itertools;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::assignment::{Assignment, assign_as_admin, build_evaluation};
@@ -16,17 +15,18 @@ use crate::audit::Action;
 use crate::auth::AdminUser;
 use crate::database::{Database, is_constraint_violation};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::templates::queries::resolve_template;
 use crate::time_zones::get_local_date;
 use crate::users::directory::{resolve_people, resolve_person};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_program_evaluations)
-        .service(assign_evaluations)
-        .service(change_evaluation_due_date);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_program_evaluations)
+        .add_route(assign_evaluations)
+        .add_route(change_evaluation_due_date);
 }
 
 /// Lists the program's evaluations, except those about the caller.

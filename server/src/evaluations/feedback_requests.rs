@@ -6,7 +6,6 @@ use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::assignment::{NewEvaluation, assign_evaluations, build_evaluation};
@@ -17,13 +16,14 @@ use crate::audit::{self, Action};
 use crate::auth::CurrentUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::users::Role;
 use crate::users::directory::resolve_person;
 use crate::validation::{ValidJson, check_field, require, validate_date};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_feedback_requests).service(request_feedback);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(list_feedback_requests).add_route(request_feedback);
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

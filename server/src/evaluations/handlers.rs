@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::filters::OwnEvaluationFilter;
@@ -13,11 +12,12 @@ use crate::audit::Action;
 use crate::auth::CurrentUser;
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::{ValidJson, trim_optional_text};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_own_evaluations).service(get_evaluation).service(sign_evaluation);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(list_own_evaluations).add_route(get_evaluation).add_route(sign_evaluation);
 }
 
 /// Lists the completed evaluations by and about the caller, newest first.

@@ -24,18 +24,19 @@ mod sync_handlers;
 mod updates;
 
 pub use models::{EvaluationOrigin, EvaluationStatus};
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(on_demand_templates::list_on_demand_templates)
-        .service(feedback_contacts::list_feedback_contacts)
-        .service(rotation_blocks::list_rotation_blocks)
-        .service(rotation_pairs::list_rotation_pairs)
-        .service(rotation_assignment::assign_rotation_evaluations);
-    handlers::configure_routes(config);
-    sync_handlers::configure_routes(config);
-    feedback_requests::configure_routes(config);
-    admin_handlers::configure_routes(config);
-    review_handlers::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(on_demand_templates::list_on_demand_templates)
+        .add_route(feedback_contacts::list_feedback_contacts)
+        .add_route(rotation_blocks::list_rotation_blocks)
+        .add_route(rotation_pairs::list_rotation_pairs)
+        .add_route(rotation_assignment::assign_rotation_evaluations);
+    handlers::configure_routes(routes);
+    sync_handlers::configure_routes(routes);
+    feedback_requests::configure_routes(routes);
+    admin_handlers::configure_routes(routes);
+    review_handlers::configure_routes(routes);
 }

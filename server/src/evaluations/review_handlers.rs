@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path};
 use actix_web::{delete, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::handlers::commit_action;
@@ -13,17 +12,18 @@ use crate::audit::Action;
 use crate::auth::AdminUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::Page;
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(acknowledge_evaluations)
-        .service(acknowledge_evaluation)
-        .service(flag_evaluation)
-        .service(unflag_evaluation)
-        .service(return_evaluation)
-        .service(void_evaluation);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(acknowledge_evaluations)
+        .add_route(acknowledge_evaluation)
+        .add_route(flag_evaluation)
+        .add_route(unflag_evaluation)
+        .add_route(return_evaluation)
+        .add_route(void_evaluation);
 }
 
 /// Acknowledges all of the evaluations, or none.

@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{Evaluation, EvaluationStatus, EvaluationSummary};
@@ -13,12 +12,13 @@ use crate::auth::CurrentUser;
 use crate::changes::{Audience, Resource};
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::sync::{self, DeleteQuery, SavedRecord, SyncWrite};
 use crate::templates::answers::{parse_answers, validate_required_answers};
 use crate::validation::{check_field, validate_text};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(save_evaluation).service(discard_evaluation);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(save_evaluation).add_route(discard_evaluation);
 }
 
 /// Saves the evaluator's answers as a draft, submits them, or declines the evaluation.

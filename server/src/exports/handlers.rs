@@ -3,7 +3,6 @@ use actix_web::{HttpResponse, get};
 use heck::ToKebabCase;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::scope::ExportScope;
@@ -13,14 +12,15 @@ use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Database;
 use crate::date_ranges::DateRangeQuery;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::users::directory::authorize_record_owner;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(export_own_procedure_logs)
-        .service(export_own_patient_logs)
-        .service(export_own_duty_entries)
-        .service(export_program_records);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(export_own_procedure_logs)
+        .add_route(export_own_patient_logs)
+        .add_route(export_own_duty_entries)
+        .add_route(export_program_records);
 }
 
 #[derive(Clone, Copy, Debug, Deserialize, ToSchema)]

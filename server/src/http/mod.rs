@@ -3,6 +3,7 @@
 mod database_probe;
 mod framework_errors;
 mod request_log;
+mod route_registry;
 pub mod routes;
 mod shutdown;
 
@@ -20,7 +21,9 @@ use sqlx::postgres::PgConnectOptions;
 use tokio::net::TcpSocket;
 
 use self::database_probe::{DatabaseProbe, fail_during_outage};
+pub use self::route_registry::RouteRegistry;
 use crate::auth::middleware::authenticate_request;
+use crate::auth::session_loader::SessionLoader;
 use crate::auth::tokens::TokenKeys;
 use crate::config::Config;
 use crate::database::{Database, Pool};
@@ -80,6 +83,7 @@ pub async fn start_server(
         let origins = &config.cors_allowed_origins;
 
         App::new()
+            .app_data(Data::new(SessionLoader::spawn(pool.clone())))
             .app_data(Data::new(Database::new(pool, change_sender.clone())))
             .app_data(database_probe.clone())
             .app_data(token_keys.clone())

@@ -4,13 +4,13 @@ use actix_web::{App, web};
 use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa_actix_web::AppExt;
-use utoipa_actix_web::service_config::ServiceConfig;
 
+use super::RouteRegistry;
 use crate::changes::Resource;
 use crate::error::ApiError;
 
 /// Requests are matched against the routes in this order.
-const FEATURE_ROUTES: &[fn(&mut ServiceConfig)] = &[
+const FEATURE_ROUTES: &[fn(&mut RouteRegistry)] = &[
     crate::logs::configure_routes,
     crate::tasks::configure_routes,
     crate::evaluations::configure_routes,
@@ -34,12 +34,14 @@ const FEATURE_ROUTES: &[fn(&mut ServiceConfig)] = &[
     crate::health::configure_routes,
 ];
 
-/// A `ServiceConfig` holds a copy of every schema of every route. One for all features would cost
-/// each worker about 10 MB, which the allocator would keep.
-pub fn register_routes(config: &mut web::ServiceConfig) {
+fn add_feature_routes(mut routes: RouteRegistry) {
     for configure_routes in FEATURE_ROUTES {
-        configure_routes(&mut ServiceConfig::new(config));
+        configure_routes(&mut routes);
     }
+}
+
+pub fn register_routes(config: &mut web::ServiceConfig) {
+    add_feature_routes(RouteRegistry::Server(config));
 }
 
 #[derive(OpenApi)]
@@ -51,11 +53,11 @@ pub fn register_routes(config: &mut web::ServiceConfig) {
 struct BaseDocument;
 
 pub fn build_openapi_document() -> utoipa::openapi::OpenApi {
-    let mut app = App::new().into_utoipa_app().openapi(BaseDocument::openapi());
-    for configure_routes in FEATURE_ROUTES {
-        app = app.configure(configure_routes);
-    }
-    let (_, mut document) = app.split_for_parts();
+    let (_, mut document) = App::new()
+        .into_utoipa_app()
+        .openapi(BaseDocument::openapi())
+        .configure(|config| add_feature_routes(RouteRegistry::Document(config)))
+        .split_for_parts();
 
     let bearer_scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
     document.components.get_or_insert_default().add_security_scheme("accessToken", bearer_scheme);

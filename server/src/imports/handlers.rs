@@ -1,7 +1,6 @@
 use actix_multipart::Multipart;
 use actix_web::post;
 use actix_web::web::{Data, Json, Query};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::models::{DateOrderQuery, DryRunQuery, ImportResult, ReplaceQuery};
 use super::upload::{ImportForm, read_upload};
@@ -11,15 +10,16 @@ use crate::auth::AdminUser;
 use crate::config::Config;
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::programs::lock_program;
 use crate::users::members;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(import_roster)
-        .service(import_schedule)
-        .service(import_subcompetencies)
-        .service(import_procedure_logs);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(import_roster)
+        .add_route(import_schedule)
+        .add_route(import_subcompetencies)
+        .add_route(import_procedure_logs);
 }
 
 /// Creates and updates the people of the caller's program, by username.

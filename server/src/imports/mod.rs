@@ -14,9 +14,9 @@ mod subcompetencies;
 mod upload;
 mod values;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    handlers::configure_routes(config);
-    config.service(samples::get_import_sample);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    handlers::configure_routes(routes);
+    routes.add_route(samples::get_import_sample);
 }

@@ -32,7 +32,9 @@ impl<Record> Plan<Record> {
         inputs: impl IntoIterator<Item = Input>,
         mut plan_row: impl FnMut(&'table Row, Input) -> RowResult<(ImportRow, Record)>,
     ) -> Self {
-        let mut plan = Self { rows: Vec::new(), records: Vec::new() };
+        let row_count = table.rows.len();
+        let mut plan =
+            Self { rows: Vec::with_capacity(row_count), records: Vec::with_capacity(row_count) };
 
         for (row, input) in table.rows.iter().zip(inputs) {
             match plan_row(row, input) {
@@ -102,8 +104,8 @@ pub struct DuplicateDetector<Key, Values> {
 }
 
 impl<Key: Eq + Hash, Values: Clone + PartialEq> DuplicateDetector<Key, Values> {
-    pub fn new() -> Self {
-        Self { first_rows: HashMap::new() }
+    pub fn new(table: &Table) -> Self {
+        Self { first_rows: HashMap::with_capacity(table.rows.len()) }
     }
 
     /// Returns the number of an earlier row with `key`. Fails on `column` if its values differ.

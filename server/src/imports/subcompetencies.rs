@@ -63,7 +63,7 @@ pub async fn plan_import(
     let stored_by_code: HashMap<_, _> =
         subcompetencies.iter().map(|stored| (stored.code.to_lowercase(), stored)).collect();
     let mut active_count = subcompetencies.iter().filter(|stored| !stored.is_archived).count();
-    let mut duplicates = DuplicateDetector::new();
+    let mut duplicates = DuplicateDetector::new(table);
 
     Ok(Plan::from_table(table, |row| {
         let code = row.parse_required(CODE, parse_name)?;

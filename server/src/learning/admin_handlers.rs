@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{LearningMaterial, LearningMaterialSummary, SaveLearningMaterialRequest};
@@ -15,15 +14,16 @@ use crate::database::{Database, Transaction};
 use crate::documents::attachments::replace_attachments;
 use crate::documents::storage::remove_files;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_learning_materials)
-        .service(get_learning_material)
-        .service(save_learning_material)
-        .service(delete_learning_material);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_learning_materials)
+        .add_route(get_learning_material)
+        .add_route(save_learning_material)
+        .add_route(delete_learning_material);
 }
 
 /// Lists the program's learning materials, latest due date first.

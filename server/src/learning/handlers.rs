@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path};
 use actix_web::{get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::assignments;
@@ -11,10 +10,11 @@ use crate::auth::CurrentUser;
 use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::validation::{ValidJson, trim_optional_text};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_learning_assignment).service(complete_learning_assignment);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(get_learning_assignment).add_route(complete_learning_assignment);
 }
 
 /// Returns an assignment to its learner and the learner's administrators.

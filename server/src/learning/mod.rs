@@ -6,9 +6,9 @@ mod handlers;
 mod materials;
 mod models;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    handlers::configure_routes(config);
-    admin_handlers::configure_routes(config);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    handlers::configure_routes(routes);
+    admin_handlers::configure_routes(routes);
 }

@@ -10,7 +10,7 @@ use uuid::Uuid;
 
 use super::hub::{Hub, Subscription};
 use super::protocol::{ClientMessage, CloseCause, ServerMessage};
-use crate::auth::sessions::find_session_user;
+use crate::auth::sessions::list_session_users;
 use crate::auth::tokens::TokenKeys;
 use crate::changes::Resource;
 use crate::database::Pool;
@@ -87,9 +87,10 @@ impl Connection {
         // Subscribing first leaves no moment in which the session could end unnoticed.
         let mut subscription = Subscription::new(hub.clone(), session_id);
         hub.wait_until_listening().await;
-        let user = find_session_user(&self.pool, session_id)
+        let user = list_session_users(&self.pool, &[session_id])
             .await
             .map_err(|_| CloseCause::Interrupted)?
+            .pop()
             .ok_or(CloseCause::Unauthenticated)?;
 
         subscription.join_audiences(&user);

@@ -1,18 +1,18 @@
 use actix_web::web::{Data, Payload};
 use actix_web::{HttpRequest, HttpResponse, get};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::connection::Connection;
 use super::hub::Hub;
 use crate::auth::tokens::TokenKeys;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 
 /// A client sends nothing larger than its access token.
 const MAX_FRAME_BYTES: usize = 4 * 1024;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(open_live_socket);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(open_live_socket);
 }
 
 /// Upgrades to the WebSocket of live updates. The client authenticates in its first message.

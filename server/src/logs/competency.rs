@@ -5,12 +5,12 @@ use actix_web::web::{Data, Query};
 use serde::{Deserialize, Serialize};
 use sqlx::PgExecutor;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::auth::CurrentUser;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery, PageRequest};
 use crate::users::directory::find_people;
 
@@ -43,8 +43,8 @@ struct CompetencyFilter {
     procedure_type_id: Option<Uuid>,
 }
 
-pub(super) fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_competency_reports);
+pub(super) fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(get_competency_reports);
 }
 
 /// Lists the counts of anyone in the institution, one item per procedure type, by name.

@@ -15,12 +15,13 @@ mod rules;
 
 pub use models::{AgeBand, CareSetting, ProcedureRole};
 pub use names::{NameCache, list_names};
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    procedures::configure_routes(config);
-    patients::configure_routes(config);
-    review::configure_routes(config);
-    competency::configure_routes(config);
-    procedure_types::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    procedures::configure_routes(routes);
+    patients::configure_routes(routes);
+    review::configure_routes(routes);
+    competency::configure_routes(routes);
+    procedure_types::configure_routes(routes);
 }

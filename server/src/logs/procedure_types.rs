@@ -7,7 +7,6 @@ use actix_web::{get, patch, post};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::audit::{self, Action};
@@ -15,6 +14,7 @@ use crate::auth::{AdminUser, CurrentUser};
 use crate::changes::{Audience, Resource};
 use crate::database::{Database, Transaction, is_constraint_violation};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::{ValidJson, validate_name, validate_range};
 
@@ -50,11 +50,11 @@ struct ProcedureTypeChanges {
     is_archived: Option<bool>,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_procedure_types)
-        .service(create_procedure_type)
-        .service(update_procedure_type);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_procedure_types)
+        .add_route(create_procedure_type)
+        .add_route(update_procedure_type);
 }
 
 /// Lists the procedure types of the caller's program by name, archived ones included.

@@ -13,8 +13,9 @@ pub use mailer::Mailer;
 pub use outbox::discard_setup_mails;
 pub use setup_mails::{SetupMailKind, queue_setup_mails};
 pub use task_mails::{queue_digests, queue_reminder_mails};
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(forgot_password::request_password_reset);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(forgot_password::request_password_reset);
 }

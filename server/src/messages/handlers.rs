@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::delivery::deliver_message;
@@ -13,19 +12,20 @@ use crate::auth::{AdminUser, CurrentUser};
 use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::notifications::{NotificationSelection, mark_notifications_read};
 use crate::pagination::{Page, PageQuery};
 use crate::users::directory::resolve_people;
 use crate::validation::{ValidJson, check_field, require};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(create_thread)
-        .service(list_threads)
-        .service(get_thread)
-        .service(list_thread_messages)
-        .service(reply_to_thread)
-        .service(mark_thread_read);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(create_thread)
+        .add_route(list_threads)
+        .add_route(get_thread)
+        .add_route(list_thread_messages)
+        .add_route(reply_to_thread)
+        .add_route(mark_thread_read);
 }
 
 /// Starts a thread with people of the caller's institution.

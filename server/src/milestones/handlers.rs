@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Query};
 use actix_web::{get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::models::{MilestoneFilter, MilestoneReport, StartedSelfAssessment};
 use super::periods::ReviewPeriod;
@@ -10,11 +9,12 @@ use crate::auth::CurrentUser;
 use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::users::Role;
 use crate::users::directory::authorize_record_owner;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_milestone_report).service(start_self_assessment);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(get_milestone_report).add_route(start_self_assessment);
 }
 
 /// Returns a person's own and faculty ratings for each subcompetency and review period.

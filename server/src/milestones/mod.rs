@@ -13,9 +13,10 @@ pub use models::MilestonePeriod;
 pub use periods::ReviewPeriod;
 pub use report::load_period_milestones;
 pub use self_assessments::resolve_question_set_id;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    handlers::configure_routes(config);
-    subcompetency_handlers::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    handlers::configure_routes(routes);
+    subcompetency_handlers::configure_routes(routes);
 }

@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, post, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::subcompetencies::{self, Subcompetency, SubcompetencyRequest};
@@ -8,14 +7,15 @@ use crate::audit::{self, Action};
 use crate::auth::AdminUser;
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_subcompetencies)
-        .service(create_subcompetency)
-        .service(update_subcompetency);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_subcompetencies)
+        .add_route(create_subcompetency)
+        .add_route(update_subcompetency);
 }
 
 /// Lists the program's subcompetencies in entry order, archived ones included.

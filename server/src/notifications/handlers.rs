@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, get, post, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{DeviceTokenRequest, Notification, UnreadNotificationCount};
@@ -10,18 +9,19 @@ use crate::auth::CurrentUser;
 use crate::changes::{Audience, Resource};
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_notifications)
-        .service(count_unread_notifications)
-        .service(mark_all_notifications_read)
-        .service(mark_notification_read)
-        .service(get_notification_preferences)
-        .service(save_notification_preferences)
-        .service(save_device_token);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_notifications)
+        .add_route(count_unread_notifications)
+        .add_route(mark_all_notifications_read)
+        .add_route(mark_notification_read)
+        .add_route(get_notification_preferences)
+        .add_route(save_notification_preferences)
+        .add_route(save_device_token);
 }
 
 /// Lists the caller's notifications, newest first.

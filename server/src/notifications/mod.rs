@@ -12,9 +12,10 @@ pub mod reminders;
 pub use insert::{NewNotification, insert_notification, insert_notifications};
 pub use models::{Notification, NotificationCategory, NotificationKind};
 pub use queries::{NotificationSelection, list_notifications, mark_notifications_read};
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    handlers::configure_routes(config);
-    config.service(manual_reminders::send_reminders);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    handlers::configure_routes(routes);
+    routes.add_route(manual_reminders::send_reminders);
 }

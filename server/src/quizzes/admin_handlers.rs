@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{
@@ -14,6 +13,7 @@ use crate::auth::AdminUser;
 use crate::changes::Resource;
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::notifications::{NewNotification, NotificationKind, insert_notifications};
 use crate::pagination::{Page, PageQuery};
 use crate::templates::queries::{get_template, resolve_template};
@@ -21,13 +21,13 @@ use crate::templates::questions::TemplateKind;
 use crate::users::directory::resolve_program_members;
 use crate::validation::{ValidJson, check_field, require};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(assign_quiz)
-        .service(list_program_quiz_attempts)
-        .service(delete_quiz_attempt)
-        .service(list_quiz_totals)
-        .service(get_quiz_results);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(assign_quiz)
+        .add_route(list_program_quiz_attempts)
+        .add_route(delete_quiz_attempt)
+        .add_route(list_quiz_totals)
+        .add_route(get_quiz_results);
 }
 
 /// Assigns a quiz to people in the program. Repeating the request creates no duplicates.

@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{QuizAttempt, QuizAttemptSummary, SubmitQuizRequest};
@@ -11,11 +10,15 @@ use crate::auth::CurrentUser;
 use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::templates::answers::{parse_answers, validate_required_answers};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_own_quiz_attempts).service(get_quiz_attempt).service(submit_quiz_attempt);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_own_quiz_attempts)
+        .add_route(get_quiz_attempt)
+        .add_route(submit_quiz_attempt);
 }
 
 /// Lists the caller's quizzes: those still to take, then the submitted ones.

@@ -4,7 +4,6 @@ use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, post, put};
 use itertools::Itertools;
 use sqlx::PgConnection;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{EntryContent, ProgramScheduleEntry, ScheduleKind};
@@ -16,17 +15,18 @@ use crate::changes::Resource;
 use crate::database::{Database, Transaction, is_constraint_violation};
 use crate::date_ranges::DateRangeQuery;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::users::directory::resolve_people;
 use crate::validation::{ValidJson, validate_request};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_program_schedule_entries)
-        .service(create_schedule_entries)
-        .service(get_schedule_entry)
-        .service(update_schedule_entry)
-        .service(delete_schedule_entry);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_program_schedule_entries)
+        .add_route(create_schedule_entries)
+        .add_route(get_schedule_entry)
+        .add_route(update_schedule_entry)
+        .add_route(delete_schedule_entry);
 }
 
 /// Lists the program's rotation, clinic and call entries that touch the dates, by start.

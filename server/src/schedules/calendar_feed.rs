@@ -5,7 +5,6 @@ use actix_web::{HttpResponse, delete, get, post};
 use chrono::{TimeDelta, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::calendar::format_calendar;
 use super::own_schedule::list_entries;
@@ -17,17 +16,18 @@ use crate::config::Config;
 use crate::database::{Database, Transaction};
 use crate::date_ranges::TimeBounds;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::PageRequest;
 
 const HISTORY_DURATION: TimeDelta = TimeDelta::days(365);
 const MAX_EVENT_COUNT: i64 = 5_000;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(get_calendar_feed)
-        .service(create_calendar_feed)
-        .service(revoke_calendar_feed)
-        .service(download_calendar);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(get_calendar_feed)
+        .add_route(create_calendar_feed)
+        .add_route(revoke_calendar_feed)
+        .add_route(download_calendar);
 }
 
 #[derive(Serialize, ToSchema)]

@@ -15,11 +15,12 @@ pub use models::{ScheduleEntry, ScheduleKind};
 pub use own_schedule::load_today;
 pub use rotations::resolve_rotation;
 pub use rules::{get_rotation_instants, validate_time_range};
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(own_schedule::list_own_schedule_entries);
-    admin_handlers::configure_routes(config);
-    rotation_handlers::configure_routes(config);
-    calendar_feed::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(own_schedule::list_own_schedule_entries);
+    admin_handlers::configure_routes(routes);
+    rotation_handlers::configure_routes(routes);
+    calendar_feed::configure_routes(routes);
 }

@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, post, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{Rotation, RotationSummary};
@@ -11,15 +10,16 @@ use crate::auth::AdminUser;
 use crate::changes::{Audience, Resource};
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_rotations)
-        .service(create_rotation)
-        .service(rename_rotation)
-        .service(delete_rotation);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_rotations)
+        .add_route(create_rotation)
+        .add_route(rename_rotation)
+        .add_route(delete_rotation);
 }
 
 /// Lists the program's rotations by name.

@@ -6,8 +6,8 @@ mod question_results;
 mod trainee;
 mod trainee_queries;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use crate::http::RouteRegistry;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(anonymous::list_anonymous_summaries).service(trainee::get_trainee_summary);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(anonymous::list_anonymous_summaries).add_route(trainee::get_trainee_summary);
 }

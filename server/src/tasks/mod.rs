@@ -7,11 +7,12 @@ mod models;
 mod queries;
 
 pub use models::TaskType;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(handlers::list_tasks)
-        .service(home::get_home)
-        .service(admin_overview::get_admin_overview);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(handlers::list_tasks)
+        .add_route(home::get_home)
+        .add_route(admin_overview::get_admin_overview);
 }

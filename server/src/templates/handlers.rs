@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, post, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{FormTemplate, TemplateFilter, TemplateRequest};
@@ -10,17 +9,18 @@ use crate::auth::AdminUser;
 use crate::changes::{Audience, Resource};
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_templates)
-        .service(create_template)
-        .service(get_template)
-        .service(update_template)
-        .service(archive_template)
-        .service(restore_template);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_templates)
+        .add_route(create_template)
+        .add_route(get_template)
+        .add_route(update_template)
+        .add_route(archive_template)
+        .add_route(restore_template);
 }
 
 /// Lists the program's templates, by name.

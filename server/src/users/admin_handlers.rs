@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, patch, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{CreatedUser, Member, MemberChanges, MemberFilter, NewUser};
@@ -11,11 +10,12 @@ use crate::changes::Resource;
 use crate::config::Config;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::{ValidJson, validate_request};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_users).service(create_user).service(get_user).service(update_user);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(list_users).add_route(create_user).add_route(get_user).add_route(update_user);
 }
 
 /// Lists the people of the caller's program by name, deactivated ones included.

@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Query};
 use actix_web::{get, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::directory::{self, Person};
 use super::models::ChangeEmailRequest;
@@ -10,11 +9,12 @@ use crate::auth::{CurrentUser, accounts, setup_codes};
 use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_current_user).service(change_email).service(list_people);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(get_current_user).add_route(change_email).add_route(list_people);
 }
 
 /// Returns the caller's own record.

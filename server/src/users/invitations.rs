@@ -5,7 +5,6 @@ use actix_web::web::{Data, Json, Path};
 use serde::Serialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::members;
@@ -16,6 +15,7 @@ use crate::changes::Resource;
 use crate::config::Config;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::mail::{SetupMailKind, queue_setup_mails};
 
 #[derive(Serialize, ToSchema)]
@@ -27,8 +27,8 @@ pub struct IssuedSetupCode {
     pub is_mailed: bool,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(invite_user).service(reset_user_password);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(invite_user).add_route(reset_user_password);
 }
 
 /// Replaces the setup code of a person who has never set a password.

@@ -10,11 +10,12 @@ mod models;
 pub mod queries;
 
 pub use models::{NewUser, PGY_LEVELS, Role, User, normalize_roles};
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    handlers::configure_routes(config);
-    admin_handlers::configure_routes(config);
-    invitations::configure_routes(config);
-    academic_year::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    handlers::configure_routes(routes);
+    admin_handlers::configure_routes(routes);
+    invitations::configure_routes(routes);
+    academic_year::configure_routes(routes);
 }

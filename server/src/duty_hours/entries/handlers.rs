@@ -2,7 +2,6 @@
 
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{DutyEntry, DutyEntryFilter, SaveDutyEntryRequest};
@@ -13,17 +12,18 @@ use crate::database::{Database, Transaction, is_constraint_violation};
 use crate::duty_hours::locks::lock_user_history;
 use crate::duty_hours::violations::reconcile_violations;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::sync::{self, DeleteQuery, SavedRecord, SyncWrite};
 use crate::validation::{check_field, validate_request};
 use crate::verification::VerificationStatus;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_duty_entries)
-        .service(get_duty_entry)
-        .service(save_duty_entry)
-        .service(delete_duty_entry);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_duty_entries)
+        .add_route(get_duty_entry)
+        .add_route(save_duty_entry)
+        .add_route(delete_duty_entry);
 }
 
 /// Lists the caller's duty entries, newest first.

@@ -7,10 +7,11 @@ mod review_handlers;
 mod weeks;
 
 pub use models::MAX_ENTRY_DURATION;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    handlers::configure_routes(config);
-    review_handlers::configure_routes(config);
-    weeks::configure_routes(config);
+use crate::http::RouteRegistry;
+
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    handlers::configure_routes(routes);
+    review_handlers::configure_routes(routes);
+    weeks::configure_routes(routes);
 }

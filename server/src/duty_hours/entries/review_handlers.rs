@@ -3,7 +3,6 @@
 use actix_web::post;
 use actix_web::web::{Data, Json, Path};
 use itertools::Itertools;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{
@@ -17,6 +16,7 @@ use crate::database::{Database, Transaction};
 use crate::duty_hours::locks::lock_user_history;
 use crate::duty_hours::violations::reconcile_violations;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::pagination::Page;
 use crate::validation::ValidJson;
 use crate::verification::VerificationStatus;
@@ -28,8 +28,11 @@ enum Decision<'a> {
     Reject { reason: &'a str },
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(verify_duty_entries).service(unverify_duty_entries).service(reject_duty_entry);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(verify_duty_entries)
+        .add_route(unverify_duty_entries)
+        .add_route(reject_duty_entry);
 }
 
 /// Verifies all of the pending entries, or none.

@@ -9,7 +9,6 @@ use garde::Validate;
 use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::DutyEntry;
@@ -17,6 +16,7 @@ use super::queries;
 use crate::auth::AdminUser;
 use crate::database::{Database, Pool};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::numbers::convert_to_hours;
 use crate::pagination::{Page, PageQuery, PageRequest};
 use crate::validation::{validate_date, validate_request};
@@ -59,8 +59,8 @@ struct WeekRow {
     entry_ids: Vec<Uuid>,
 }
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_duty_weeks);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(list_duty_weeks);
 }
 
 /// Lists the logged weeks of everyone else in the program, by name and then newest first.

@@ -1,7 +1,6 @@
 use actix_web::web::Data;
 use actix_web::{get, post};
 use itertools::Itertools;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::models::{ForecastPreviewRequest, ForecastWarning, ScheduledShift};
 use super::queries;
@@ -9,16 +8,17 @@ use super::warnings::{forecast_proposed_shifts, forecast_schedule};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::Page;
 use crate::schedules::validate_time_range;
 use crate::users::directory::resolve_people;
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(get_duty_forecast)
-        .service(get_program_duty_forecast)
-        .service(preview_duty_forecast);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(get_duty_forecast)
+        .add_route(get_program_duty_forecast)
+        .add_route(preview_duty_forecast);
 }
 
 /// Lists the violations that a trainee's next 28 days of clinic and call would cause.

@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{get, post, put};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{Violation, ViolationExplanationRequest, ViolationFilter};
@@ -11,16 +10,17 @@ use crate::changes::Resource;
 use crate::database::{Database, Transaction};
 use crate::duty_hours::locks::lock_user_history;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::{ValidJson, trim_optional_text};
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_own_violations)
-        .service(get_violation)
-        .service(explain_violation)
-        .service(list_program_violations)
-        .service(review_violation);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_own_violations)
+        .add_route(get_violation)
+        .add_route(explain_violation)
+        .add_route(list_program_violations)
+        .add_route(review_violation);
 }
 
 /// Lists the caller's violations, newest first.

@@ -22,7 +22,7 @@ pub struct Table {
 
 pub struct Row {
     pub number: u32,
-    cells: Vec<(&'static str, String)>,
+    cells: Box<[(&'static str, String)]>,
 }
 
 pub struct RowError {

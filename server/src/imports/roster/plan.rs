@@ -18,7 +18,7 @@ pub async fn plan_import(
 ) -> sqlx::Result<Plan<RosterUser>> {
     let user_index = UserIndex::load(connection, admin.institution_id).await?;
     let key_column = if table.has_column(USERNAME) { USERNAME } else { EMAIL };
-    let mut duplicates = DuplicateDetector::new();
+    let mut duplicates = DuplicateDetector::new(table);
     let mut own_row = None;
 
     let mut plan = Plan::from_table(table, |row| {

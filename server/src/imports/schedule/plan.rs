@@ -54,7 +54,7 @@ pub async fn plan_import(
     let mut unmatched_entries: HashMap<_, _> =
         stored_entries.into_iter().map(|entry| (entry.build_key(), entry)).collect();
     let mut rotation_names = load_rotation_names(connection, admin.program_id).await?;
-    let mut duplicates = DuplicateDetector::new();
+    let mut duplicates = DuplicateDetector::new(table);
 
     let entries = Plan::from_inputs(table, parsed_entries, |row, entry| {
         let mut entry = entry?;
@@ -75,6 +75,8 @@ pub async fn plan_import(
         }
         Ok((import_row, entry))
     });
+    // Frees its megabytes for the forecast.
+    drop(duplicates);
 
     let deletions = unmatched_entries
         .into_values()

@@ -4,6 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use crate::date_serialization::{serialize_date, serialize_instant, serialize_optional_instant};
 use crate::logs::editing::CommonLogFields;
 use crate::logs::names::{InstitutionNames, LogPeople, LogRow};
 use crate::logs::{AgeBand, CareSetting};
@@ -17,6 +18,7 @@ pub struct PatientLogRow {
     pub revision: i32,
     pub user_id: Uuid,
     pub program_id: Uuid,
+    #[serde(serialize_with = "serialize_date")]
     pub date: NaiveDate,
     pub setting: CareSetting,
     pub diagnosis: String,
@@ -26,7 +28,9 @@ pub struct PatientLogRow {
     pub rejection_reason: Option<String>,
     #[serde(skip)]
     pub reviewed_by: Option<Uuid>,
+    #[serde(serialize_with = "serialize_optional_instant")]
     pub reviewed_at: Option<DateTime<Utc>>,
+    #[serde(serialize_with = "serialize_instant")]
     pub created_at: DateTime<Utc>,
 }
 

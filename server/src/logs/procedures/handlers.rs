@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::models::{ProcedureFilter, ProcedureLog, ProcedureLogRow, SaveProcedureLogRequest};
@@ -8,6 +7,7 @@ use super::queries;
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::{Database, Transaction};
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::logs::editing;
 use crate::logs::filters::LogQuery;
 use crate::logs::models::LogType;
@@ -19,15 +19,15 @@ use crate::validation::{ValidJson, validate_request};
 
 const LOG_TYPE: LogType = LogType::Procedure;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_procedure_logs)
-        .service(save_procedure_log)
-        .service(get_procedure_log)
-        .service(delete_procedure_log)
-        .service(verify_procedure_log)
-        .service(reject_procedure_log)
-        .service(unverify_procedure_log);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_procedure_logs)
+        .add_route(save_procedure_log)
+        .add_route(get_procedure_log)
+        .add_route(delete_procedure_log)
+        .add_route(verify_procedure_log)
+        .add_route(reject_procedure_log)
+        .add_route(unverify_procedure_log);
 }
 
 /// Lists one person's procedure logs, newest first.

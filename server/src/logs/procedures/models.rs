@@ -4,6 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use crate::date_serialization::{serialize_date, serialize_instant, serialize_optional_instant};
 use crate::logs::editing::CommonLogFields;
 use crate::logs::names::{InstitutionNames, LogPeople, LogRow};
 use crate::logs::{AgeBand, ProcedureRole};
@@ -17,6 +18,7 @@ pub struct ProcedureLogRow {
     pub revision: i32,
     pub user_id: Uuid,
     pub program_id: Uuid,
+    #[serde(serialize_with = "serialize_date")]
     pub date: NaiveDate,
     pub procedure_type_id: Uuid,
     pub role: ProcedureRole,
@@ -30,8 +32,10 @@ pub struct ProcedureLogRow {
     pub rejection_reason: Option<String>,
     #[serde(skip)]
     pub reviewed_by: Option<Uuid>,
+    #[serde(serialize_with = "serialize_optional_instant")]
     pub reviewed_at: Option<DateTime<Utc>>,
     pub is_imported: bool,
+    #[serde(serialize_with = "serialize_instant")]
     pub created_at: DateTime<Utc>,
 }
 

@@ -1,7 +1,6 @@
 use actix_web::web::{Data, Query};
 use actix_web::{HttpResponse, get, post};
 use itertools::Itertools;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::decisions::{Decision, review_logs};
 use super::pending::{PendingLog, PendingScope, list_pending_logs};
@@ -9,16 +8,17 @@ use super::requests::{LogReference, RejectLogsRequest, VerifyLogsRequest};
 use crate::auth::{AdminUser, CurrentUser};
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult};
+use crate::http::RouteRegistry;
 use crate::logs::models::LogType;
 use crate::pagination::{Page, PageQuery};
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config
-        .service(list_supervised_pending_logs)
-        .service(list_program_pending_logs)
-        .service(verify_logs)
-        .service(reject_logs);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes
+        .add_route(list_supervised_pending_logs)
+        .add_route(list_program_pending_logs)
+        .add_route(verify_logs)
+        .add_route(reject_logs);
 }
 
 /// Lists the pending logs that name the caller as supervisor, oldest first.

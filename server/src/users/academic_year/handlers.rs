@@ -1,6 +1,5 @@
 use actix_web::web::{Data, Json};
 use actix_web::{get, post};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::models::{
     AcademicYearAdvance, AcademicYearPreview, AdvanceYearRequest, YearEndAction, YearEndDecision,
@@ -12,11 +11,12 @@ use crate::auth::AdminUser;
 use crate::changes::Resource;
 use crate::database::Database;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::RouteRegistry;
 use crate::users::members;
 use crate::validation::ValidJson;
 
-pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(preview_academic_year).service(advance_academic_year);
+pub fn configure_routes(routes: &mut RouteRegistry) {
+    routes.add_route(preview_academic_year).add_route(advance_academic_year);
 }
 
 /// Lists the program's active trainees, each with a suggested action for the end of the year.
