@@ -1,7 +1,10 @@
+import { memo } from 'react';
+
 import { DiagnosisField } from './components/DiagnosisField';
 import { AgeBandField, LogDateField } from './components/LogFields';
 import { SupervisorField } from './components/SupervisorField';
 import { useLogForm } from './hooks/useLogForm';
+import { useRecentLogs } from './hooks/useRecentLogs';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ControlledField } from '../../components/ControlledField';
@@ -10,27 +13,25 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { RESOURCES } from '../../constants/resources';
 import { useLog } from '../../hooks/useLog';
-import { useSyncedList } from '../../hooks/useSyncedRecords';
 import { commonStrings } from '../../i18n/common';
 import { logStrings } from '../../i18n/logs';
 import { buildOptions } from '../../utils/collections';
 import { formatApiDate } from '../../utils/dates';
 import { buildTextRules } from '../../utils/formRules';
-import { compareLogs } from '../../utils/logs';
 
 const SETTING_OPTIONS = buildOptions(logStrings.settings);
 
 export function PatientLogFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log } = useLog(RESOURCES.patientLogs, id);
+  const recentLogs = useRecentLogs(RESOURCES.patientLogs);
   if (id && !log)
     return <QueryFallbackScreen isModal title={logStrings.editPatientLog} query={query} />;
 
-  return <PatientLogForm key={id} editedLog={log} />;
+  return <PatientLogForm key={id} editedLog={log} recentLogs={recentLogs} />;
 }
 
-function PatientLogForm({ editedLog }) {
-  const recentLogs = useSyncedList(RESOURCES.patientLogs, compareLogs).records ?? [];
+const PatientLogForm = memo(function PatientLogForm({ editedLog, recentLogs }) {
   const { setting = null, supervisorId = null } = editedLog ?? recentLogs[0] ?? {};
 
   const { form, saveLog } = useLogForm(RESOURCES.patientLogs, editedLog, {
@@ -74,4 +75,4 @@ function PatientLogForm({ editedLog }) {
       </ScrollBody>
     </Screen>
   );
-}
+});

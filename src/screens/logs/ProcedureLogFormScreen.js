@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { AgeBandField, LogDateField } from './components/LogFields';
 import { QuickPickField } from './components/QuickPickField';
 import { SupervisorField } from './components/SupervisorField';
 import { useLogForm } from './hooks/useLogForm';
+import { useRecentLogs } from './hooks/useRecentLogs';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ControlledField } from '../../components/ControlledField';
@@ -17,14 +19,12 @@ import { TextField } from '../../components/TextField';
 import { RESOURCES } from '../../constants/resources';
 import { useLog } from '../../hooks/useLog';
 import { useSession } from '../../hooks/useSession';
-import { useSyncedList } from '../../hooks/useSyncedRecords';
 import { commonStrings } from '../../i18n/common';
 import { logStrings } from '../../i18n/logs';
 import { getProcedureTypesQuery } from '../../services/competencyApi';
 import { buildOptions } from '../../utils/collections';
 import { formatApiDate } from '../../utils/dates';
 import { buildTextRules } from '../../utils/formRules';
-import { compareLogs } from '../../utils/logs';
 import { ProcedureProgress } from '../competency/components/ProcedureProgress';
 
 const ROLE_OPTIONS = buildOptions(logStrings.roles);
@@ -37,15 +37,15 @@ function getRepeatedValues({ role = null, supervisorId = null, ageBand = null } 
 export function ProcedureLogFormScreen({ route }) {
   const id = route.params?.id;
   const { query, log } = useLog(RESOURCES.procedureLogs, id);
+  const recentLogs = useRecentLogs(RESOURCES.procedureLogs);
   if (id && !log)
     return <QueryFallbackScreen isModal title={logStrings.editProcedure} query={query} />;
 
-  return <ProcedureLogForm key={id} editedLog={log} />;
+  return <ProcedureLogForm key={id} editedLog={log} recentLogs={recentLogs} />;
 }
 
-function ProcedureLogForm({ editedLog }) {
+const ProcedureLogForm = memo(function ProcedureLogForm({ editedLog, recentLogs }) {
   const { user } = useSession();
-  const recentLogs = useSyncedList(RESOURCES.procedureLogs, compareLogs).records ?? [];
   const typesQuery = useQuery(getProcedureTypesQuery());
 
   const { form, saveLog } = useLogForm(RESOURCES.procedureLogs, editedLog, {
@@ -129,4 +129,4 @@ function ProcedureLogForm({ editedLog }) {
       </ScrollBody>
     </Screen>
   );
-}
+});
