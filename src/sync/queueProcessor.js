@@ -15,7 +15,7 @@ import { sendWrite } from '../services/syncApi';
 import { getBackoffMs } from '../utils/backoff';
 
 // Storing answers persists and renders whole lists, which takes a phone longer than a request.
-const BATCH_DURATION_MS = 1000;
+const BATCH_DURATION_MS = 2000;
 
 /**
  * Sends one user's queued writes, one at a time and in saved order. The answers to consecutive
