@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
@@ -79,26 +79,36 @@ export function PasswordField(fieldProps) {
   );
 }
 
+/** `onChange` must set React state. It runs in a transition, so that results never delay typing. */
 export function SearchField({ value, onChange, placeholder = commonStrings.search }) {
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(newText) {
+    startTransition(() => {
+      setText(newText);
+      onChange(newText);
+    });
+  }
+
   return (
     <TextField
       role="searchbox"
       aria-label={placeholder}
       icon="search-outline"
       placeholder={placeholder}
-      value={value}
-      onChange={onChange}
+      value={text}
+      onChange={changeText}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        value !== '' && (
+        text !== '' && (
           <IconButton
             isPlain
             color="textMuted"
             icon="close-circle"
             label={commonStrings.clearSearch}
-            onPress={() => onChange('')}
+            onPress={() => changeText('')}
           />
         )
       }

@@ -47,7 +47,7 @@ export function useLogList(resource, userId) {
     filter,
     isFiltered,
     isSearchOffline,
-    changeFilter: (changes) => setFilter({ ...filter, ...changes }),
+    changeFilter: (changes) => setFilter((previous) => ({ ...previous, ...changes })),
     clearFilter: () => setFilter(EMPTY_FILTER),
   };
 }
